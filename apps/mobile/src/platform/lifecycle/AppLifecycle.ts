@@ -1,0 +1,4 @@
+export interface AppLifecycle {
+  /** Returns the function that unsubscribes. */
+  subscribe(onChange: (isInForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,26 @@
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_READING_VALUE = 1_000_000_000;
+export const MAX_REGISTER_COUNT = 12;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_ATTACHMENT_COUNT = 5;
+export const MAX_MEDIA_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const MIN_FREE_STORAGE_BYTES = 200 * BYTES_PER_MEGABYTE;
+
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_FILE_NAME_LENGTH = 255;
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
+
+export const MAX_CREW_MEMBER_COUNT = 200;
+export const MAX_PUSH_ITEM_COUNT = 500;
+export const MAX_PUSH_BODY_BYTES = 8 * BYTES_PER_MEGABYTE;
+
+export const OFFLINE_SESSION_DAYS = 7;
+export const DISABLED_GRACE_PERIOD_DAYS = 7;
+export const TEMPORARY_PASSWORD_DAYS = 14;
+export const POSITION_INTERVAL_MS = 5 * 60_000;

@@ -1,1 +1,3 @@
-export {};
+export * from "./importLimits";
+export * from "./importOptions";
+export * from "./importResult";

@@ -1,1 +1,4 @@
-export {};
+export * from "./candidateSlots";
+export * from "./findJobsBySerial";
+export * from "./rankSerialCandidates";
+export { MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";

@@ -1,0 +1,30 @@
+export const MIN_SERIAL_LENGTH = 6;
+export const MAX_SERIAL_LENGTH = 20;
+
+const SERIAL_PATTERN = /^[A-Z0-9]+(-[A-Z0-9]+)*$/i;
+const LOOK_ALIKE_DIGITS: Record<string, string> = { O: "0", I: "1", S: "5", B: "8", Z: "2" };
+
+/** Hyphens stay in a serial but do not count towards its length. */
+export function getSerialLength(serial: string): number {
+  return serial.replace(/-/g, "").length;
+}
+
+export function hasSerialFormat(text: string): boolean {
+  const length = getSerialLength(text);
+  return length >= MIN_SERIAL_LENGTH && length <= MAX_SERIAL_LENGTH && SERIAL_PATTERN.test(text);
+}
+
+/** Normalized serials that differ only in look-alike characters and hyphens have the same key. */
+export function getLookAlikeKey(serial: string): string {
+  return serial
+    .replace(/-/g, "")
+    .replace(/[A-Z]/g, (letter) => LOOK_ALIKE_DIGITS[letter] ?? letter);
+}
+
+/** Returns the indexes of the letters and digits in `serial` that `textAsRead` has otherwise. */
+export function findDifferingIndexes(serial: string, textAsRead: string): number[] {
+  const readCharacters = textAsRead.replace(/-/g, "");
+  return [...serial.matchAll(/[^-]/g)]
+    .filter(([character], position) => character !== readCharacters[position])
+    .map(({ index }) => index);
+}

@@ -1,0 +1,122 @@
+import {
+  OTHER_MARKING_PATTERNS,
+  SERIAL_LABEL_PATTERN,
+  UNIT_LINE_PATTERN,
+} from "./faceplatePatterns";
+import { SCORES, scoreShape } from "./scores";
+import type { ScoredText } from "./scores";
+import { MAX_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";
+
+/** Splits a line into words, decimal numbers, printed groups and single symbols. */
+const TOKEN_PATTERN = /\d+[.,]\d+|[A-ZÀ-Ž0-9]+(?:-[A-ZÀ-Ž0-9]+)*|\S/g;
+/** A serial's printed group has a digit, or at most three letters. */
+const GROUP_PATTERN = /^(?:[A-Z-]*\d[A-Z0-9-]*|[A-Z]{1,3})$/;
+const YEAR_PATTERN = /^(?:19[5-9]|20[0-4])\d$/;
+const SEPARATOR = " | ";
+
+function splitTokens(text: string): string[] {
+  return text.match(TOKEN_PATTERN) ?? [];
+}
+
+/** Returns each sequence of adjacent groups. A word or symbol ends a sequence. */
+function listGroupSequences(text: string): string[][] {
+  return splitTokens(text)
+    .map((token) => (GROUP_PATTERN.test(token) ? token : SEPARATOR))
+    .join(" ")
+    .split(SEPARATOR)
+    .map(splitTokens)
+    .filter((groups) => groups.length > 0);
+}
+
+/** Drops what is printed beside a serial: the owner's initials in "SWM 601399", or a year. */
+function selectSerialGroups(groups: string[]): string[] {
+  // Among short groups, as in "0050 2019", a number like a year is part of the serial.
+  const hasLongGroup = groups.some(hasSerialFormat);
+  const isSerialPart = groups.map(
+    (group) => /\d/.test(group) && !(hasLongGroup && YEAR_PATTERN.test(group)),
+  );
+  return groups.slice(isSerialPart.indexOf(true), isSerialPart.lastIndexOf(true) + 1);
+}
+
+/** A dial shows leading zeros, or one digit per wheel, or has its unit on the next line. */
+function isLikeDialReading(groups: string[], isBeforeUnit: boolean): boolean {
+  const digits = groups.join("").replace(/O/g, "0");
+  const hasSeparateDigits = groups.every((group) => group.length === 1);
+  return /^\d{1,9}$/.test(digits) && (digits.startsWith("0") || hasSeparateDigits || isBeforeUnit);
+}
+
+function scoreGroups(
+  groups: string[],
+  context: { isLabelled: boolean; isBeforeUnit: boolean },
+): ScoredText[] {
+  const serialGroups = selectSerialGroups(groups);
+  const dialScore = isLikeDialReading(serialGroups, context.isBeforeUnit)
+    ? SCORES.likeDialReading
+    : 0;
+  const contextScore = context.isLabelled ? SCORES.afterSerialLabel : dialScore;
+
+  // Two groups that could each be a serial are more likely two numbers than one.
+  const longGroups = groups.filter(hasSerialFormat);
+  const preferredTexts = longGroups.length > 1 ? longGroups : [serialGroups.join("")];
+  return [...preferredTexts, groups.join(""), ...longGroups].map((text) => ({
+    text,
+    score:
+      scoreShape(text) +
+      contextScore +
+      (preferredTexts.includes(text) ? 0 : SCORES.alternativeGrouping),
+  }));
+}
+
+function splitAtSerialLabels(line: string): string[] {
+  return OTHER_MARKING_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, SEPARATOR),
+    line,
+  ).split(SERIAL_LABEL_PATTERN);
+}
+
+function endsWithSerialLabel(line: string): boolean {
+  const parts = splitAtSerialLabels(line);
+  return parts.length > 1 && parts[parts.length - 1] === "";
+}
+
+function scoreLine(line: string, previousLine = "", nextLine = ""): ScoredText[] {
+  const isBeforeUnit = UNIT_LINE_PATTERN.test(nextLine);
+  return splitAtSerialLabels(line).flatMap((part, partIndex) => {
+    const isAfterLabel = partIndex > 0 || endsWithSerialLabel(previousLine);
+    return listGroupSequences(part).flatMap((groups, index) =>
+      scoreGroups(groups, { isLabelled: isAfterLabel && index === 0, isBeforeUnit }),
+    );
+  });
+}
+
+/** Keeps every token available at the lowest rank, in case a pattern removed the real serial. */
+function scoreTokens(line: string): ScoredText[] {
+  return splitTokens(line).map((text) => ({ text, score: scoreShape(text) + SCORES.otherMarking }));
+}
+
+/** Joins adjacent tokens in every way, so that a known serial is found however it is grouped. */
+function listFragments(lines: string[]): ScoredText[] {
+  const tokens = lines.join(" ").match(/[A-Z0-9]+(?:-[A-Z0-9]+)*/g) ?? [];
+  return tokens.flatMap((_token, startIndex) => {
+    const nextTokens = tokens.slice(startIndex, startIndex + MAX_SERIAL_LENGTH);
+    return nextTokens.map((_nextToken, index) => ({
+      text: nextTokens.slice(0, index + 1).join(""),
+      score: SCORES.otherMarking,
+      isFragment: true,
+    }));
+  });
+}
+
+export function findTextCandidates(recognizedLines: string[]): ScoredText[] {
+  const lines = recognizedLines.map((line) =>
+    line
+      .trim()
+      .toUpperCase()
+      .replace(/[‐-—−]/g, "-"),
+  );
+  return [
+    ...lines.flatMap((line, index) => scoreLine(line, lines[index - 1], lines[index + 1])),
+    ...lines.flatMap(scoreTokens),
+    ...listFragments(lines),
+  ].filter(({ text }) => hasSerialFormat(text));
+}

@@ -1,0 +1,6 @@
+export interface Links {
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,100 @@
+import { MAX_IMPORT_UNPACKED_BYTES } from "@meterway/domain";
+import writeExcelFile from "write-excel-file/universal";
+import type { SheetData } from "write-excel-file/universal";
+import { parseImportFile } from "../parseImportFile";
+import { readWorkbook } from "./readWorkbook";
+
+const DIRECTORY_ENTRY_SIGNATURE = Buffer.from("504b0102", "hex");
+const UNCOMPRESSED_SIZE_OFFSET = 24;
+
+async function buildWorkbook(
+  sheets: Record<string, SheetData> = { Jobs: [["Address"], ["Via Roma 1"]] },
+) {
+  const blob = await writeExcelFile(
+    Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, dateFormat: "dd/mm/yyyy" })),
+  ).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
+}
+
+async function parseWorkbook(sheets: Record<string, SheetData>, sheetName?: string) {
+  return parseImportFile(await buildWorkbook(sheets), { sheetName }, {});
+}
+
+async function buildWorkbookDeclaringSize(byteCount: number) {
+  const file = await buildWorkbook();
+  file.writeUInt32LE(byteCount, file.indexOf(DIRECTORY_ENTRY_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET);
+  return file;
+}
+
+it("finds the data on a later sheet", async () => {
+  const parsedFile = await parseWorkbook({
+    Cover: [["Spring route"], ["Prepared by billing"]],
+    Jobs: [["Route 4"], [], ["Address"], ["Via Roma 1"]],
+  });
+
+  expect(parsedFile).toMatchObject({
+    sheetNames: ["Cover", "Jobs"],
+    sheetName: "Jobs",
+    rows: [{ rowNumber: 4, address: "Via Roma 1" }],
+  });
+});
+
+it("reads the chosen sheet", async () => {
+  const sheets = { North: [["Address"], ["Via Roma 1"]], South: [["Address"], ["Via Po 2"]] };
+
+  expect((await parseWorkbook(sheets, "South")).rows).toMatchObject([{ address: "Via Po 2" }]);
+});
+
+it("reads date and number cells without a question", async () => {
+  const parsedFile = await parseWorkbook({
+    Jobs: [
+      ["Address", "Date", "Reading"],
+      ["Via Roma 1", new Date("2027-04-03"), 1.234],
+    ],
+  });
+
+  expect(parsedFile).toMatchObject({
+    questions: [],
+    rows: [{ plannedDate: "2027-04-03", lastReadings: [{ value: 1.234 }] }],
+  });
+});
+
+it.each([
+  ["scientific_notation", 1234567890123450],
+  ["invalid_text", new Date("2031-12-01")],
+])("reports %s for a serial that Excel converted to %p", async (code, serial) => {
+  const { rowErrors } = await parseWorkbook({
+    Jobs: [
+      ["Address", "Serial"],
+      ["Via Roma 1", serial],
+    ],
+  });
+
+  expect(rowErrors).toMatchObject([{ code, field: "meterSerial" }]);
+});
+
+it("refuses a workbook above MAX_IMPORT_UNPACKED_BYTES", async () => {
+  const file = await buildWorkbookDeclaringSize(MAX_IMPORT_UNPACKED_BYTES + 1);
+
+  await expect(readWorkbook(file)).rejects.toMatchObject({ code: "import_workbook_too_large" });
+});
+
+it("refuses a workbook that understates its unpacked size", async () => {
+  const file = await buildWorkbookDeclaringSize(1);
+
+  await expect(readWorkbook(file)).rejects.toMatchObject({ code: "import_file_unreadable" });
+});
+
+it("refuses a truncated workbook", async () => {
+  const file = (await buildWorkbook()).subarray(0, 500);
+
+  await expect(readWorkbook(file)).rejects.toMatchObject({ code: "import_file_unreadable" });
+});
+
+it("refuses a ZIP archive that is not a workbook", async () => {
+  const archive = (await buildWorkbook()).toString("latin1").replaceAll("xl/", "od/");
+
+  await expect(readWorkbook(Buffer.from(archive, "latin1"))).rejects.toMatchObject({
+    code: "import_file_unreadable",
+  });
+});

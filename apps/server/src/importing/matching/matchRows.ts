@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import type { Job } from "@meterway/domain";
+import type { ListedJob } from "../values/rowReader";
+import { getRowKey, getSiteKey } from "./matchKeys";
+import { MultiMap } from "./MultiMap";
+import { SiteIndex } from "./SiteIndex";
+import type { IndexedSite } from "./SiteIndex";
+
+/** A job of the contract that is not deleted. `rowKey` is null unless an import created it. */
+export type ExistingJob = Pick<Job, "siteId" | "clientReference"> & { rowKey: string | null };
+
+export interface NewRow {
+  row: ListedJob;
+  /** The id of an existing site, or a new id. */
+  siteId: string;
+}
+
+/** A row matches a job by client reference, or else takes one job that has its row key. */
+function createJobMatcher(
+  rows: ListedJob[],
+  jobs: ExistingJob[],
+): (row: ListedJob) => ExistingJob | undefined {
+  const listedReferences = new Set(rows.map((row) => row.clientReference));
+  const byReference = new MultiMap<ExistingJob>();
+  const withoutReference = new MultiMap<ExistingJob>();
+  const withUnlistedReference = new MultiMap<ExistingJob>();
+  for (const job of jobs) {
+    if (job.clientReference === null) {
+      withoutReference.addValue(job.rowKey, job);
+    } else if (listedReferences.has(job.clientReference)) {
+      byReference.addValue(job.clientReference, job);
+    } else {
+      withUnlistedReference.addValue(job.rowKey, job);
+    }
+  }
+  return (row) => {
+    const rowKey = getRowKey(row);
+    return row.clientReference === null
+      ? (withoutReference.takeValue(rowKey) ?? withUnlistedReference.takeValue(rowKey))
+      : (byReference.takeValue(row.clientReference) ?? withoutReference.takeValue(rowKey));
+  };
+}
+
+/** Returns the rows that have no job yet, in file order, each with its site. */
+export function matchRows(rows: ListedJob[], jobs: ExistingJob[], sites: IndexedSite[]): NewRow[] {
+  const siteIndex = new SiteIndex();
+  sites.forEach((site) => siteIndex.addSite(site));
+
+  const takeJob = createJobMatcher(rows, jobs);
+  const identifiedRows: ListedJob[] = [];
+  const unidentifiedRows: ListedJob[] = [];
+  for (const row of rows) {
+    const job = takeJob(row);
+    if (job) {
+      siteIndex.claimSite(job.siteId);
+    } else {
+      (getSiteKey(row) === null ? unidentifiedRows : identifiedRows).push(row);
+    }
+  }
+
+  // Rows that identify their meter choose first, so that a bare address cannot take their site.
+  const newRows = [...identifiedRows, ...unidentifiedRows].map((row) => {
+    let site = siteIndex.findSite(row);
+    if (!site) {
+      const { address, supplyPointId, meterSerial, accessNotes } = row;
+      site = { id: randomUUID(), address, supplyPointId, meterSerial, accessNotes };
+      siteIndex.addSite(site);
+    }
+    siteIndex.claimSite(site.id);
+    return { row, siteId: site.id };
+  });
+  return newRows.sort((first, second) => first.row.rowNumber - second.row.rowNumber);
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { getMediaRemotePath } from "@meterway/domain";
+import { RecordSet, applyMutation, getMediaRemotePath, parseMutation } from "@meterway/domain";
 import type {
   Company,
   Conflict,
@@ -9,6 +9,9 @@ import type {
   DraftReading,
   Job,
   Media,
+  MutationContext,
+  RecordLists,
+  EntityName,
   Reading,
   Report,
   ReportDraft,
@@ -210,5 +213,31 @@ export function buildDraft(overrides: Partial<ReportDraft> = {}): ReportDraft {
     accessHint: "",
     media: [],
     ...overrides,
+  };
+}
+
+/** In-memory records, and a `push` that parses, applies and stores a mutation as the server does. */
+export function buildMutationRunner(actor: User, recordLists: RecordLists = {}) {
+  const records = new RecordSet(recordLists);
+  records.putRecord("user", actor);
+
+  function push(input: object, overrides: Partial<MutationContext> = {}) {
+    const effects = applyMutation(parseMutation({ op: "upsert", ...input }), {
+      actor,
+      now: TEST_NOW,
+      today: TEST_TODAY,
+      records,
+      wasAssignedToActor: () => true,
+      isEmailUsedByOtherCompany: () => false,
+      ...overrides,
+    });
+    records.putRecords(effects.changes);
+    return effects;
+  }
+
+  return {
+    push,
+    getRecord: <Entity extends EntityName>(entity: Entity, id: string) =>
+      records.getRecord(entity, id),
   };
 }

@@ -72,7 +72,7 @@ export function parseMutation(input: unknown): Mutation {
   const envelope = parseInput(envelopeSchema, input);
   const entries = Object.entries(envelope.payload ?? {}).filter(([, value]) => value !== undefined);
   for (const [field] of entries) {
-    if (!(field in RECORD_SHAPES[envelope.entity])) {
+    if (!Object.hasOwn(RECORD_SHAPES[envelope.entity], field)) {
       throw new CodedError("invalid_request", `Entity ${envelope.entity} has no field ${field}`);
     }
   }

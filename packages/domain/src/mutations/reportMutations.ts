@@ -6,7 +6,7 @@ import { reportContentSchema } from "../records/report";
 import type { Report, ReportFields } from "../records/report";
 import type { Site } from "../records/site";
 import { hasValues } from "../rules/fieldConflicts";
-import { getSiteAfterReport, revertMeterState } from "../rules/meterState";
+import { getSiteAfterReport, replaceLastVisit, revertMeterState } from "../rules/meterState";
 import { validateReport } from "../rules/reportValidation";
 import { assessReport } from "../rules/reviewFlags";
 import { getStatusForOutcome, isMoreAdvanced } from "../rules/statusFlow";
@@ -92,7 +92,10 @@ function closeReport(mutation: MutationOf<"report">, context: MutationContext): 
 
   const liveJob = job.deletedAt === null ? job : restoreJob(job, context);
   const updatedJob = isCurrentReport ? { ...liveJob, ...progress, reportId: report.id } : liveJob;
-  const updatedSite = isCurrentReport ? getSiteAfterReport(site, report) : site;
+  // A report that supersedes the job's earlier one replaces it as the last visit, whichever closed first.
+  const visitedSite =
+    site.lastVisit?.reportId === job.reportId ? replaceLastVisit(site, report) : site;
+  const updatedSite = isCurrentReport ? getSiteAfterReport(visitedSite, report) : site;
   return {
     changes: {
       report: [report],
@@ -129,7 +132,10 @@ function amendReport(
       `Report ${storedReport.id} can change only while it awaits review, and never its outcome`,
     );
   }
-  const report = { ...visit.report, version: storedReport.version + 1 };
+  // The stored closedAt is already corrected, so a second assessment cannot find the wrong clock.
+  const clockFlags = storedReport.reviewFlags.filter((flag) => flag === "wrong_clock");
+  const reviewFlags = [...new Set([...visit.report.reviewFlags, ...clockFlags])];
+  const report = { ...visit.report, reviewFlags, version: storedReport.version + 1 };
   const updatedSite = getSiteAfterReport(revertMeterState(site, report.id), report);
   return {
     changes: { report: [report], site: reviseSite(site, updatedSite, context) },

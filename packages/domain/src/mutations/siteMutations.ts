@@ -2,6 +2,7 @@ import { CodedError } from "../protocol/errors";
 import type { Reading } from "../records/reading";
 import type { Site, SiteFields } from "../records/site";
 import { mergeFields } from "../rules/fieldConflicts";
+import type { PreviousValues } from "../rules/fieldConflicts";
 import { validateReadings } from "../rules/reportValidation";
 import { hasCoordinates } from "../values/coordinates";
 import { getRequiredField } from "./context";
@@ -61,6 +62,22 @@ function getChangedFields(
   return fields;
 }
 
+/** Returns the values that `site` must still hold for `fields` to apply. */
+function getPreviousValues(
+  mutation: MutationOf<"site">,
+  fields: Partial<SiteFields>,
+  site: Site,
+): PreviousValues {
+  const { lastReading, ...previousValues } = mutation.previousValues ?? {};
+  if (typeof lastReading === "number" || lastReading === null) {
+    previousValues.lastReadings ??= replaceFirstValue(site.lastReadings, lastReading);
+  }
+  // "Meter is here" replaces any approximate pin, also one that its author has not seen.
+  return fields.precision === "exact" && site.precision === "approximate"
+    ? { ...previousValues, lat: site.lat, lng: site.lng, precision: site.precision }
+    : previousValues;
+}
+
 function assertFieldsValid(fields: Partial<SiteFields>): void {
   const { lat = null, lng = null, precision, lastReadings = [] } = fields;
   if (precision === "exact" && !hasCoordinates({ lat, lng })) {
@@ -85,11 +102,7 @@ export function upsertSite(
     return { changes: { site: [newSite] }, conflicts: [] };
   }
 
-  // "Meter is here" replaces any approximate pin, also one that its author has not seen.
-  const previousValues =
-    fields.precision === "exact" && site.precision === "approximate"
-      ? { ...mutation.previousValues, lat: site.lat, lng: site.lng, precision: site.precision }
-      : mutation.previousValues;
+  const previousValues = getPreviousValues(mutation, fields, site);
   const { acceptedFields, fieldConflicts } = mergeFields<SiteFields>(site, fields, previousValues);
 
   const updatedSite = { ...site, ...acceptedFields };

@@ -2,6 +2,7 @@ import { MAX_REGISTER_COUNT } from "../limits";
 import type { Reading } from "../records/reading";
 import type { Report } from "../records/report";
 import type { MeterState, Site } from "../records/site";
+import { hasValues } from "./fieldConflicts";
 import { compareReadings } from "./readings";
 import { compareSerials } from "./serialMatch";
 
@@ -39,26 +40,23 @@ function getReportedMeterState(site: Site, report: Report): MeterState {
 function adoptMeterState(site: Site, report: Report): Site {
   const { meterSerial, lastReadings, lastReadingAt } = site;
   const hasNewerValues = lastReadingAt !== null && lastReadingAt > getVisitTime(report);
-  if (report.outcome !== "done" || hasNewerValues) {
+  const reportedState = getReportedMeterState(site, report);
+  if (report.outcome !== "done" || hasNewerValues || hasValues(site, reportedState)) {
     return site;
   }
   return {
     ...site,
-    ...getReportedMeterState(site, report),
+    ...reportedState,
     meterRollback: { reportId: report.id, meterSerial, lastReadings, lastReadingAt },
   };
 }
 
-function recordVisit(site: Site, report: Report): Site {
-  const closedAt = getVisitTime(report);
-  if (site.lastVisit && site.lastVisit.closedAt > closedAt) {
-    return site;
-  }
+export function replaceLastVisit(site: Site, report: Report): Site {
   return {
     ...site,
     lastVisit: {
       reportId: report.id,
-      closedAt,
+      closedAt: getVisitTime(report),
       outcome: report.outcome,
       noAccessReason: report.noAccessReason,
       accessHint: report.accessHint ?? site.lastVisit?.accessHint ?? null,
@@ -69,7 +67,8 @@ function recordVisit(site: Site, report: Report): Site {
 
 /** Updates `site` for its job's current report. Values of a mismatched meter wait for approval. */
 export function getSiteAfterReport(site: Site, report: Report): Site {
-  const visitedSite = recordVisit(site, report);
+  const hasLaterVisit = site.lastVisit !== null && site.lastVisit.closedAt > getVisitTime(report);
+  const visitedSite = hasLaterVisit ? site : replaceLastVisit(site, report);
   const isOtherMeter =
     report.reviewFlags.includes("serial_mismatch") ||
     compareSerials(report.scannedSerial, site.meterSerial) === "mismatch";

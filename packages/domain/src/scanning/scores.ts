@@ -12,7 +12,9 @@ export const SCORES = {
   afterSerialLabel: 6,
   dinFormat: 7,
   typicalLength: 1,
-  mostlyDigits: 2,
+  manyDigits: 2,
+  /** Multiplied by the share of characters that are digits. */
+  digitShare: 1,
   productCode: -2,
   alternativeGrouping: -3,
   likeDialReading: -4,
@@ -21,7 +23,7 @@ export const SCORES = {
 };
 
 /** DIN 43863-5: medium, maker, production block, and eight digits. */
-const DIN_PATTERN = /^\d[A-Z]{3}[0-9A-F]{2}\d{8}$/;
+export const DIN_PATTERN = /^\d[A-Z]{3}[0-9A-F]{2}\d{8}$/;
 const MIN_TYPICAL_LENGTH = 8;
 const MAX_TYPICAL_LENGTH = 16;
 const MIN_TYPICAL_DIGIT_COUNT = 6;
@@ -37,6 +39,7 @@ export function scoreShape(text: string): number {
   return (
     (DIN_PATTERN.test(text) ? SCORES.dinFormat : 0) +
     (hasTypicalLength ? SCORES.typicalLength : 0) +
-    (digitCount >= MIN_TYPICAL_DIGIT_COUNT ? SCORES.mostlyDigits : 0)
+    (digitCount >= MIN_TYPICAL_DIGIT_COUNT ? SCORES.manyDigits : 0) +
+    (digitCount / text.length) * SCORES.digitShare
   );
 }

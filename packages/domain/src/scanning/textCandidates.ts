@@ -3,7 +3,7 @@ import {
   SERIAL_LABEL_PATTERN,
   UNIT_LINE_PATTERN,
 } from "./faceplatePatterns";
-import { SCORES, scoreShape } from "./scores";
+import { DIN_PATTERN, SCORES, scoreShape } from "./scores";
 import type { ScoredText } from "./scores";
 import { MAX_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";
 
@@ -12,6 +12,7 @@ const TOKEN_PATTERN = /\d+[.,]\d+|[A-ZÀ-Ž0-9]+(?:-[A-ZÀ-Ž0-9]+)*|\S/g;
 /** A serial's printed group has a digit, or at most three letters. */
 const GROUP_PATTERN = /^(?:[A-Z-]*\d[A-Z0-9-]*|[A-Z]{1,3})$/;
 const YEAR_PATTERN = /^(?:19[5-9]|20[0-4])\d$/;
+const COMPLETE_NUMBER_PATTERN = /\d{8}/;
 const SEPARATOR = " | ";
 
 function splitTokens(text: string): string[] {
@@ -38,6 +39,15 @@ function selectSerialGroups(groups: string[]): string[] {
   return groups.slice(isSerialPart.indexOf(true), isSerialPart.lastIndexOf(true) + 1);
 }
 
+/** Joins `groups`, unless one is a complete number or several could each be a serial. */
+function joinGroups(groups: string[]): string[] {
+  const joinedText = groups.join("");
+  const longGroups = groups.filter(hasSerialFormat);
+  const areSeparate =
+    longGroups.length > 1 || longGroups.some((group) => COMPLETE_NUMBER_PATTERN.test(group));
+  return areSeparate && !DIN_PATTERN.test(joinedText) ? longGroups : [joinedText];
+}
+
 /** A dial shows leading zeros, or one digit per wheel, or has its unit on the next line. */
 function isLikeDialReading(groups: string[], isBeforeUnit: boolean): boolean {
   const digits = groups.join("").replace(/O/g, "0");
@@ -55,10 +65,8 @@ function scoreGroups(
     : 0;
   const contextScore = context.isLabelled ? SCORES.afterSerialLabel : dialScore;
 
-  // Two groups that could each be a serial are more likely two numbers than one.
-  const longGroups = groups.filter(hasSerialFormat);
-  const preferredTexts = longGroups.length > 1 ? longGroups : [serialGroups.join("")];
-  return [...preferredTexts, groups.join(""), ...longGroups].map((text) => ({
+  const preferredTexts = joinGroups(serialGroups);
+  return [...preferredTexts, groups.join(""), ...groups.filter(hasSerialFormat)].map((text) => ({
     text,
     score:
       scoreShape(text) +

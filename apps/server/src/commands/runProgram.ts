@@ -1,0 +1,14 @@
+function describeError(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return error.errors.map(describeError).join("; ");
+  }
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs an entry point. A failure prints one line and exits with status 1. */
+export function runProgram(program: () => Promise<void>): void {
+  program().catch((error: unknown) => {
+    console.error(`Error: ${describeError(error)}`);
+    process.exit(1);
+  });
+}

@@ -1,0 +1,34 @@
+import type { Pool, PoolClient } from "pg";
+
+type TransactionBody<Result> = (client: PoolClient) => Promise<Result>;
+
+async function runInTransaction<Result>(
+  pool: Pool,
+  beginStatement: string,
+  body: TransactionBody<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query(beginStatement);
+    const result = await body(client);
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK").catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+export function runTransaction<Result>(pool: Pool, body: TransactionBody<Result>): Promise<Result> {
+  return runInTransaction(pool, "BEGIN", body);
+}
+
+/** Runs queries that all see the database at one instant. */
+export function readSnapshot<Result>(pool: Pool, body: TransactionBody<Result>): Promise<Result> {
+  return runInTransaction(pool, "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", body);
+}

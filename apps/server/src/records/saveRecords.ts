@@ -1,0 +1,102 @@
+import { hasAssignment } from "@meterway/domain";
+import type { Contract, Crew, Job, RecordLists, Site, User } from "@meterway/domain";
+import type { CompanyWrite } from "./runCompanyWrite";
+import {
+  contractsTable,
+  crewsTable,
+  jobsTable,
+  reportsTable,
+  sitesTable,
+  usersTable,
+} from "./tables";
+
+/** Makes the next pull send these jobs again, with their site, reports and media. */
+export async function markJobsChanged(
+  write: CompanyWrite,
+  column: "id" | "site_id",
+  ids: string[],
+): Promise<void> {
+  if (ids.length > 0) {
+    await write.client.query(
+      `UPDATE jobs SET change_seq = $2
+       WHERE company_id = $1 AND ${column} = ANY($3) AND change_seq <> $2`,
+      [write.companyId, write.changeSeq, ids],
+    );
+  }
+}
+
+async function saveUsers(write: CompanyWrite, users: User[] = []): Promise<void> {
+  if (users.length === 0) {
+    return;
+  }
+  await usersTable.upsertRows(write, users);
+  await write.client.query(
+    `UPDATE users SET disabled_at = CASE WHEN NOT active THEN coalesce(disabled_at, $3) END
+     WHERE company_id = $1 AND change_seq = $2`,
+    [write.companyId, write.changeSeq, write.now],
+  );
+}
+
+async function saveCrews(write: CompanyWrite, crews: Crew[] = []): Promise<void> {
+  if (crews.length === 0) {
+    return;
+  }
+  await crewsTable.upsertRows(write, crews);
+  await write.client.query(
+    `INSERT INTO crew_membership_history (company_id, crew_id, user_id)
+     SELECT company_id, id, unnest(member_ids) FROM crews WHERE company_id = $1 AND change_seq = $2
+     ON CONFLICT DO NOTHING`,
+    [write.companyId, write.changeSeq],
+  );
+}
+
+/** Closing or reopening a contract moves its unapproved jobs out of or into the office's scope. */
+async function saveContracts(write: CompanyWrite, contracts: Contract[] = []): Promise<void> {
+  if (contracts.length === 0) {
+    return;
+  }
+  await write.client.query(
+    `UPDATE jobs SET change_seq = $2
+     WHERE company_id = $1 AND status <> 'approved' AND contract_id = ANY(ARRAY(
+       SELECT id FROM contracts JOIN json_to_recordset($3) AS updated(id uuid, status text) USING (id)
+       WHERE company_id = $1 AND contracts.status <> updated.status
+     ))`,
+    [write.companyId, write.changeSeq, JSON.stringify(contracts)],
+  );
+  await contractsTable.upsertRows(write, contracts);
+}
+
+async function saveJobs(write: CompanyWrite, jobs: Job[] = []): Promise<void> {
+  await jobsTable.upsertRows(write, jobs);
+  if (jobs.some(hasAssignment)) {
+    await write.client.query(
+      `INSERT INTO job_assignment_history (company_id, job_id, crew_or_user_id)
+       SELECT company_id, id, crew_or_user_id
+       FROM jobs, unnest(ARRAY[crew_id, assignee_id]) AS crew_or_user_id
+       WHERE company_id = $1 AND change_seq = $2 AND crew_or_user_id IS NOT NULL
+       ON CONFLICT DO NOTHING`,
+      [write.companyId, write.changeSeq],
+    );
+  }
+}
+
+function listEditedSiteIds(sites: Site[] = []): string[] {
+  return sites.filter(({ version }) => version > 1).map(({ id }) => id);
+}
+
+function listUnchangedJobIds({ job: jobs = [], report: reports = [] }: RecordLists): string[] {
+  const changedJobIds = new Set(jobs.map(({ id }) => id));
+  return reports.map(({ jobId }) => jobId).filter((jobId) => !changedJobIds.has(jobId));
+}
+
+/** Stores `records`, each id at most once, with the history and job changes that follow from them. */
+export async function saveRecords(write: CompanyWrite, records: RecordLists): Promise<void> {
+  await saveUsers(write, records.user);
+  await saveCrews(write, records.crew);
+  await saveContracts(write, records.contract);
+  await sitesTable.upsertRows(write, records.site);
+  await saveJobs(write, records.job);
+  await reportsTable.upsertRows(write, records.report);
+  await markJobsChanged(write, "site_id", listEditedSiteIds(records.site));
+  await markJobsChanged(write, "id", listUnchangedJobIds(records));
+}

@@ -1,0 +1,68 @@
+import { createSecretKey } from "node:crypto";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { RequestListener } from "node:http";
+import type { AddressInfo } from "node:net";
+import { pino } from "pino";
+import type { Logger } from "pino";
+import type { ServerConfig } from "./config";
+import type { ServerContext } from "./context";
+import { createApp } from "./createApp";
+import { migrateDatabase } from "./db/migrateDatabase";
+import { createPool } from "./db/pool";
+import { scheduleHousekeeping } from "./housekeeping/scheduleHousekeeping";
+import { createRealtime } from "./realtime/createRealtime";
+import { registerSocketHandlers } from "./realtime/socketHandlers";
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+export interface ServerDependencies {
+  logger: Logger;
+  getNow: () => Date;
+  createRequestListener: (context: ServerContext) => RequestListener;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Lets running requests finish, for at most `SHUTDOWN_TIMEOUT_MS`, then closes every connection. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then listens. */
+export async function startServer(
+  config: ServerConfig,
+  {
+    logger = pino({ level: config.logLevel }),
+    getNow = () => new Date(),
+    createRequestListener = createApp,
+  }: Partial<ServerDependencies> = {},
+): Promise<RunningServer> {
+  const pool = createPool(config.databaseUrl, logger);
+  await migrateDatabase(pool, logger);
+
+  const realtime = createRealtime({ pool, getNow }, config.databaseUrl, logger);
+  const signingKey = createSecretKey(config.tokenSecret, "utf8");
+  const context: ServerContext = { config, logger, pool, getNow, realtime, signingKey };
+
+  const httpServer = createServer(createRequestListener(context));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  registerSocketHandlers(context);
+  realtime.socketServer.attach(httpServer);
+  await once(httpServer.listen(config.port, config.host), "listening");
+  const cancelHousekeeping = scheduleHousekeeping(context);
+
+  async function stop(): Promise<void> {
+    cancelHousekeeping();
+    const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // Socket.IO closes the HTTP server too.
+    await realtime.close();
+    clearTimeout(timeout);
+    await pool.end();
+  }
+
+  return { context, port: (httpServer.address() as AddressInfo).port, stop };
+}

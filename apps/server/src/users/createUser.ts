@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import { CodedError } from "@meterway/domain";
+import type { NewUserRequest, TemporaryPasswordResponse, User } from "@meterway/domain";
+import { findAccountByEmail, saveAccount } from "../auth/credentialQueries";
+import { generateTemporaryPassword } from "../auth/passwords";
+import type { TemporaryPassword } from "../auth/passwords";
+import type { DatabaseContext } from "../context";
+import { runCompanyWrite } from "../records/runCompanyWrite";
+import type { CompanyWrite } from "../records/runCompanyWrite";
+
+export async function insertUser(
+  write: CompanyWrite,
+  fields: NewUserRequest,
+  { password, passwordHash }: TemporaryPassword,
+): Promise<TemporaryPasswordResponse> {
+  if (await findAccountByEmail(write.client, fields.email)) {
+    throw new CodedError("duplicate_email", `Email ${fields.email} is already in use`);
+  }
+  const id = randomUUID();
+  const user: User = {
+    ...fields,
+    id,
+    companyId: write.companyId,
+    version: 1,
+    authSubject: id,
+    active: true,
+    crewIds: [],
+    hasTemporaryPassword: true,
+  };
+  await saveAccount(write, user, passwordHash);
+  return { user, temporaryPassword: password };
+}
+
+export async function createUser(
+  context: DatabaseContext,
+  companyId: string,
+  fields: NewUserRequest,
+): Promise<TemporaryPasswordResponse> {
+  const temporaryPassword = await generateTemporaryPassword();
+  return runCompanyWrite(context, companyId, (write) =>
+    insertUser(write, fields, temporaryPassword),
+  );
+}

@@ -1,1 +1,14 @@
-export {};
+export * from "./address";
+export * from "./bulkChanges";
+export {
+  buildJobEditMutations,
+  buildMoveToIndexMutations,
+  buildOrderMutations,
+  getNextOrder,
+} from "./orderMutations";
+export * from "./planAutomatically";
+export { createJobMatcher, createSiteMatcher, normalizeSearchText } from "./search";
+export { MAX_ROUTE_JOB_COUNT, shortenRoute } from "./shortenRoute";
+export type { ShortenedRoute } from "./shortenRoute";
+export { sortByKey } from "./sorting";
+export * from "./workday";

@@ -1,0 +1,45 @@
+import type { CalendarDate } from "@meterway/domain";
+import { useState, type ReactElement } from "react";
+import { useFormatters } from "../../format";
+import { DateSheet, type DateSheetProps } from "../sheets/DateSheet";
+import { PickerField, type PickerAppearanceProps } from "./PickerField";
+
+type CalendarProps = Pick<DateSheetProps, "value" | "today" | "minDate" | "maxDate" | "onClear">;
+
+interface DateFieldProps extends PickerAppearanceProps, CalendarProps {
+  onChange: (date: CalendarDate) => void;
+}
+
+export function DateField({
+  value,
+  today,
+  minDate,
+  maxDate,
+  onChange,
+  onClear,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const { formatDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        icon="event"
+        {...fieldProps}
+        valueText={value ? formatDate(value) : undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      <DateSheet
+        visible={isOpen}
+        title={fieldProps.label}
+        value={value}
+        today={today}
+        minDate={minDate}
+        maxDate={maxDate}
+        onSelect={onChange}
+        onClear={onClear}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

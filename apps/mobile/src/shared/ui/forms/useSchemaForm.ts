@@ -1,0 +1,17 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { translateIssue } from "./translateIssue";
+
+/** `useForm` validated by `schema`, with translated errors. A message set in the schema wins. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  const { t } = useTranslation();
+  return useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: (issue) => translateIssue(issue, t) }),
+  });
+}

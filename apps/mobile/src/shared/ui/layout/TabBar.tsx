@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, sizes, spacing, useAppTheme } from "../../theme";
+import { TabBarItem } from "./TabBarItem";
+import { useKeyboardVisible } from "./useKeyboardVisible";
+
+/** Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads `title`, `tabBarIcon` and `tabBarBadge`. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const { colors, shadows } = useAppTheme();
+  const isKeyboardVisible = useKeyboardVisible();
+
+  function selectTab(route: (typeof state.routes)[number]): void {
+    const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <View
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, spacing.md), backgroundColor: colors.background },
+      ]}
+    >
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: colors.surface, boxShadow: shadows.card }]}
+      >
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          return (
+            <TabBarItem
+              key={route.key}
+              label={options?.title ?? route.name}
+              renderIcon={options?.tabBarIcon}
+              badge={options?.tabBarBadge}
+              selected={index === state.index}
+              onPress={() => selectTab(route)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: "center", paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  bar: {
+    flexDirection: "row",
+    width: "100%",
+    maxWidth: sizes.maxSheetWidth,
+    padding: 6,
+    borderRadius: radius.bar,
+  },
+});

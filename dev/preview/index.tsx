@@ -1,0 +1,22 @@
+import "@expo/metro-runtime";
+import "./preview.css";
+import { registerRootComponent } from "expo";
+import { App } from "../../apps/mobile/src/app/App";
+import { createAppRuntime } from "../../apps/mobile/src/sync/createAppRuntime";
+import { TOWN_CENTER } from "../standins/map/viewport";
+import { DEFAULT_METER } from "../standins/meterFaceplate";
+import { parseConditions } from "./conditions";
+import { createPreviewServices } from "./services/createPreviewServices";
+
+async function startPreview(): Promise<void> {
+  const services = await createPreviewServices({
+    conditions: parseConditions(window.location.search),
+    getMeter: () => DEFAULT_METER,
+    getPosition: () => TOWN_CENTER,
+    onTrackedFix: (fix) => void runtime.reportLocationFixes([fix]),
+  });
+  const runtime = createAppRuntime(services);
+  registerRootComponent(() => <App services={services} runtime={runtime} />);
+}
+
+void startPreview();

@@ -1,0 +1,67 @@
+import { MIN_FREE_STORAGE_BYTES } from "@meterway/domain";
+import type { Coordinates } from "@meterway/domain";
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { getServerUrl } from "../../../apps/mobile/src/platform/getServerUrl";
+import type { LocationFix } from "../../../apps/mobile/src/platform/location/LocationProvider";
+import type { Services } from "../../../apps/mobile/src/platform/Services";
+import { createServerTransport } from "../../../apps/mobile/src/platform/transport/createServerTransport";
+import { DrawnMapView } from "../../standins/map/DrawnMapView";
+import type { Meter } from "../../standins/meterFaceplate";
+import type { DeviceConditions } from "../conditions";
+import { announcedLinks, createFileInputPicker, downloadShareSheet } from "./browserDialogs";
+import {
+  browserConnectivity,
+  browserDevice,
+  browserLifecycle,
+  browserSecretStore,
+} from "./browserEnvironment";
+import { loadBrowserFileStore } from "./browserFileStore";
+import { createBrowserImageEditor } from "./browserImageEditor";
+import { createFaceplateCamera } from "./faceplateCamera";
+import { createOfflineTransport } from "./offlineTransport";
+import { createSimulatedLocation } from "./simulatedLocation";
+
+interface PreviewOptions {
+  conditions: DeviceConditions;
+  getMeter: () => Meter;
+  getPosition: () => Coordinates;
+  /** Takes the place of the background location task. */
+  onTrackedFix: (fix: LocationFix) => void;
+}
+
+export async function createPreviewServices({
+  conditions,
+  getMeter,
+  getPosition,
+  onTrackedFix,
+}: PreviewOptions): Promise<Services> {
+  const freeByteCount = MIN_FREE_STORAGE_BYTES * (conditions.isStorageLow ? 0.6 : 100);
+  const files = await loadBrowserFileStore(freeByteCount);
+  const imageEditor = createBrowserImageEditor(files);
+  const createTransport = conditions.isOffline ? createOfflineTransport : createServerTransport;
+
+  return {
+    ...createFaceplateCamera(conditions, imageEditor, getMeter),
+    backgroundScheduler: {
+      registerSyncTask: () => Promise.resolve(),
+      unregisterSyncTask: () => Promise.resolve(),
+    },
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    connectivity: browserConnectivity,
+    device: browserDevice,
+    documentPicker: createFileInputPicker(files),
+    files,
+    haptics: { playFeedback: () => undefined },
+    imageEditor,
+    lifecycle: browserLifecycle,
+    links: announcedLinks,
+    location: createSimulatedLocation(conditions, getPosition, onTrackedFix),
+    map: { isAvailable: conditions.isMapAvailable, View: DrawnMapView },
+    secrets: browserSecretStore,
+    shareSheet: downloadShareSheet,
+    splashScreen: { hide: () => undefined },
+    // In a browser, the library keeps each database in IndexedDB.
+    storage: { openDatabase: createAsyncStorage },
+    transport: createTransport(getServerUrl()),
+  };
+}

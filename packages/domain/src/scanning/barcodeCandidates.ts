@@ -1,7 +1,7 @@
 import { normalizeSerial } from "../rules/serialMatch";
 import { SCORES, scoreShape } from "./scores";
 import type { ScoredText } from "./scores";
-import { hasSerialFormat } from "./serialFormat";
+import { findDinSerial, hasSerialFormat } from "./serialFormat";
 
 /** Two characters of test setup, the maker's letter, a zero-padded serial, and five for the utility. */
 const AEP_PATTERN = /^[A-Z0-9]{2}[A-Z](\d{9})[A-Z0-9 ]{5}$/;
@@ -20,11 +20,12 @@ function listAepSerials(paddedSerial: string): ScoredText[] {
     .map((text, index, texts) => ({
       text,
       score: SCORES.namedInBarcode + scoreShape(text),
-      isFragment: index < texts.length - 1,
+      isMatchOnly: index < texts.length - 1,
     }));
 }
 
-function scoreField(text: string): ScoredText {
+function scoreField(field: string): ScoredText {
+  const text = findDinSerial(field) ?? field;
   const contextScore = PRODUCT_CODE_PATTERN.test(text) ? SCORES.productCode : SCORES.plainBarcode;
   return { text, score: scoreShape(text) + contextScore };
 }
@@ -32,13 +33,17 @@ function scoreField(text: string): ScoredText {
 function scorePayload(payload: string): ScoredText[] {
   const paddedSerial = AEP_PATTERN.exec(payload)?.[1];
   const namedSerial = NAMED_SERIAL_PATTERN.exec(payload)?.[1];
-  const fields = payload.replace(URL_ORIGIN_PATTERN, "").split(/[^A-Z0-9 -]+/);
+  const fields = payload
+    .replace(URL_ORIGIN_PATTERN, "")
+    .split(/[^A-Z0-9 -]+/)
+    .map(normalizeSerial);
   return [
     ...(paddedSerial ? listAepSerials(paddedSerial) : []),
     ...(namedSerial
       ? [{ text: namedSerial, score: scoreShape(namedSerial) + SCORES.namedInBarcode }]
       : []),
-    ...fields.map(normalizeSerial).map(scoreField),
+    ...fields.map(scoreField),
+    ...fields.map((text) => ({ text, score: SCORES.otherMarking, isMatchOnly: true })),
   ];
 }
 

@@ -2,7 +2,7 @@
 
 /** "Serial No.", "S/N", "Nr.", "Zählernummer", "Matricola", "N°" and the like. */
 export const SERIAL_LABEL_PATTERN =
-  /(?:\b(?:SERIAL|S[EÉ]RIE|MATRICOLA|MATR|NUMBER|S\/N)(?![A-Z])|(?:^|\s)(?:SN|NO)(?![A-Z0-9-])|\bNR(?![A-Z0-9-])|NR\.|NUMMER|\bN[°º.])[\s.:#]*/;
+  /(?:\b(?:SERIAL|S[EÉ]RIE|SERIEN?NR|MATRICOLA|MATR|NUMBER|S\/N)(?![A-Z])|(?:^|\s)(?:SN|NO)(?![A-Z0-9-])|\bNR(?![A-Z0-9-])|NR\.|NUMMER|\bN[°º.])[\s.:#]*/;
 
 /** A dial's unit, on a line of its own. */
 export const UNIT_LINE_PATTERN = /^(?:M[3³]|[KM]WH|GJ|FT[3³]|GALLONS)$/;
@@ -20,7 +20,7 @@ export const OTHER_MARKING_PATTERNS = [
   // Ratings that start with their symbol: Q3 2,5, Qmax 6, DN20, PN 16, Cl. 1.
   /\b(?:Q[1-4NPIST]|[QP]M(?:AX|IN)|DN|PN|MAP|CL|KH|IP)[\s.:=]*\d{1,3}(?:[.,]\d+)?\b/g,
   // Ratings and readings that end with their unit: 3200 imp/kWh, 50 Hz, 004523,7 m³.
-  /(?:^|\s)\d[\d.,]* ?(?:IMP\S*|HZ|M?BAR|D?M[3³]\S*|[KM]WH|GJ|FT[3³]|GALLONS|°C)(?=\s|$)/g,
+  /(?:^|\s)\d[\d.,]* ?(?:IMP\S*|HZ|M?BAR|D?M[3³](?:\/H)?|[KM]WH|GJ|FT[3³]|GALLONS|°C)(?=\s|$)/g,
   // Voltages and currents: 230 V, 3x230/400V, 0,25-5(60)A.
   /(?:^|\s)\d{1,3}(?:[X.,/(-]\d{1,3})*\)? ?[VA](?=\s|$)/g,
   // The conformity mark with its year and notified body: CE M19 0102.

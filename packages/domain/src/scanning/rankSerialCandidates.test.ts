@@ -33,6 +33,7 @@ describe("recognized text", () => {
     "Baujahr 2019",
     "104523 m³",
     "0045231",
+    "Urgence gaz 0 800 47 33 33",
     "1 0 4 5 2 3",
   ])("ranks the serial before %j", (line) => {
     expect(listSerials({ lines: [line, "601399"] })[0]).toBe("601399");
@@ -47,6 +48,10 @@ describe("recognized text", () => {
 
   it("does not count hyphens towards the maximum length", () => {
     expect(listSerials({ lines: ["1234567890-1234567890"] })).toEqual(["1234567890-1234567890"]);
+  });
+
+  it("prefers a coded number to bare digits, which may be the dial", () => {
+    expect(listSerials({ lines: ["36888001", "18M367911"] })[0]).toBe("18M367911");
   });
 
   it("applies a label to the next line", () => {

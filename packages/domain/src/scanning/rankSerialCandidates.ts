@@ -74,7 +74,7 @@ export function rankSerialCandidates(input: ScanInput): SerialCandidate[] {
   const matches = findMatches(scoredTexts, input);
   const unmatchedTexts = [
     ...matches.flatMap(({ lookAlike }) => lookAlike?.textAsRead ?? []),
-    ...scoredTexts.filter(({ isFragment }) => !isFragment).map(({ text }) => text),
+    ...scoredTexts.filter(({ isMatchOnly }) => !isMatchOnly).map(({ text }) => text),
   ];
   const candidates = [
     ...matches,

@@ -1,9 +1,11 @@
+import { findDinSerial } from "./serialFormat";
+
 /** Text from a frame that may be a serial. Only the order of scores has a meaning. */
 export interface ScoredText {
   text: string;
   score: number;
-  /** A part of a longer number. It is offered only if it matches an expected or known serial. */
-  isFragment?: boolean;
+  /** Another way to delimit the text. It is offered only if it matches an expected or known serial. */
+  isMatchOnly?: boolean;
 }
 
 export const SCORES = {
@@ -11,19 +13,20 @@ export const SCORES = {
   plainBarcode: 5,
   afterSerialLabel: 6,
   dinFormat: 7,
+  codedNumber: 1,
   typicalLength: 1,
   manyDigits: 2,
   /** Multiplied by the share of characters that are digits. */
   digitShare: 1,
   productCode: -2,
   alternativeGrouping: -3,
-  likeDialReading: -4,
+  dialOrPhoneNumber: -4,
   otherMarking: -10,
   word: -20,
 };
 
-/** DIN 43863-5: medium, maker, production block, and eight digits. */
-export const DIN_PATTERN = /^\d[A-Z]{3}[0-9A-F]{2}\d{8}$/;
+/** A short code before a running number, as in "18M367911". No dial reads so, even with look-alikes. */
+const CODED_NUMBER_PATTERN = /^\w{0,3}[^\dOISBZ-]\w?\d{6,}$/;
 const MIN_TYPICAL_LENGTH = 8;
 const MAX_TYPICAL_LENGTH = 16;
 const MIN_TYPICAL_DIGIT_COUNT = 6;
@@ -37,7 +40,8 @@ export function scoreShape(text: string): number {
   }
   const hasTypicalLength = text.length >= MIN_TYPICAL_LENGTH && text.length <= MAX_TYPICAL_LENGTH;
   return (
-    (DIN_PATTERN.test(text) ? SCORES.dinFormat : 0) +
+    (findDinSerial(text) === text ? SCORES.dinFormat : 0) +
+    (CODED_NUMBER_PATTERN.test(text) ? SCORES.codedNumber : 0) +
     (hasTypicalLength ? SCORES.typicalLength : 0) +
     (digitCount >= MIN_TYPICAL_DIGIT_COUNT ? SCORES.manyDigits : 0) +
     (digitCount / text.length) * SCORES.digitShare

@@ -2,6 +2,8 @@ export const MIN_SERIAL_LENGTH = 6;
 export const MAX_SERIAL_LENGTH = 20;
 
 const SERIAL_PATTERN = /^[A-Z0-9]+(-[A-Z0-9]+)*$/i;
+/** DIN 43863-5: medium, maker, production block, and eight digits. */
+const DIN_SERIAL_PATTERN = /\d[A-Z]{3}[0-9A-F]{2}\d{8}(?!\d)/;
 const LOOK_ALIKE_DIGITS: Record<string, string> = { O: "0", I: "1", S: "5", B: "8", Z: "2" };
 
 /** Hyphens stay in a serial but do not count towards its length. */
@@ -12,6 +14,10 @@ export function getSerialLength(serial: string): number {
 export function hasSerialFormat(text: string): boolean {
   const length = getSerialLength(text);
   return length >= MIN_SERIAL_LENGTH && length <= MAX_SERIAL_LENGTH && SERIAL_PATTERN.test(text);
+}
+
+export function findDinSerial(text: string): string | undefined {
+  return DIN_SERIAL_PATTERN.exec(text)?.[0];
 }
 
 /** Normalized serials that differ only in look-alike characters and hyphens have the same key. */

@@ -3,16 +3,17 @@ import {
   SERIAL_LABEL_PATTERN,
   UNIT_LINE_PATTERN,
 } from "./faceplatePatterns";
-import { DIN_PATTERN, SCORES, scoreShape } from "./scores";
+import { SCORES, scoreShape } from "./scores";
 import type { ScoredText } from "./scores";
-import { MAX_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";
+import { MAX_SERIAL_LENGTH, findDinSerial, hasSerialFormat } from "./serialFormat";
 
 /** Splits a line into words, decimal numbers, printed groups and single symbols. */
 const TOKEN_PATTERN = /\d+[.,]\d+|[A-ZÀ-Ž0-9]+(?:-[A-ZÀ-Ž0-9]+)*|\S/g;
 /** A serial's printed group has a digit, or at most three letters. */
 const GROUP_PATTERN = /^(?:[A-Z-]*\d[A-Z0-9-]*|[A-Z]{1,3})$/;
 const YEAR_PATTERN = /^(?:19[5-9]|20[0-4])\d$/;
-const COMPLETE_NUMBER_PATTERN = /\d{8}/;
+const COMPLETE_NUMBER_PATTERN = /\d{8}|\w{3}\d{6}/;
+const REGULAR_GROUP_LENGTH = 4;
 const SEPARATOR = " | ";
 
 function splitTokens(text: string): string[] {
@@ -42,17 +43,25 @@ function selectSerialGroups(groups: string[]): string[] {
 /** Joins `groups`, unless one is a complete number or several could each be a serial. */
 function joinGroups(groups: string[]): string[] {
   const joinedText = groups.join("");
+  const dinSerial = findDinSerial(joinedText);
+  if (dinSerial) {
+    return [dinSerial];
+  }
+  // Groups of four that lost one space, as in "E0035 74401007 2851".
+  const isRegular =
+    groups.length > 2 &&
+    groups.slice(1).every((group) => group.length % REGULAR_GROUP_LENGTH === 0);
   const longGroups = groups.filter(hasSerialFormat);
   const areSeparate =
     longGroups.length > 1 || longGroups.some((group) => COMPLETE_NUMBER_PATTERN.test(group));
-  return areSeparate && !DIN_PATTERN.test(joinedText) ? longGroups : [joinedText];
+  return areSeparate && !isRegular ? longGroups : [joinedText];
 }
 
-/** A dial shows leading zeros, or one digit per wheel, or has its unit on the next line. */
-function isLikeDialReading(groups: string[], isBeforeUnit: boolean): boolean {
+/** Both start with 0. A dial may also show one digit per wheel, or its unit on the next line. */
+function isLikeDialOrPhoneNumber(groups: string[], isBeforeUnit: boolean): boolean {
   const digits = groups.join("").replace(/O/g, "0");
   const hasSeparateDigits = groups.every((group) => group.length === 1);
-  return /^\d{1,9}$/.test(digits) && (digits.startsWith("0") || hasSeparateDigits || isBeforeUnit);
+  return /^\d{1,11}$/.test(digits) && (digits.startsWith("0") || hasSeparateDigits || isBeforeUnit);
 }
 
 function scoreGroups(
@@ -60,8 +69,8 @@ function scoreGroups(
   context: { isLabelled: boolean; isBeforeUnit: boolean },
 ): ScoredText[] {
   const serialGroups = selectSerialGroups(groups);
-  const dialScore = isLikeDialReading(serialGroups, context.isBeforeUnit)
-    ? SCORES.likeDialReading
+  const dialScore = isLikeDialOrPhoneNumber(serialGroups, context.isBeforeUnit)
+    ? SCORES.dialOrPhoneNumber
     : 0;
   const contextScore = context.isLabelled ? SCORES.afterSerialLabel : dialScore;
 
@@ -110,7 +119,7 @@ function listFragments(lines: string[]): ScoredText[] {
     return nextTokens.map((_nextToken, index) => ({
       text: nextTokens.slice(0, index + 1).join(""),
       score: SCORES.otherMarking,
-      isFragment: true,
+      isMatchOnly: true,
     }));
   });
 }

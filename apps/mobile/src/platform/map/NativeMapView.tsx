@@ -1,8 +1,8 @@
-import { useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
-import type { MapPressEvent } from "react-native-maps";
+import type { MapPressEvent, Region } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { MARKER_COLORS } from "../../shared/map/mapColors";
@@ -29,15 +29,21 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const theme = useTheme();
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const [isReady, setIsReady] = useState(false);
+  const [targetRegion, setTargetRegion] = useState<Region | null>(null);
 
   useImperativeHandle(
     ref,
-    () => ({
-      animateToRegion: (region) =>
-        mapRef.current?.animateToRegion(toNativeRegion(region), durationMs),
-    }),
-    [durationMs],
+    () => ({ animateToRegion: (region) => setTargetRegion(toNativeRegion(region)) }),
+    [],
   );
+
+  // The native map drops a camera command that arrives before it is ready.
+  useEffect(() => {
+    if (isReady && targetRegion) {
+      mapRef.current?.animateToRegion(targetRegion, durationMs);
+    }
+  }, [isReady, targetRegion, durationMs]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // A press on a marker also reaches the map.
@@ -62,6 +68,7 @@ export function NativeMapView({
         moveOnMarkerPress={false}
         // Android's toolbar would navigate to the coordinates of an approximate pin.
         toolbarEnabled={false}
+        onMapReady={() => setIsReady(true)}
         onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region))}
         onPress={handlePress}
       >

@@ -1,4 +1,4 @@
-import type { JobStatus } from "@meterway/domain";
+import { fixedColors } from "../theme";
 
 export const LIGHT_BASE_MAP_COLORS = {
   land: "#e6ebe7",
@@ -22,21 +22,11 @@ export const DARK_BASE_MAP_COLORS: BaseMapColors = {
 
 /** Markers have a white outline, so one set of colours serves both base maps. */
 export const MARKER_COLORS = {
-  contrast: "#ffffff",
-  cluster: "#0f766e",
-  technician: "#0f172a",
+  contrast: fixedColors.onSolid,
+  cluster: fixedColors.brand,
+  technician: fixedColors.operatorMarker,
   staleTechnician: "#64748b",
   ownPosition: "#2563eb",
   selection: "#2dd4bf",
   accuracyCircle: "rgba(59, 110, 246, 0.16)",
-};
-
-export const PIN_COLORS: Record<JobStatus, string> = {
-  unassigned: "#526175",
-  planned: "#1d4ed8",
-  in_progress: "#b45309",
-  completed: "#15803d",
-  approved: "#0f766e",
-  failed: "#b91c1c",
-  reopened: "#6d28d9",
 };

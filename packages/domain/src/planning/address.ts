@@ -29,6 +29,7 @@ const FLAT =
     .source;
 /** A flat starts a part or follows a house number; "Via della Scala 4" names none. */
 const FLAT_PATTERN = new RegExp(`(^|\\d[a-z]?)(?:${FLAT})+`, "i");
+const TRAILING_FLAT_PATTERN = new RegExp(`(?:${FLAT})+$`, "i");
 const POSTCODE_PATTERN = /\S*\d\S*/g;
 
 const SUFFIX = " ?(?:bis|ter|quater)| ?[/-] ?[a-z\\d]{1,4}";
@@ -66,7 +67,7 @@ function parseStreetPart(part: string): Omit<ParsedAddress, "town"> | null {
     return null;
   }
   return {
-    street: street.trim(),
+    street: street.replace(TRAILING_FLAT_PATTERN, "").trim(),
     houseNumber: Number(digits),
     houseSuffix: compactText(suffix ?? ""),
   };

@@ -4,14 +4,17 @@ import type { PathNode } from "./localSearch";
 import { createSeededRandom } from "./random";
 import { selectSmallest, sortByKey } from "./sorting";
 
-/** Fixed points before the first and after the last stop. An absent one leaves that end open. */
-export interface PathEnds {
-  start?: Point | null;
-  end?: Point | null;
+export interface PathOptions {
+  /** A fixed point before the first stop. Without one, the path starts at any stop. */
+  start?: Point;
+  /** A fixed point after the last stop. Without one, the path ends at any stop. */
+  end?: Point;
+  /** More perturbations give a shorter path and take longer. */
+  perturbationCount?: number;
 }
 
 const NEIGHBOR_COUNT = 10;
-const MAX_PERTURBATION_COUNT = 150;
+const DEFAULT_PERTURBATION_COUNT = 100;
 const MAX_PERTURBED_RANGE_LENGTH = 30;
 
 function createNode(point: Point | null = null): PathNode {
@@ -55,7 +58,7 @@ function perturbPath(path: PathNode[], getRandom: () => number): PathNode[] {
  */
 export function optimizePath<Stop extends Point>(
   stops: readonly Stop[],
-  ends: PathEnds = {},
+  { perturbationCount = DEFAULT_PERTURBATION_COUNT, ...ends }: PathOptions = {},
 ): Stop[] {
   if (stops.length < 2) {
     return [...stops];
@@ -76,7 +79,7 @@ export function optimizePath<Stop extends Point>(
   improvePath(path, path);
 
   let best = { path: [...path], length: measurePath(path) };
-  for (let count = Math.min(stops.length, MAX_PERTURBATION_COUNT); count > 0; count--) {
+  for (let iteration = 0; iteration < perturbationCount; iteration++) {
     improvePath(path, perturbPath(path, getRandom));
     const length = measurePath(path);
     if (length < best.length - MIN_GAIN) {

@@ -9,6 +9,9 @@ import { MAX_ROUTE_JOB_COUNT, measureRouteM, orderRoute } from "./shortenRoute";
 import { getWorkdayKey, needsAssignment } from "./workday";
 import type { PlanningJob } from "./workday";
 
+/** Far fewer than for a single route, because one plan orders hundreds of days. */
+const PERTURBATION_COUNT_PER_DAY = 4;
+
 export const jobsPerDaySchema = z.int().min(1).max(MAX_ROUTE_JOB_COUNT);
 
 export interface AutomaticPlanRequest {
@@ -57,7 +60,10 @@ function allocateQuotas(days: DayDraft[], jobCount: number, jobsPerDay: number):
 /** A day that receives no job keeps its order. */
 function orderDay({ crewId, plannedDate, existing, added }: DayDraft): PlannedDay {
   const currentRoute = sortByPlannedOrder(existing);
-  const route = added.length > 0 ? orderRoute([...currentRoute, ...added]) : currentRoute;
+  const route =
+    added.length > 0
+      ? orderRoute([...currentRoute, ...added], PERTURBATION_COUNT_PER_DAY)
+      : currentRoute;
   return {
     crewId,
     plannedDate,
@@ -86,17 +92,15 @@ export function planAutomatically(request: AutomaticPlanRequest): AutomaticPlan 
     );
   }
   const crewIds = [...new Set(request.crewIds)];
-  const draftsByDate = [...new Set(request.dates)]
-    .sort()
-    .map((plannedDate) =>
-      crewIds.map((crewId): DayDraft => ({
-        crewId,
-        plannedDate,
-        existing: [],
-        added: [],
-        quota: 0,
-      })),
-    );
+  const draftsByDate = [...new Set(request.dates)].sort().map((plannedDate) =>
+    crewIds.map((crewId): DayDraft => ({
+      crewId,
+      plannedDate,
+      existing: [],
+      added: [],
+      quota: 0,
+    })),
+  );
   const drafts = draftsByDate.flat();
   const draftsByKey = new Map(
     drafts.map((draft) => [getWorkdayKey({ ...draft, assigneeId: null }), draft]),

@@ -38,12 +38,13 @@ export function measureRouteM(route: readonly JobLocation[]): number {
 }
 
 /** Returns an order that is no longer than `route`. Started and closed jobs keep their index. */
-export function orderRoute(route: JobLocation[]): JobLocation[] {
+export function orderRoute(route: JobLocation[], perturbationCount?: number): JobLocation[] {
   const movableFlags = route.map(isMovable);
   const { stops, unlocated } = groupIntoStops(route.filter(isMovable));
   const optimizedStops = optimizePath(stops, {
     start: listPoints(route.slice(0, movableFlags.indexOf(true))).at(-1),
     end: listPoints(route.slice(movableFlags.lastIndexOf(true) + 1)).at(0),
+    perturbationCount,
   });
 
   const buildRoute = (orderedStops: RouteStop[]): JobLocation[] => {

@@ -1,10 +1,21 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { DISABLED_OPACITY, radius, sizes, spacing, useAppTheme } from "../../theme";
 import { Icon } from "../primitives/Icon";
 import { Row } from "../primitives/Row";
 import { Touchable } from "../primitives/Touchable";
 import { TitleBlock, type TitleBlockProps } from "./TitleBlock";
+
+/** `trailing` wraps below the title when it would leave the title less than this width. */
+const MIN_TITLE_WIDTH = 108;
+const MIN_LONG_TITLE_WIDTH = 170;
+const LONG_TITLE_LENGTH = 36;
 
 interface ListRowProps extends TitleBlockProps {
   leading?: ReactNode;
@@ -39,6 +50,9 @@ export function ListRow({
   ...titleProps
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const minTitleWidth =
+    titleProps.title.length > LONG_TITLE_LENGTH ? MIN_LONG_TITLE_WIDTH : MIN_TITLE_WIDTH;
   const isSelectable = selected !== undefined;
   const backgroundColor = {
     surface: colors.surface,
@@ -57,12 +71,16 @@ export function ListRow({
     <>
       <Row gap={spacing.md}>
         {leading}
-        <TitleBlock {...titleProps} />
-        {trailing ? (
-          <Row gap={10} style={styles.trailing}>
-            {trailing}
+        <Row wrap style={styles.main}>
+          <Row style={[styles.titles, { flexBasis: minTitleWidth * fontScale }]}>
+            <TitleBlock {...titleProps} />
           </Row>
-        ) : null}
+          {trailing ? (
+            <Row gap={10} style={styles.trailing}>
+              {trailing}
+            </Row>
+          ) : null}
+        </Row>
         {chevron && <Icon name="chevron-right" tone="neutral" />}
         {isSelectable && (
           <Icon
@@ -109,5 +127,7 @@ const styles = StyleSheet.create({
   },
   plain: { minHeight: sizes.touchTarget },
   disabled: { opacity: DISABLED_OPACITY },
-  trailing: { maxWidth: "50%" },
+  main: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: "100%" },
 });

@@ -16,7 +16,7 @@ export function Tile({ color, size = sizes.tile, ...viewProps }: TileProps): Rea
   return (
     <View
       {...viewProps}
-      style={[styles.tile, { minWidth: size, height: size, borderRadius, backgroundColor: color }]}
+      style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: color }]}
     />
   );
 }

@@ -53,10 +53,7 @@ export function SheetPanel({
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
-      <Animated.View
-        testID="sheet"
-        style={[styles.panel, body === "fixed" && styles.fill, panelStyle]}
-      >
+      <Animated.View style={[styles.panel, body === "fixed" && styles.fill, panelStyle]}>
         <View {...dragHandlers} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
           <AppText variant="heading" role="heading" numberOfLines={3}>

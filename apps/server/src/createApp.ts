@@ -4,11 +4,15 @@ import type { Express } from "express";
 import helmet from "helmet";
 import { createAuthRouter } from "./auth/authRoutes";
 import type { ServerContext } from "./context";
+import { createContractRouter } from "./contracts/contractRoutes";
+import { createExportRouter } from "./exporting/exportRoutes";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { createHealthRouter } from "./http/healthRoutes";
 import { createRequestLogger } from "./http/requestLogger";
+import { createJobRouter } from "./jobs/jobRoutes";
 import { createMediaRouter } from "./media/mediaRoutes";
 import { createPositionRouter } from "./positions/positionRoutes";
+import { createSiteRouter } from "./sites/siteRoutes";
 import { createSyncRouter } from "./sync/syncRoutes";
 import { createUserRouter } from "./users/userRoutes";
 
@@ -31,6 +35,10 @@ export function createApp(context: ServerContext): Express {
   app.use(createUserRouter(context));
   app.use(createMediaRouter(context));
   app.use(createPositionRouter(context));
+  app.use(createJobRouter(context));
+  app.use(createSiteRouter(context));
+  app.use(createContractRouter(context));
+  app.use(createExportRouter(context));
 
   app.use(handleUnknownRoute);
   app.use(handleError);

@@ -30,7 +30,9 @@ export interface ServerConfig {
 }
 
 export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
-  const variables = parseInput(environmentSchema, environment);
+  // An empty variable counts as unset; otherwise `PORT=` would select a random port.
+  const entries = Object.entries(environment).filter(([, value]) => value !== "");
+  const variables = parseInput(environmentSchema, Object.fromEntries(entries));
   return {
     databaseUrl: variables.DATABASE_URL,
     port: variables.PORT,

@@ -1,8 +1,9 @@
 import { createSecretKey } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
-import type { RequestListener } from "node:http";
+import type { RequestListener, Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
 import { pino } from "pino";
 import type { Logger } from "pino";
 import type { ServerConfig } from "./config";
@@ -15,6 +16,10 @@ import { createRealtime } from "./realtime/createRealtime";
 import { registerSocketHandlers } from "./realtime/socketHandlers";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Node's default of 5 minutes would cut a large attachment on a slow mobile network every time. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 /** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
@@ -30,6 +35,21 @@ export interface RunningServer {
   port: number;
   /** Lets running requests finish, for at most `SHUTDOWN_TIMEOUT_MS`, then closes every connection. */
   stop: () => Promise<void>;
+}
+
+async function closeConnections(context: ServerContext, httpServer: Server): Promise<void> {
+  // A keep-alive connection would stay open after its running request has finished.
+  const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  try {
+    await Promise.race([
+      // Socket.IO closes the HTTP server too.
+      context.realtime.close().then(() => context.pool.end()),
+      delay(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }),
+    ]);
+  } finally {
+    clearInterval(idleCheck);
+    httpServer.closeAllConnections();
+  }
 }
 
 /** Migrates the database, then listens. */
@@ -50,19 +70,21 @@ export async function startServer(
 
   const httpServer = createServer(createRequestListener(context));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   registerSocketHandlers(context);
   realtime.socketServer.attach(httpServer);
-  await once(httpServer.listen(config.port, config.host), "listening");
   const cancelHousekeeping = scheduleHousekeeping(context);
 
   async function stop(): Promise<void> {
     cancelHousekeeping();
-    const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    // Socket.IO closes the HTTP server too.
-    await realtime.close();
-    clearTimeout(timeout);
-    await pool.end();
+    await closeConnections(context, httpServer);
   }
 
+  try {
+    await once(httpServer.listen(config.port, config.host), "listening");
+  } catch (error) {
+    await stop();
+    throw error;
+  }
   return { context, port: (httpServer.address() as AddressInfo).port, stop };
 }

@@ -1,10 +1,11 @@
 import { CodedError } from "@meterway/domain";
 import type { PasswordUpdateRequest, TemporaryPasswordResponse, User } from "@meterway/domain";
 import type { DatabaseContext } from "../context";
+import { endShift } from "../positions/shifts";
 import { runCompanyWrite } from "../records/runCompanyWrite";
 import { getUser } from "../users/userQueries";
 import { findAccountByEmail, saveAccount } from "./credentialQueries";
-import { generateTemporaryPassword, hashPassword, verifyPassword } from "./passwords";
+import { generateTemporaryPassword, hashPassword, verifyAccountPassword } from "./passwords";
 import { deleteUserSessions } from "./sessionQueries";
 import type { Caller } from "./sessionQueries";
 
@@ -39,7 +40,7 @@ export async function updateOwnPassword(
   { currentPassword, newPassword }: PasswordUpdateRequest,
 ): Promise<void> {
   const account = await findAccountByEmail(context.pool, caller.user.email);
-  if (!(await verifyPassword(account?.passwordHash, currentPassword))) {
+  if (!(await verifyAccountPassword(account, currentPassword))) {
     throw new CodedError("wrong_current_password", "currentPassword is not the user's password");
   }
   await replacePassword(context, caller.user, {
@@ -59,5 +60,6 @@ export async function resetPassword(
     hasTemporaryPassword: true,
     keptSessionId: null,
   });
+  await endShift(context, user);
   return { user, temporaryPassword: password };
 }

@@ -1,5 +1,6 @@
 import { randomInt } from "node:crypto";
 import * as argon2 from "argon2";
+import type { Account } from "./credentialQueries";
 
 /** OWASP's recommended Argon2id parameters. */
 const HASH_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -13,8 +14,9 @@ export interface TemporaryPassword {
   passwordHash: string;
 }
 
+/** Keyboards encode an accented letter in two ways, so every password is normalized. */
 export function hashPassword(password: string): Promise<string> {
-  return argon2.hash(password, HASH_OPTIONS);
+  return argon2.hash(password.normalize(), HASH_OPTIONS);
 }
 
 /** Without a `passwordHash` it takes as long as with one, so timing reveals no account. */
@@ -26,7 +28,19 @@ export async function verifyPassword(
     await hashPassword(password);
     return false;
   }
-  return argon2.verify(passwordHash, password);
+  return argon2.verify(passwordHash, password.normalize());
+}
+
+/** A temporary password is pasted or typed from a message, so its case and outer spaces are ignored. */
+export function verifyAccountPassword(
+  account: Account | undefined,
+  password: string,
+): Promise<boolean> {
+  const isTemporary = account?.user.hasTemporaryPassword;
+  return verifyPassword(
+    account?.passwordHash,
+    isTemporary ? password.trim().toLowerCase() : password,
+  );
 }
 
 export async function generateTemporaryPassword(): Promise<TemporaryPassword> {

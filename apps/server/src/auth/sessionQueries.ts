@@ -76,9 +76,11 @@ export async function insertSession(
   context: DatabaseContext,
   session: { userId: string; passwordHash: string; refreshToken: string },
 ): Promise<string | undefined> {
+  // Locks the user before the credentials, as a password change does, so that the two cannot deadlock.
   const { rows } = await context.pool.query<{ id: string }>(
     `WITH used_credentials AS (
-       UPDATE credentials SET expires_at = NULL WHERE user_id = $2 AND password_hash = $3
+       UPDATE credentials SET expires_at = NULL
+       WHERE user_id = (SELECT id FROM users WHERE id = $2 FOR KEY SHARE) AND password_hash = $3
        RETURNING user_id
      )
      INSERT INTO sessions (id, user_id, refresh_token_hash, expires_at)

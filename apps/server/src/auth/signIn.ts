@@ -3,7 +3,7 @@ import type { SignInRequest, SignInResponse } from "@meterway/domain";
 import { getCompany } from "../companies/companyQueries";
 import type { AuthenticationContext } from "../context";
 import { findAccountByEmail } from "./credentialQueries";
-import { verifyPassword } from "./passwords";
+import { verifyAccountPassword } from "./passwords";
 import { insertSession } from "./sessionQueries";
 import { generateRefreshToken, signAccessToken } from "./tokens";
 
@@ -16,7 +16,7 @@ export async function signIn(
   { email, password }: SignInRequest,
 ): Promise<SignInResponse> {
   const account = await findAccountByEmail(context.pool, email);
-  const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
+  const isPasswordCorrect = await verifyAccountPassword(account, password);
   if (!account || !isPasswordCorrect) {
     throw createCredentialsError();
   }

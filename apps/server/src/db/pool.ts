@@ -20,6 +20,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnectionCou
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
     types: createTypeParsers(),
   });

@@ -2,6 +2,9 @@ import type { Pool, PoolClient } from "pg";
 
 type TransactionBody<Result> = (client: PoolClient) => Promise<Result>;
 
+/** Frees the locks of a server that has lost power or its network in mid-transaction. */
+const BEGIN_WRITE = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '2min'";
+
 async function runInTransaction<Result>(
   pool: Pool,
   beginStatement: string,
@@ -25,7 +28,7 @@ async function runInTransaction<Result>(
 }
 
 export function runTransaction<Result>(pool: Pool, body: TransactionBody<Result>): Promise<Result> {
-  return runInTransaction(pool, "BEGIN", body);
+  return runInTransaction(pool, BEGIN_WRITE, body);
 }
 
 /** Runs queries that all see the database at one instant. */

@@ -13,6 +13,8 @@ export const INCOMING_FILE_DAYS = 1;
 /** Long enough to notice that a restore used an older backup than intended. */
 export const ORPHANED_FILE_DAYS = 30;
 
+const SUBDIRECTORY_PATTERN = /^[0-9a-f]{2}$/;
+
 async function listEntries(directory: string): Promise<string[]> {
   return existsSync(directory) ? readdir(directory) : [];
 }
@@ -35,7 +37,8 @@ async function deleteFilesOlderThan(
 async function deleteCompanyOrphans(context: ServerContext, companyId: string): Promise<void> {
   const companyDirectory = getCompanyDirectory(context.config.mediaDirectory, companyId);
   const cutoff = subDays(context.getNow(), ORPHANED_FILE_DAYS);
-  for (const subdirectoryName of await listEntries(companyDirectory)) {
+  const entryNames = await listEntries(companyDirectory);
+  for (const subdirectoryName of entryNames.filter((name) => SUBDIRECTORY_PATTERN.test(name))) {
     const directory = path.join(companyDirectory, subdirectoryName);
     const fileIds = (await readdir(directory)).filter((name) => idSchema.safeParse(name).success);
     const media = await selectMedia(context.pool, companyId, "id", fileIds);

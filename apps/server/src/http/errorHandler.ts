@@ -2,6 +2,8 @@ import { CodedError } from "@meterway/domain";
 import type { ErrorCode } from "@meterway/domain";
 import type { NextFunction, Request, Response } from "express";
 import { MulterError } from "multer";
+import type { Logger } from "pino";
+import { isDatabaseOutage } from "../db/outages";
 
 const BAD_REQUEST_STATUS = 400;
 const CONTENT_TOO_LARGE_STATUS = 413;
@@ -51,7 +53,20 @@ export function toCodedError(error: unknown): CodedError {
     const isTooLarge = error.status === CONTENT_TOO_LARGE_STATUS;
     return new CodedError(isTooLarge ? "request_too_large" : "invalid_request", error.message);
   }
+  if (isDatabaseOutage(error)) {
+    return new CodedError("service_unavailable", "The database does not answer");
+  }
   return new CodedError("internal_error", "The server failed to process the request");
+}
+
+/** Logs `error` unless it is a refusal of the caller's request. */
+export function logServerFailure(logger: Logger, error: unknown): void {
+  const { code } = toCodedError(error);
+  if (code === "internal_error") {
+    logger.error({ err: error }, "Request failed");
+  } else if (code === "service_unavailable") {
+    logger.warn({ reason: String(error) }, "Database unavailable");
+  }
 }
 
 export function handleUnknownRoute(request: Request): never {
@@ -65,9 +80,7 @@ export function handleError(
   _next: NextFunction,
 ): void {
   const codedError = toCodedError(error);
-  if (codedError.code === "internal_error") {
-    request.log.error({ err: error }, "Request failed");
-  }
+  logServerFailure(request.log, error);
   if (response.headersSent) {
     // A cut connection tells the client that the streamed body is incomplete.
     response.destroy();
@@ -76,6 +89,7 @@ export function handleError(
   response.removeHeader("Content-Disposition");
   response
     .status(STATUSES[codedError.code] ?? BAD_REQUEST_STATUS)
+    .set("Cache-Control", "no-store")
     .type("json")
     .json({ error: codedError.toDetails() });
 }

@@ -3,6 +3,9 @@ import type { Logger } from "pino";
 import { pinoHttp } from "pino-http";
 import type { StdSerializedResults } from "pino-http";
 
+/** Some mail clients percent-encode the question mark of a link. */
+const QUERY_START_PATTERN = /\?|%3F/i;
+
 /** Logs no header, body or query string, since those hold tokens, passwords and link signatures. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
@@ -11,7 +14,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       req: ({ id, method, url }: StdSerializedResults["req"]) => ({
         id,
         method,
-        path: url.split("?")[0],
+        path: url.split(QUERY_START_PATTERN)[0],
       }),
       res: ({ statusCode }: StdSerializedResults["res"]) => ({ statusCode }),
     },

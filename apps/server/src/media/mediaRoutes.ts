@@ -1,6 +1,7 @@
-import { rm } from "node:fs/promises";
+import { access, rm } from "node:fs/promises";
 import {
   CodedError,
+  createTextSchema,
   getMediaRemotePath,
   idSchema,
   MAX_MEDIA_BYTES,
@@ -19,6 +20,11 @@ import { storeUpload } from "./storeUpload";
 /** Every other type is served as a download, because a browser would run scripts in HTML or SVG. */
 const INLINE_MIME_TYPES = ["image/jpeg", "image/png", "image/webp"];
 
+const GENERIC_MIME_TYPE = "application/octet-stream";
+const MAX_MIME_TYPE_LENGTH = 255;
+
+const mimeTypeSchema = createTextSchema(MAX_MIME_TYPE_LENGTH).catch(GENERIC_MIME_TYPE);
+
 export function createMediaRouter(context: ServerContext): Router {
   const router = Router();
   const { mediaDirectory } = context.config;
@@ -35,7 +41,7 @@ export function createMediaRouter(context: ServerContext): Router {
       }
       try {
         const fields = parseInput(mediaFieldsSchema, request.body);
-        const media = { ...fields, mime: file.mimetype, bytes: file.size };
+        const media = { ...fields, mime: mimeTypeSchema.parse(file.mimetype), bytes: file.size };
         await storeUpload(context, getCaller(response).user, media, file.path);
         response.json({ remotePath: getMediaRemotePath(media.id) });
       } finally {
@@ -46,12 +52,17 @@ export function createMediaRouter(context: ServerContext): Router {
 
   router.get("/media/:id", async (request, response) => {
     const media = await getReadableMedia(context, request, parseInput(idSchema, request.params.id));
+    const mediaPath = getMediaPath(mediaDirectory, media.companyId, media.id);
+    await access(mediaPath).catch((error: unknown) => {
+      request.log.warn({ reason: String(error) }, "Media file is missing");
+      throw new CodedError("not_found", `The file of media ${media.id} is missing on the server`);
+    });
     if (INLINE_MIME_TYPES.includes(media.mime)) {
       response.type(media.mime);
     } else {
-      response.attachment(media.name).type("application/octet-stream");
+      response.attachment(media.name).type(GENERIC_MIME_TYPE);
     }
-    response.sendFile(getMediaPath(mediaDirectory, media.companyId, media.id), {
+    response.sendFile(mediaPath, {
       dotfiles: "allow",
       headers: { "Cache-Control": "private, max-age=86400", Vary: "Authorization" },
     });

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { CodedError } from "@meterway/domain";
 import type { Report, User } from "@meterway/domain";
 import type { ServerContext } from "../context";
@@ -37,18 +38,21 @@ export async function storeUpload(
 ): Promise<void> {
   const { companyId } = user;
   const report = await getOwningReport(context.pool, user, media);
+  const mediaPath = getMediaPath(context.config.mediaDirectory, companyId, media.id);
   await flushToDisk(uploadPath);
 
   await runCompanyWrite(context, companyId, async (write) => {
     const [storedMedia] = await selectMedia(write.client, companyId, "id", [media.id]);
-    if (storedMedia?.reportId === report.id) {
-      return;
-    }
-    if (storedMedia) {
+    if (storedMedia && storedMedia.reportId !== report.id) {
       throw new CodedError("forbidden", `Media ${media.id} belongs to another report`);
     }
-    await moveDurably(uploadPath, getMediaPath(context.config.mediaDirectory, companyId, media.id));
-    await insertMedia(write.client, companyId, media);
-    await markJobsChanged(write, "id", [report.jobId]);
+    // After a restore, a row can exist without its file.
+    if (!storedMedia || !existsSync(mediaPath)) {
+      await moveDurably(uploadPath, mediaPath);
+    }
+    if (!storedMedia) {
+      await insertMedia(write.client, companyId, media);
+      await markJobsChanged(write, "id", [report.jobId]);
+    }
   });
 }

@@ -1,10 +1,10 @@
 import { getCalendarDate } from "@meterway/domain";
 import type { User } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
-import type { ServerContext } from "../context";
+import type { DatabaseContext } from "../context";
 
 export async function startShift(
-  context: ServerContext,
+  context: DatabaseContext,
   { user, timeZone }: Caller,
 ): Promise<void> {
   await context.pool.query(
@@ -18,12 +18,12 @@ export async function startShift(
 }
 
 /** Deletes the user's last position too. */
-export async function endShift(context: ServerContext, user: User): Promise<void> {
+export async function endShift(context: DatabaseContext, user: User): Promise<void> {
   const result = await context.pool.query(
     "DELETE FROM shifts WHERE company_id = $1 AND user_id = $2",
     [user.companyId, user.id],
   );
   if (result.rowCount === 1) {
-    context.realtime.announceShiftEnd(user.companyId, user.id);
+    context.realtime?.announceShiftEnd(user.companyId, user.id);
   }
 }

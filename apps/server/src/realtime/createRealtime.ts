@@ -1,5 +1,6 @@
 import type { Position } from "@meterway/domain";
 import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool } from "pg";
 import type { Logger } from "pino";
 import { Server } from "socket.io";
 import type { DatabaseContext } from "../context";
@@ -29,10 +30,11 @@ export function createRealtime(
   databaseUrl: string,
   logger: Logger,
 ): Realtime {
-  const adapterPool = createAdapterPool(databaseUrl, logger);
-  const logFailure = (error: unknown): void => logger.warn({ err: error }, "Realtime failure");
+  const adapterPool = createAdapterPool(databaseUrl, logger, () => void recoverMissedEvents());
+  const logFailure = (error: unknown): void =>
+    logger.warn({ reason: String(error) }, "Realtime failure");
   const socketServer: SocketServer = new Server({
-    adapter: createAdapter(adapterPool, { errorHandler: logFailure }),
+    adapter: createAdapter(adapterPool as Pool, { errorHandler: logFailure }),
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
@@ -44,6 +46,12 @@ export function createRealtime(
 
   function revalidateUserSockets(userId: string): Promise<void> {
     return revalidateLocalSockets((socket) => socket.data.userId === userId);
+  }
+
+  /** What other servers announced while the LISTEN connection was down is lost. */
+  async function recoverMissedEvents(): Promise<void> {
+    await revalidateLocalSockets(() => true);
+    socketServer.local.emit("job:changed");
   }
 
   socketServer.on("access:changed", (userId) => void revalidateUserSockets(userId));

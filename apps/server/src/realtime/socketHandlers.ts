@@ -3,17 +3,14 @@ import type { ErrorDetails } from "@meterway/domain";
 import { ACCESS_POLICIES, authenticateToken, authorizeCaller } from "../auth/authentication";
 import { findCallerBySessionId } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
-import { toCodedError } from "../http/errorHandler";
+import { logServerFailure, toCodedError } from "../http/errorHandler";
 import { recordPosition } from "../positions/positions";
 import { getOfficeRoom, getUserRoom } from "./socketTypes";
 import type { ClientSocket } from "./socketTypes";
 
 function describeFailure(context: ServerContext, error: unknown): ErrorDetails {
-  const details = toCodedError(error).toDetails();
-  if (details.code === "internal_error") {
-    context.logger.error({ err: error }, "Socket handler failed");
-  }
-  return details;
+  logServerFailure(context.logger, error);
+  return toCodedError(error).toDetails();
 }
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {

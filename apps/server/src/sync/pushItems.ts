@@ -7,6 +7,7 @@ import { runCompanyWrite } from "../records/runCompanyWrite";
 import type { CompanyWrite } from "../records/runCompanyWrite";
 import { saveRecords } from "../records/saveRecords";
 import { conflictsTable } from "../records/tables";
+import { getUser } from "../users/userQueries";
 import { decideItems, parseItem } from "./decideItems";
 import type { PushDecision } from "./decideItems";
 import { loadMutationContext } from "./loadMutationContext";
@@ -53,7 +54,9 @@ export async function pushItems(
 
   const { decision, mutationContext } = await runCompanyWrite(context, companyId, async (write) => {
     const acknowledgements = await selectAcknowledgements(write, userId, itemIds);
-    const mutationContext = await loadMutationContext(write, caller, mutations);
+    // The user can have been disabled or demoted while the body arrived or the lock was held.
+    const user = await getUser(write.client, companyId, userId);
+    const mutationContext = await loadMutationContext(write, { ...caller, user }, mutations);
     const decision = decideItems(items, mutationContext, acknowledgements);
     await saveDecision(write, userId, decision);
     return { decision, mutationContext };

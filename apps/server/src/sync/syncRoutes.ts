@@ -1,8 +1,9 @@
 import { MAX_PUSH_BODY_BYTES, parseInput, pushRequestSchema } from "@meterway/domain";
-import express, { Router } from "express";
+import { Router } from "express";
 import { z } from "zod";
 import { ACCESS_POLICIES, getCaller, requireAccess } from "../auth/authentication";
 import type { ServerContext } from "../context";
+import { createJsonParser } from "../http/bodyParsers";
 import { recordSyncTime } from "../users/userQueries";
 import { decodeCursor } from "./cursor";
 import { pullChanges } from "./pullChanges";
@@ -16,7 +17,7 @@ export function createSyncRouter(context: ServerContext): Router {
   router.post(
     "/sync/push",
     requireAccess(context, ACCESS_POLICIES.activeOrRecentlyDisabledUser),
-    express.json({ limit: MAX_PUSH_BODY_BYTES }),
+    createJsonParser(MAX_PUSH_BODY_BYTES),
     async (request, response) => {
       const { items } = parseInput(pushRequestSchema, request.body);
       response.json(await pushItems(context, getCaller(response), items));

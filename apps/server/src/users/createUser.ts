@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { CodedError } from "@meterway/domain";
 import type { NewUserRequest, TemporaryPasswordResponse, User } from "@meterway/domain";
-import { findAccountByEmail, saveAccount } from "../auth/credentialQueries";
+import { DatabaseError } from "pg";
+import { saveAccount } from "../auth/credentialQueries";
 import { generateTemporaryPassword } from "../auth/passwords";
 import type { TemporaryPassword } from "../auth/passwords";
 import type { DatabaseContext } from "../context";
@@ -13,9 +14,6 @@ export async function insertUser(
   fields: NewUserRequest,
   { password, passwordHash }: TemporaryPassword,
 ): Promise<TemporaryPasswordResponse> {
-  if (await findAccountByEmail(write.client, fields.email)) {
-    throw new CodedError("duplicate_email", `Email ${fields.email} is already in use`);
-  }
   const id = randomUUID();
   const user: User = {
     ...fields,
@@ -27,7 +25,12 @@ export async function insertUser(
     crewIds: [],
     hasTemporaryPassword: true,
   };
-  await saveAccount(write, user, passwordHash);
+  await saveAccount(write, user, passwordHash).catch((error: unknown) => {
+    if (error instanceof DatabaseError && error.constraint === "users_email_key") {
+      throw new CodedError("duplicate_email", `Email ${fields.email} is already in use`);
+    }
+    throw error;
+  });
   return { user, temporaryPassword: password };
 }
 

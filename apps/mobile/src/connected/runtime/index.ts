@@ -1,0 +1,4 @@
+export * from "./hooks";
+export * from "./RuntimeProvider";
+export * from "./useMediaSource";
+export * from "./WorkspaceProvider";

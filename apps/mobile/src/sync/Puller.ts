@@ -1,0 +1,157 @@
+import { pullResponseSchema } from "@meterway/domain";
+import type { PullResponse } from "@meterway/domain";
+import type { ChangeSet } from "../store/ChangeSet";
+import { appendToOutbox } from "../store/commands/enqueue";
+import type { LocalStore } from "../store/LocalStore";
+import { pruneStore, removeMatchingRows } from "../store/pruning";
+import type { RootState } from "../store/reduxStore";
+import { INITIAL_RETRY_STATE } from "../store/retryState";
+import { selectQueuedReportIds } from "../store/selectors/syncStatus";
+import {
+  hasUnsentWork,
+  mergeRecords,
+  removeJobs,
+  replaceRecords,
+  visitRecords,
+} from "../store/serverRecords";
+import type { ServerRecords } from "../store/serverRecords";
+import { addOfficeNotices } from "./notices";
+import type { SyncContext } from "./SyncContext";
+
+/** A full sync between two pages. After a restart of the app it begins again. */
+interface FullSync {
+  cursor: string;
+  listedIds: Set<string>;
+}
+
+/** Jobs have their own removal rule, and sites go when they lose their last job. */
+const SWAPPED_TABLES = [
+  "user",
+  "crew",
+  "contract",
+  "contractProgress",
+  "report",
+  "media",
+  "conflict",
+] as const;
+
+/** Removes what a full sync did not list, except what a job with unsent work refers to. */
+function removeUnlistedRows(changes: ChangeSet, state: RootState, listedIds: Set<string>): void {
+  const keptIds = new Set<string | null>([state.values.account.user.id]);
+  state.tables.job.forEach((job) => {
+    if (!listedIds.has(job.id) && hasUnsentWork(state, job.id)) {
+      keptIds.add(job.contractId).add(job.reportId);
+    }
+  });
+  for (const table of SWAPPED_TABLES) {
+    removeMatchingRows(
+      changes,
+      state.tables,
+      table,
+      (_row, id) => !listedIds.has(id) && !keptIds.has(id),
+    );
+  }
+}
+
+/** The items keep their ids, so a server that still has a report changes nothing. */
+function requeueSentReports(store: LocalStore): Promise<void> {
+  return store.runTransaction((changes, state) => {
+    const queuedReportIds = selectQueuedReportIds(state);
+    const reportChanges = [...state.tables.sentReport.values()]
+      .map(({ change }) => change)
+      .filter((change) => !queuedReportIds.has(change.entityId))
+      .sort((first, second) => first.sequence - second.sequence);
+    appendToOutbox(store, changes, reportChanges);
+    state.tables.upload.forEach((upload, id) => {
+      changes.putRow("upload", id, { ...upload, ...INITIAL_RETRY_STATE, remotePath: null });
+    });
+  });
+}
+
+/** Brings the server's records into the store. */
+export class Puller {
+  private readonly context: SyncContext;
+  private readonly cachedIds = new Set<string>();
+  private fullSync: FullSync | null = null;
+
+  constructor(context: SyncContext) {
+    this.context = context;
+  }
+
+  async pullChanges(signal: AbortSignal): Promise<void> {
+    const { store, api } = this.context;
+    let page: PullResponse;
+    do {
+      page = await api.request({
+        method: "GET",
+        path: "/sync/pull",
+        query: { since: this.fullSync?.cursor ?? store.getState().values.pullProgress.cursor },
+        schema: pullResponseSchema,
+        signal,
+      });
+      await this.storePage(page);
+    } while (page.hasMore);
+    await pruneStore(store, this.cachedIds);
+  }
+
+  /** Stores records fetched outside a pull. Until the app restarts, such a site needs no job. */
+  cacheRecords(records: ServerRecords): Promise<void> {
+    visitRecords(records, (_table, id) => this.cachedIds.add(id));
+    return this.context.store.runTransaction((changes, state) =>
+      mergeRecords(changes, state, records),
+    );
+  }
+
+  private async storePage(page: PullResponse): Promise<void> {
+    const { store } = this.context;
+    const { syncEpoch } = store.getState().values.pullProgress;
+    const isServerRestored = syncEpoch !== null && syncEpoch !== page.syncEpoch;
+    await this.preparePage(page);
+    if (isServerRestored && !page.hasMore) {
+      await requeueSentReports(store);
+    }
+
+    const listedIds = this.fullSync?.listedIds ?? new Set<string>();
+    visitRecords(page, (_table, id) => listedIds.add(id));
+    await store.runTransaction((changes, state) => {
+      let { removedJobIds } = page;
+      if (page.isFullSync && !page.hasMore) {
+        const unlistedJobIds = [...state.tables.job.keys()].filter((id) => !listedIds.has(id));
+        removedJobIds = [...removedJobIds, ...unlistedJobIds];
+        removeUnlistedRows(changes, state, listedIds);
+      }
+      const storeRecords = isServerRestored ? replaceRecords : mergeRecords;
+      storeRecords(changes, state, page);
+      for (const { id } of page.jobs.filter((job) => state.tables.removedJob.has(job.id))) {
+        changes.removeRow("removedJob", id);
+      }
+      removeJobs(changes, state, removedJobIds);
+      addOfficeNotices(changes, state, { ...page, removedJobIds });
+
+      const { cursor, serverTime } = page;
+      if (!page.hasMore) {
+        changes.setValues({
+          pullProgress: { cursor, syncEpoch: page.syncEpoch, lastSyncAt: serverTime },
+        });
+      } else if (!page.isFullSync) {
+        changes.setValues({ pullProgress: { ...state.values.pullProgress, cursor } });
+      }
+    });
+    this.fullSync = page.isFullSync && page.hasMore ? { cursor: page.cursor, listedIds } : null;
+  }
+
+  /** Stores what must hold before the page's records are: the server's time, and a void cursor. */
+  private async preparePage(page: PullResponse): Promise<void> {
+    const { store, services } = this.context;
+    const timeMs = Date.parse(page.serverTime);
+    const clock = { timeMs, offsetMs: timeMs - services.device.getTimeMs() };
+    await store.runTransaction((changes, { values }) => {
+      changes.setValues({ clock, lastContactAtMs: timeMs });
+      if (page.isFullSyncStart) {
+        this.fullSync = null;
+        changes.setValues({ pullProgress: { ...values.pullProgress, cursor: null } });
+      }
+    });
+    store.updateToday();
+  }
+}

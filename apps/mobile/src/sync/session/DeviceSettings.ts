@@ -1,0 +1,41 @@
+import { signInResponseSchema } from "@meterway/domain";
+import { z } from "zod";
+import type { KeyValueStorage } from "../../platform/storage/KeyValueStorage";
+import { throwStorageError } from "../../shared/api";
+import { LANGUAGES } from "../../shared/i18n/languages";
+
+export const DEVICE_DATABASE_NAME = "meterway-device";
+
+const storedSessionSchema = z.object({
+  account: signInResponseSchema.pick({ user: true, company: true }),
+  accountState: z.enum(["active", "disabled"]),
+});
+
+const deviceSettingsSchema = z.object({
+  session: storedSessionSchema.nullable(),
+  /** Kept for the sign-in screen, since a session can end in a background task. */
+  sessionEndReason: z.enum(["expired", "revoked", "disabled"]).nullable(),
+  language: z.enum(LANGUAGES).nullable().catch(null),
+});
+
+export type StoredSession = z.infer<typeof storedSessionSchema>;
+/** What belongs to the phone and not to one user. */
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export async function loadDeviceSettings(storage: KeyValueStorage): Promise<DeviceSettings> {
+  const keys = Object.keys(deviceSettingsSchema.shape);
+  const entries = await storage.openDatabase(DEVICE_DATABASE_NAME).getMany(keys);
+  return deviceSettingsSchema.parse(
+    Object.fromEntries(keys.map((key) => [key, JSON.parse(entries[key] ?? "null")])),
+  );
+}
+
+export function saveDeviceSettings(
+  storage: KeyValueStorage,
+  settings: Partial<DeviceSettings>,
+): Promise<void> {
+  const entries = Object.fromEntries(
+    Object.entries(settings).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+  return storage.openDatabase(DEVICE_DATABASE_NAME).setMany(entries).catch(throwStorageError);
+}

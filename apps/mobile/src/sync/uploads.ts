@@ -1,0 +1,96 @@
+import { mediaUploadResponseSchema } from "@meterway/domain";
+import { AppError, getErrorDetails, throwStorageError } from "../shared/api";
+import type { AppErrorCode } from "../shared/api";
+import { isAttemptDue, markFailed, markRejected, INITIAL_RETRY_STATE } from "../store/retryState";
+import type { MediaUpload } from "../store/schema";
+import { selectSendableUploads } from "../store/selectors/syncStatus";
+import type { SyncContext } from "./SyncContext";
+
+/** Sending the same file again would get the same answer. */
+const PERMANENT_ERROR_CODES: AppErrorCode[] = [
+  "file_missing",
+  "file_too_large",
+  "request_too_large",
+  "invalid_request",
+  "invalid_reference",
+  "not_found",
+  "forbidden",
+];
+
+async function sendFile(
+  { store, api, services: { files } }: SyncContext,
+  upload: MediaUpload,
+  signal: AbortSignal,
+): Promise<string> {
+  const uri = files.resolveUri(upload.localUri);
+  // Android reports a missing file as a network error, which would be retried for ever.
+  if ((await files.getByteCount(uri).catch(throwStorageError)) === null) {
+    throw new AppError("file_missing", `File ${upload.localUri} does not exist`);
+  }
+  const form = new FormData();
+  for (const field of ["id", "reportId", "kind", "name"] as const) {
+    form.append(field, upload[field]);
+  }
+  await files.appendToForm(form, "file", { uri, name: upload.name, mime: upload.mime });
+
+  const { remotePath } = await api.request({
+    method: "POST",
+    path: "/media",
+    form,
+    schema: mediaUploadResponseSchema,
+    signal,
+    onUploadProgress: (fraction) => {
+      // A throttled progress event can arrive after the reply.
+      if (store.getState().status.activeUpload?.mediaId === upload.id) {
+        store.setStatus({ activeUpload: { mediaId: upload.id, fraction } });
+      }
+    },
+  });
+  return remotePath;
+}
+
+/** Returns the upload as it is after the attempt. */
+async function attemptUpload(
+  context: SyncContext,
+  upload: MediaUpload,
+  signal: AbortSignal,
+): Promise<MediaUpload> {
+  const { store } = context;
+  store.setStatus({ activeUpload: { mediaId: upload.id, fraction: 0 } });
+  try {
+    const remotePath = await sendFile(context, upload, signal);
+    return { ...upload, ...INITIAL_RETRY_STATE, remotePath };
+  } catch (error) {
+    const details = getErrorDetails(error);
+    return PERMANENT_ERROR_CODES.includes(details.code)
+      ? markRejected(upload, details)
+      : markFailed(upload, details, store.getTimeMs());
+  } finally {
+    store.setStatus({ activeUpload: null });
+  }
+}
+
+/** Sends the due files one at a time, until none is left or the network fails. */
+export async function uploadDueFiles(context: SyncContext, signal: AbortSignal): Promise<void> {
+  const { store } = context;
+  const findDueUpload = (): MediaUpload | undefined =>
+    selectSendableUploads(store.getState()).find((upload) =>
+      isAttemptDue(upload, store.getTimeMs()),
+    );
+
+  for (let upload = findDueUpload(); upload; upload = findDueUpload()) {
+    const result = await attemptUpload(context, upload, signal);
+    if (signal.aborted) {
+      return;
+    }
+    await store.runTransaction((changes, state) => {
+      // A row that was discarded, reset or queued again meanwhile keeps that newer state.
+      if (state.tables.upload.get(result.id) === upload) {
+        changes.putRow("upload", result.id, result);
+      }
+    });
+    if (result.lastError?.code === "network") {
+      return;
+    }
+  }
+}

@@ -6,13 +6,13 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../apps/mobile/assets");
 const TEAL = "#0f766e";
 const MINT = "#5eead4";
 
-/** Draws the pin and its dial around the centre of a 100 × 100 canvas. */
+/** Draws the pin of `MeterwayMark` around the centre of a 100 × 100 canvas. */
 function drawMark(scale: number, arcColor = MINT, needleColor = TEAL): string {
-  return `<g transform="translate(50 50) scale(${scale}) translate(-50 -51)" stroke-linecap="round">
-    <path d="M50 86C42 77 24 60 24 42a26 26 0 0 1 52 0c0 18-18 35-26 44Z" fill="#fff"/>
-    <path d="M36.1 50a16 16 0 1 1 27.8 0" fill="none" stroke="${arcColor}" stroke-width="5"/>
-    <path d="M50 44l7-9" stroke="${needleColor}" stroke-width="4"/>
-    <circle cx="50" cy="44" r="5" fill="${needleColor}"/>
+  return `<g transform="translate(50 50) scale(${(scale * 100) / 84}) translate(-42 -42)" stroke-linecap="round">
+    <path d="M42 72C30 60 20 49 20 36a22 22 0 0 1 44 0c0 13-10 24-22 36Z" fill="#fff"/>
+    <path d="M31.5 43.5a13.5 13.5 0 1 1 21 0" fill="none" stroke="${arcColor}" stroke-width="4"/>
+    <path d="m42 37 7-9" stroke="${needleColor}" stroke-width="3.5"/>
+    <circle cx="42" cy="37" r="4" fill="${needleColor}"/>
   </g>`;
 }
 

@@ -1,15 +1,12 @@
 import type { DocumentPicker } from "../../apps/mobile/src/platform/documentPicker/DocumentPicker";
 import type { LocalFile } from "../../apps/mobile/src/platform/files/FileStore";
-
-interface PickerFiles {
-  addTemporaryFile(bytes: Uint8Array): string;
-}
+import type { MemoryFileStore } from "./core/MemoryFileStore";
 
 export class StandInDocumentPicker implements DocumentPicker {
   /** The document that the user picks next. With none, the user cancels. */
   nextDocument: { name: string; mime: string; bytes: Uint8Array } | null = null;
 
-  constructor(private readonly files: PickerFiles) {}
+  constructor(private readonly files: MemoryFileStore) {}
 
   pickDocument(): Promise<LocalFile | null> {
     if (!this.nextDocument) {
@@ -17,6 +14,6 @@ export class StandInDocumentPicker implements DocumentPicker {
     }
     const { name, mime, bytes } = this.nextDocument;
     this.nextDocument = null;
-    return Promise.resolve({ name, mime, uri: this.files.addTemporaryFile(bytes) });
+    return Promise.resolve(this.files.createTemporaryFile(bytes, name, mime));
   }
 }

@@ -5,6 +5,7 @@ import { getServerUrl } from "../../../apps/mobile/src/platform/getServerUrl";
 import type { LocationFix } from "../../../apps/mobile/src/platform/location/LocationProvider";
 import type { Services } from "../../../apps/mobile/src/platform/Services";
 import { createServerTransport } from "../../../apps/mobile/src/platform/transport/createServerTransport";
+import { SwitchableTransport } from "../../standins/core/SwitchableTransport";
 import { DrawnMapView } from "../../standins/map/DrawnMapView";
 import type { Meter } from "../../standins/meterFaceplate";
 import type { DeviceConditions } from "../conditions";
@@ -18,7 +19,6 @@ import {
 import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageEditor } from "./browserImageEditor";
 import { createFaceplateCamera } from "./faceplateCamera";
-import { createOfflineTransport } from "./offlineTransport";
 import { createSimulatedLocation } from "./simulatedLocation";
 
 interface PreviewOptions {
@@ -38,7 +38,8 @@ export async function createPreviewServices({
   const freeByteCount = MIN_FREE_STORAGE_BYTES * (conditions.isStorageLow ? 0.6 : 100);
   const files = await loadBrowserFileStore(freeByteCount);
   const imageEditor = createBrowserImageEditor(files);
-  const createTransport = conditions.isOffline ? createOfflineTransport : createServerTransport;
+  const transport = new SwitchableTransport(createServerTransport(getServerUrl()));
+  transport.setAirplaneMode(conditions.isOffline);
 
   return {
     ...createFaceplateCamera(conditions, imageEditor, getMeter),
@@ -62,6 +63,6 @@ export async function createPreviewServices({
     splashScreen: { hide: () => undefined },
     // In a browser, the library keeps each database in IndexedDB.
     storage: { openDatabase: createAsyncStorage },
-    transport: createTransport(getServerUrl()),
+    transport,
   };
 }

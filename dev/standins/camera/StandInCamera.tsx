@@ -13,7 +13,7 @@ import type { CameraSource } from "./useStandInPreview";
 export interface StandInCamera extends Camera {
   permission: CameraPermission;
   /** What the user chooses in the permission dialog. */
-  permissionResponse: CameraPermission;
+  permissionAnswer: CameraPermission;
   linesInView: string[];
   barcodesInView: string[];
   captureError: Error | null;
@@ -40,7 +40,7 @@ export function createStandInCamera(images: StandInImages): StandInCamera {
 
   const camera: StandInCamera = {
     permission: "undetermined",
-    permissionResponse: "granted",
+    permissionAnswer: "granted",
     linesInView: [],
     barcodesInView: [],
     captureError: null,
@@ -48,7 +48,7 @@ export function createStandInCamera(images: StandInImages): StandInCamera {
     getPermission: () => Promise.resolve(camera.permission),
     requestPermission() {
       if (camera.permission === "undetermined") {
-        camera.permission = camera.permissionResponse;
+        camera.permission = camera.permissionAnswer;
       }
       return camera.getPermission();
     },

@@ -5,6 +5,7 @@ import type {
   JpegOptions,
 } from "../../../apps/mobile/src/platform/imageEditor/ImageEditor";
 import type { TextRecognizer } from "../../../apps/mobile/src/platform/textRecognition/TextRecognizer";
+import type { MemoryFileStore } from "../core/MemoryFileStore";
 import { computeResizedSize } from "./computeResizedSize";
 
 const MINIMAL_JPEG = Buffer.from(
@@ -16,11 +17,6 @@ interface StandInImage extends ImageSize {
   lines: string[];
 }
 
-interface ImageFiles {
-  addTemporaryFile(bytes: Uint8Array): string;
-  getByteCount(uri: string): Promise<number | null>;
-}
-
 /** Every image file is a minimal JPEG. Its nominal size and its text are kept here, by URI. */
 export class StandInImages implements ImageEditor, TextRecognizer {
   readonly savedJpegs: (ImageSize & { quality: number })[] = [];
@@ -28,12 +24,12 @@ export class StandInImages implements ImageEditor, TextRecognizer {
   recognitionError: Error | null = null;
   private readonly imagesByUri = new Map<string, StandInImage>();
 
-  constructor(private readonly files: ImageFiles) {}
+  constructor(private readonly files: MemoryFileStore) {}
 
   addImage(image: StandInImage): string {
     // Decoders ignore bytes after the end marker; these make each file distinct.
     const suffix = Buffer.from(String(this.imagesByUri.size));
-    const uri = this.files.addTemporaryFile(Buffer.concat([MINIMAL_JPEG, suffix]));
+    const { uri } = this.files.createTemporaryFile(Buffer.concat([MINIMAL_JPEG, suffix]));
     this.imagesByUri.set(uri, image);
     return uri;
   }

@@ -7,7 +7,9 @@ import { SiteIndex } from "./SiteIndex";
 import type { IndexedSite } from "./SiteIndex";
 
 /** A job of the contract that is not deleted. `rowKey` is null unless an import created it. */
-export type ExistingJob = Pick<Job, "siteId" | "clientReference"> & { rowKey: string | null };
+export type ExistingJob = Pick<Job, "siteId" | "type" | "plannedDate" | "clientReference"> & {
+  rowKey: string | null;
+};
 
 export interface NewRow {
   row: ListedJob;
@@ -41,6 +43,25 @@ function createJobMatcher(
   };
 }
 
+/** A job that was entered in the app has no row key, so it matches by site, type and date. */
+function excludeManualJobs(newRows: NewRow[], jobs: ExistingJob[]): NewRow[] {
+  const manualJobsBySiteId = new MultiMap<ExistingJob>();
+  for (const job of jobs) {
+    if (job.rowKey === null && job.clientReference === null) {
+      manualJobsBySiteId.addValue(job.siteId, job);
+    }
+  }
+  return newRows.filter(
+    ({ row, siteId }) =>
+      !manualJobsBySiteId
+        .getValues(siteId)
+        .some(
+          ({ type, plannedDate }) =>
+            row.type === type && (row.plannedDate ?? plannedDate) === plannedDate,
+        ),
+  );
+}
+
 /** Returns the rows that have no job yet, in file order, each with its site. */
 export function matchRows(rows: ListedJob[], jobs: ExistingJob[], sites: IndexedSite[]): NewRow[] {
   const siteIndex = new SiteIndex();
@@ -69,5 +90,7 @@ export function matchRows(rows: ListedJob[], jobs: ExistingJob[], sites: Indexed
     siteIndex.claimSite(site.id);
     return { row, siteId: site.id };
   });
-  return newRows.sort((first, second) => first.row.rowNumber - second.row.rowNumber);
+  return excludeManualJobs(newRows, jobs).sort(
+    (first, second) => first.row.rowNumber - second.row.rowNumber,
+  );
 }

@@ -8,6 +8,9 @@ const PROTECTED_TEXT_PATTERN = /^="(.*)"$|^'([\d+].*)$/;
 
 /** Returns the text of `cell` with its line breaks, or `""` if it holds no value. */
 export function cleanMultilineText(cell: Cell): string {
+  if (cell === "") {
+    return "";
+  }
   const text = formatCell(cell)
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, "")
     .replace(PROTECTED_TEXT_PATTERN, "$1$2")

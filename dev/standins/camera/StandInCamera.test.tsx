@@ -2,11 +2,11 @@ import { render } from "@testing-library/react-native";
 import { createRef } from "react";
 import type { CameraHandle } from "../../../apps/mobile/src/platform/camera/Camera";
 import { preparePhoto } from "../../../apps/mobile/src/platform/imageEditor/preparePhoto";
+import { createServerTransport } from "../../../apps/mobile/src/platform/transport/createServerTransport";
 import { createStandInServices } from "../createStandInServices";
-import { FakeApi } from "../fakeApi";
 
 async function captureLines(linesInView: string[]) {
-  const services = createStandInServices(new FakeApi());
+  const services = createStandInServices(createServerTransport("http://localhost"));
   const ref = createRef<CameraHandle>();
   services.camera.linesInView = linesInView;
   render(<services.camera.Preview ref={ref} />);
@@ -36,7 +36,7 @@ it("stores a prepared photo as JPEG bytes", async () => {
 });
 
 it("reports a barcode that is in view", () => {
-  const { camera } = createStandInServices(new FakeApi());
+  const { camera } = createStandInServices(createServerTransport("http://localhost"));
   const onBarcode = jest.fn();
   camera.barcodesInView = ["46260789"];
 

@@ -31,8 +31,7 @@ function buildInitialValues(account: Account, timeMs: number): StoredValues {
   return {
     account,
     pullProgress: { cursor: null, syncEpoch: null, lastSyncAt: null },
-    clock: { offsetMs: 0, timeMs },
-    lastContactAtMs: timeMs,
+    clock: { offsetMs: 0, timeMs, lastContactAtMs: timeMs },
     shift: null,
     isShiftSent: true,
     lastPositionAtMs: null,
@@ -109,6 +108,10 @@ export class LocalStore {
       await writeChanges(this.database, changes).catch(throwStorageError);
       this.redux.dispatch(transactionCommitted({ tables, values, overlay }));
     });
+  }
+
+  waitForWrites(): Promise<void> {
+    return this.writeQueue.waitForUnlock();
   }
 
   /** Finishes the queued transactions and refuses later ones. */

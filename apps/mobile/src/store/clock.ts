@@ -9,11 +9,14 @@ const MAX_PLAUSIBLE_ELAPSED_MS = 5 * 365 * millisecondsInDay;
  * the last known value, so the day's jobs stay in view and the offline session still runs out.
  */
 export function advanceClock(clock: ClockState, deviceTimeMs: number): ClockState {
-  const isPlausible = (offsetMs: number): boolean => {
-    const elapsedMs = deviceTimeMs + offsetMs - clock.timeMs;
-    return -CLOCK_TOLERANCE_MS <= elapsedMs && elapsedMs <= MAX_PLAUSIBLE_ELAPSED_MS;
-  };
-  // An offset of 0 fits when a wrong clock has been set right.
-  const offsetMs = [clock.offsetMs, 0].find(isPlausible) ?? clock.timeMs - deviceTimeMs;
-  return { offsetMs, timeMs: deviceTimeMs + offsetMs };
+  const isPlausible = (timeMs: number, earliestMs: number): boolean =>
+    earliestMs - CLOCK_TOLERANCE_MS <= timeMs && timeMs <= clock.timeMs + MAX_PLAUSIBLE_ELAPSED_MS;
+
+  const correctedTimeMs = deviceTimeMs + clock.offsetMs;
+  if (isPlausible(correctedTimeMs, clock.timeMs)) {
+    return { ...clock, timeMs: correctedTimeMs };
+  }
+  const wasSetRight = isPlausible(deviceTimeMs, clock.lastContactAtMs);
+  const timeMs = wasSetRight ? deviceTimeMs : clock.timeMs;
+  return { ...clock, timeMs, offsetMs: timeMs - deviceTimeMs };
 }

@@ -120,6 +120,8 @@ export interface ClockState {
   offsetMs: number;
   /** The corrected time when this state was computed. */
   timeMs: number;
+  /** The corrected time of the last sign-in or pull. The offline session counts from it. */
+  lastContactAtMs: number;
 }
 
 export interface Shift {
@@ -132,8 +134,6 @@ export interface StoredValues {
   account: Account;
   pullProgress: PullProgress;
   clock: ClockState;
-  /** The corrected time of the last sign-in or pull. The offline session counts from it. */
-  lastContactAtMs: number;
   shift: Shift | null;
   isShiftSent: boolean;
   lastPositionAtMs: number | null;

@@ -144,9 +144,13 @@ export class Puller {
   private async preparePage(page: PullResponse): Promise<void> {
     const { store, services } = this.context;
     const timeMs = Date.parse(page.serverTime);
-    const clock = { timeMs, offsetMs: timeMs - services.device.getTimeMs() };
+    const clock = {
+      timeMs,
+      lastContactAtMs: timeMs,
+      offsetMs: timeMs - services.device.getTimeMs(),
+    };
     await store.runTransaction((changes, { values }) => {
-      changes.setValues({ clock, lastContactAtMs: timeMs });
+      changes.setValues({ clock });
       if (page.isFullSyncStart) {
         this.fullSync = null;
         changes.setValues({ pullProgress: { ...values.pullProgress, cursor: null } });

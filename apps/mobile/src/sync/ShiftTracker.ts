@@ -3,15 +3,10 @@ import type { PositionRequest } from "@meterway/domain";
 import { Mutex } from "async-mutex";
 import type { LocationFix, TrackingNotification } from "../platform/location/LocationProvider";
 import { emptyResponseSchema, getErrorCode, ignoreError } from "../shared/api";
-import type { ApiRequest } from "../shared/api";
 import type { Shift } from "../store/schema";
 import { selectCurrentUser, selectShift, selectToday } from "../store/selectors/account";
 import { coalesceCalls } from "./coalesceCalls";
 import type { SyncContext } from "./SyncContext";
-
-export function buildShiftRequest(body: { onShift: boolean }): ApiRequest<unknown> {
-  return { method: "PUT", path: "/shift", body, schema: emptyResponseSchema };
-}
 
 /** Keeps location tracking and the server in step with the stored shift. */
 export class ShiftTracker {
@@ -27,7 +22,8 @@ export class ShiftTracker {
     if (isShiftSent || selectCurrentUser(store.getState()).role !== "technician") {
       return;
     }
-    await api.request(buildShiftRequest({ onShift: selectShift(store.getState()) !== null }));
+    const body = { onShift: selectShift(store.getState()) !== null };
+    await api.request({ method: "PUT", path: "/shift", body, schema: emptyResponseSchema });
     await store.runTransaction((changes, { values }) => {
       changes.setValues({ isShiftSent: values.shift === shift });
     });
@@ -41,8 +37,10 @@ export class ShiftTracker {
   async startShift(notification: TrackingNotification): Promise<void> {
     const { store, services } = this.context;
     store.updateToday();
-    const date = selectToday(store.getState());
-    await this.storeShift({ startedAt: store.getTimestamp(), date, notification });
+    if (!selectShift(store.getState())) {
+      const date = selectToday(store.getState());
+      await this.storeShift({ startedAt: store.getTimestamp(), date, notification });
+    }
     await services.location.requestPermission().catch(ignoreError);
     await this.updateTracking();
   }

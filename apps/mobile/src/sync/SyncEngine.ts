@@ -76,7 +76,7 @@ export class SyncEngine {
 
   isOfflineLimitExceeded(): boolean {
     const { store } = this.parts.context;
-    const offlineMs = store.getTimeMs() - store.getState().values.lastContactAtMs;
+    const offlineMs = store.getTimeMs() - store.getState().values.clock.lastContactAtMs;
     return offlineMs > OFFLINE_SESSION_DAYS * millisecondsInDay;
   }
 

@@ -1,4 +1,4 @@
-import { isAssignedTo } from "@meterway/domain";
+import { comparePlannedOrder, isAssignedTo } from "@meterway/domain";
 import type { CalendarDate, Job, Media, MediaKind, Report } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../reduxStore";
@@ -11,10 +11,6 @@ export interface ReportMedia {
   /** `missing` is a file that another phone has not uploaded yet. */
   availability: "uploaded" | "local" | "missing";
   file: Pick<Media, "name" | "mime" | "bytes"> | null;
-}
-
-function comparePlannedOrder(first: Job, second: Job): number {
-  return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
 /** The user's jobs of every day, and those that the office took away while they hold unsent work. */

@@ -82,7 +82,7 @@ export class SessionManager {
       await session.context.store.runTransaction((changes, { values }) => {
         const clock = advanceClock(values.clock, device.getTimeMs());
         changes.putRow("user", user.id, user);
-        changes.setValues({ clock, lastContactAtMs: clock.timeMs });
+        changes.setValues({ clock: { ...clock, lastContactAtMs: clock.timeMs } });
       });
       await session.tokens.saveTokens(tokens);
       await saveDeviceSettings(storage, { session: stored, sessionEndReason: null });
@@ -94,7 +94,9 @@ export class SessionManager {
   signOut({ isDataLossConfirmed = false }: SignOutOptions = {}): Promise<SignOutResult> {
     return this.transitions.runExclusive(async (): Promise<SignOutResult> => {
       if (this.session) {
-        const unsyncedCount = selectUnsyncedWorkCount(this.session.context.store.getState());
+        const { store } = this.session.context;
+        await store.waitForWrites();
+        const unsyncedCount = selectUnsyncedWorkCount(store.getState());
         if (unsyncedCount > 0 && !isDataLossConfirmed) {
           return { status: "blocked", unsyncedCount };
         }
@@ -177,7 +179,7 @@ export class SessionManager {
     this.listeners.onState({ status: "signedOut", reason }, null);
 
     if (reason !== "revoked") {
-      session.sendLogout().catch(ignoreError);
+      session.sendLogout();
     }
     if (reason === null) {
       await eraseStore(store).catch(ignoreError);

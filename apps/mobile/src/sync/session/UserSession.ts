@@ -6,7 +6,7 @@ import type { LocalStore } from "../../store/LocalStore";
 import { createMediaAccess } from "../mediaAccess";
 import { Puller } from "../Puller";
 import { RealtimeConnection } from "../RealtimeConnection";
-import { buildShiftRequest, ShiftTracker } from "../ShiftTracker";
+import { ShiftTracker } from "../ShiftTracker";
 import type { SyncContext } from "../SyncContext";
 import { SyncEngine } from "../SyncEngine";
 import { startTriggers } from "../triggers";
@@ -62,19 +62,11 @@ export class UserSession {
     this.tokens.close();
   }
 
-  /** Ends the shift and the session on the server. If that fails, both run out by themselves. */
-  async sendLogout(): Promise<void> {
-    const { api, store } = this.context;
-    if (!store.getState().values.isShiftSent) {
-      await api.request(buildShiftRequest({ onShift: false })).catch(ignoreError);
-    }
-    const { refreshToken } = await this.tokens.getTokens();
-    await api.request({
-      method: "POST",
-      path: "/auth/logout",
-      body: { refreshToken },
-      schema: emptyResponseSchema,
-    });
+  /** Ends the session and the shift on the server. If that fails, both run out by themselves. */
+  sendLogout(): void {
+    this.context.api
+      .request({ method: "POST", path: "/auth/logout", schema: emptyResponseSchema })
+      .catch(ignoreError);
   }
 
   private createCommands(puller: Puller): WorkspaceCommands {

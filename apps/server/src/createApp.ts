@@ -10,6 +10,7 @@ import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { createHealthRouter } from "./http/healthRoutes";
 import { createRequestLogger } from "./http/requestLogger";
 import { createJobRouter } from "./jobs/jobRoutes";
+import { createImportRouter } from "./importing/importRoutes";
 import { createMediaRouter } from "./media/mediaRoutes";
 import { createPositionRouter } from "./positions/positionRoutes";
 import { createSiteRouter } from "./sites/siteRoutes";
@@ -35,6 +36,7 @@ export function createApp(context: ServerContext): Express {
   app.use(createUserRouter(context));
   app.use(createMediaRouter(context));
   app.use(createPositionRouter(context));
+  app.use(createImportRouter(context));
   app.use(createJobRouter(context));
   app.use(createSiteRouter(context));
   app.use(createContractRouter(context));

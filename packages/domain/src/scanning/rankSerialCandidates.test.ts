@@ -16,6 +16,14 @@ describe("recognized text", () => {
     ["Nr. 46260789", "46260789"],
     ["S/N:46260789", "46260789"],
     ["46260789 2019", "46260789"],
+    ["46 260 789 2019", "46260789"],
+    ["Nr46260789", "46260789"],
+    ["13 UP 233747 00536", "13UP233747"],
+    ["00037 909 40-320008", "40-320008"],
+    ["G4 601 399", "601399"],
+    ["R160H 601399 T30", "601399"],
+    ["601399 TCM 143/10-4736", "601399"],
+    ["601399 T10643", "601399"],
     ["s06ds123456", "S06DS123456"],
   ])("reads %j as %s", (line, serial) => {
     expect(listSerials({ lines: [line] })[0]).toBe(serial);
@@ -35,6 +43,10 @@ describe("recognized text", () => {
     "0045231",
     "Urgence gaz 0 800 47 33 33",
     "1 0 4 5 2 3",
+    "1800 20 50 50",
+    "CE M140122",
+    "Cod. 75040512",
+    "EAN 541448812345678901",
   ])("ranks the serial before %j", (line) => {
     expect(listSerials({ lines: [line, "601399"] })[0]).toBe("601399");
   });
@@ -54,8 +66,44 @@ describe("recognized text", () => {
     expect(listSerials({ lines: ["36888001", "18M367911"] })[0]).toBe("18M367911");
   });
 
+  it("prefers a number with a leading zero to a model name", () => {
+    expect(listSerials({ lines: ["ZMF120ACD", "05469560"] })[0]).toBe("05469560");
+  });
+
   it("applies a label to the next line", () => {
     expect(listSerials({ lines: ["88776655", "Matricola", "601399"] })[0]).toBe("601399");
+  });
+});
+
+describe("a look-alike letter inside a number", () => {
+  it("is offered as a digit for confirmation, with the text as read second", () => {
+    expect(rankSerialCandidates({ lines: ["4626O789"] })).toEqual([
+      {
+        serial: "46260789",
+        match: null,
+        lookAlike: { textAsRead: "4626O789", differingIndexes: [4] },
+      },
+      { serial: "4626O789", match: null, lookAlike: null },
+    ]);
+  });
+
+  it("is offered as a digit after three digits", () => {
+    expect(listSerials({ lines: ["462607B9"] })[0]).toBe("46260789");
+  });
+
+  it.each(["18B367911", "I17BA123456", "1ISK0092069051", "8ZRI0006830162", "4626078B"])(
+    "is kept in %s, where serials have letters",
+    (line) => {
+      expect(listSerials({ lines: [line] })).toEqual([line]);
+    },
+  );
+
+  it("is kept if a barcode has it", () => {
+    expect(listSerials({ lines: ["Nr. 4626O789"], barcodes: ["4626O789"] })).toEqual(["4626O789"]);
+  });
+
+  it("is kept if a known serial has it", () => {
+    expect(listSerials({ lines: ["4626O789"], knownSerials: ["4626O789"] })).toEqual(["4626O789"]);
   });
 });
 

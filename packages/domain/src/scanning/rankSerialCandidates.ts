@@ -1,7 +1,7 @@
 import { normalizeSerial } from "../rules/serialMatch";
 import { findBarcodeCandidates } from "./barcodeCandidates";
 import type { ScoredText } from "./scores";
-import { findDifferingIndexes, getLookAlikeKey } from "./serialFormat";
+import { findDifferingIndexes, getLookAlikeKey, replaceMisreadDigits } from "./serialFormat";
 import { findTextCandidates } from "./textCandidates";
 
 export interface ScanInput {
@@ -24,7 +24,7 @@ export interface SerialCandidate {
   /** In upper case, without spaces. */
   serial: string;
   match: "expected" | "known" | null;
-  /** Set if `serial` was not read exactly, so the user must confirm it against the meter. */
+  /** Set if `serial` was not read exactly, even where `match` is null. The user must confirm it. */
   lookAlike: LookAlike | null;
 }
 
@@ -65,19 +65,36 @@ function findMatches(scoredTexts: ScoredText[], input: ScanInput): SerialCandida
   ];
 }
 
+/** Offers "46260789" for a best text of "4626O789". A barcode is never misread. */
+function suggestDigits(
+  bestText: ScoredText | undefined,
+  barcodeTexts: ScoredText[],
+): SerialCandidate[] {
+  if (!bestText || barcodeTexts.some(({ text }) => text === bestText.text)) {
+    return [];
+  }
+  const textAsRead = bestText.text;
+  const serial = replaceMisreadDigits(textAsRead);
+  const differingIndexes = findDifferingIndexes(serial, textAsRead);
+  return serial === textAsRead
+    ? []
+    : [{ serial, match: null, lookAlike: { textAsRead, differingIndexes } }];
+}
+
 /** Returns the serials that one frame may show: the expected one, known ones, then the rest by score. */
 export function rankSerialCandidates(input: ScanInput): SerialCandidate[] {
-  const scoredTexts = [
-    ...findBarcodeCandidates(input.barcodes ?? []),
-    ...findTextCandidates(input.lines),
-  ].sort((first, second) => second.score - first.score);
+  const barcodeTexts = findBarcodeCandidates(input.barcodes ?? []);
+  const scoredTexts = [...barcodeTexts, ...findTextCandidates(input.lines)].sort(
+    (first, second) => second.score - first.score,
+  );
   const matches = findMatches(scoredTexts, input);
+  const offeredTexts = scoredTexts.filter(({ isMatchOnly }) => !isMatchOnly);
   const unmatchedTexts = [
     ...matches.flatMap(({ lookAlike }) => lookAlike?.textAsRead ?? []),
-    ...scoredTexts.filter(({ isMatchOnly }) => !isMatchOnly).map(({ text }) => text),
+    ...offeredTexts.map(({ text }) => text),
   ];
   const candidates = [
-    ...matches,
+    ...(matches.length > 0 ? matches : suggestDigits(offeredTexts[0], barcodeTexts)),
     ...unmatchedTexts.map((serial) => ({ serial, match: null, lookAlike: null })),
   ];
   return candidates.filter(

@@ -30,12 +30,13 @@ const CODED_NUMBER_PATTERN = /^\w{0,3}[^\dOISBZ-]\w?\d{6,}$/;
 const MIN_TYPICAL_LENGTH = 8;
 const MAX_TYPICAL_LENGTH = 16;
 const MIN_TYPICAL_DIGIT_COUNT = 6;
+/** Text with fewer digits is a model name or a misread word, as in "ZMF120AC" or "E1STER". */
+const MIN_DIGIT_COUNT = 4;
 
 /** Scores `text` by its characters alone. */
 export function scoreShape(text: string): number {
   const digitCount = text.replace(/\D/g, "").length;
-  // One digit may be a misread letter, as in "E1STER".
-  if (digitCount <= 1) {
+  if (digitCount < MIN_DIGIT_COUNT) {
     return SCORES.word;
   }
   const hasTypicalLength = text.length >= MIN_TYPICAL_LENGTH && text.length <= MAX_TYPICAL_LENGTH;

@@ -4,6 +4,8 @@ export const MAX_SERIAL_LENGTH = 20;
 const SERIAL_PATTERN = /^[A-Z0-9]+(-[A-Z0-9]+)*$/i;
 /** DIN 43863-5: medium, maker, production block, and eight digits. */
 const DIN_SERIAL_PATTERN = /\d[A-Z]{3}[0-9A-F]{2}\d{8}(?!\d)/;
+/** O or I after a digit. S, B or Z only after three, because a real letter often follows the year. */
+const MISREAD_DIGIT_PATTERN = /(?<=\d)[OI](?![A-Z])|(?<=\d{3})[SBZ](?=\d)/g;
 const LOOK_ALIKE_DIGITS: Record<string, string> = { O: "0", I: "1", S: "5", B: "8", Z: "2" };
 
 /** Hyphens stay in a serial but do not count towards its length. */
@@ -25,6 +27,11 @@ export function getLookAlikeKey(serial: string): string {
   return serial
     .replace(/-/g, "")
     .replace(/[A-Z]/g, (letter) => LOOK_ALIKE_DIGITS[letter] ?? letter);
+}
+
+/** Replaces each look-alike letter inside a number by its digit. */
+export function replaceMisreadDigits(text: string): string {
+  return text.replace(MISREAD_DIGIT_PATTERN, getLookAlikeKey);
 }
 
 /** Returns the indexes of the letters and digits in `serial` that `textAsRead` has otherwise. */

@@ -5,14 +5,16 @@ import {
 } from "./faceplatePatterns";
 import { SCORES, scoreShape } from "./scores";
 import type { ScoredText } from "./scores";
-import { MAX_SERIAL_LENGTH, findDinSerial, hasSerialFormat } from "./serialFormat";
+import { MAX_SERIAL_LENGTH, findDinSerial, getLookAlikeKey, hasSerialFormat } from "./serialFormat";
 
 /** Splits a line into words, decimal numbers, printed groups and single symbols. */
 const TOKEN_PATTERN = /\d+[.,]\d+|[A-ZÀ-Ž0-9]+(?:-[A-ZÀ-Ž0-9]+)*|\S/g;
 /** A serial's printed group has a digit, or at most three letters. */
 const GROUP_PATTERN = /^(?:[A-Z-]*\d[A-Z0-9-]*|[A-Z]{1,3})$/;
 const YEAR_PATTERN = /^(?:19[5-9]|20[0-4])\d$/;
-const COMPLETE_NUMBER_PATTERN = /\d{8}|\w{3}\d{6}/;
+const COMPLETE_NUMBER_PATTERN = /\d{8}|[\w-]{3}\d{6}/;
+const TOLL_FREE_PREFIX_PATTERN = /^1? ?800 /;
+const THOUSANDS_GROUP_LENGTH = 3;
 const REGULAR_GROUP_LENGTH = 4;
 const SEPARATOR = " | ";
 
@@ -32,10 +34,12 @@ function listGroupSequences(text: string): string[][] {
 
 /** Drops what is printed beside a serial: the owner's initials in "SWM 601399", or a year. */
 function selectSerialGroups(groups: string[]): string[] {
-  // Among short groups, as in "0050 2019", a number like a year is part of the serial.
-  const hasLongGroup = groups.some(hasSerialFormat);
+  // A number like a year is part of "0050 2019", but not of "46260789 2019" or "46 260 789 2019".
+  const canHaveYear =
+    groups.some(hasSerialFormat) ||
+    groups.filter((group) => group.length === THOUSANDS_GROUP_LENGTH).length > 1;
   const isSerialPart = groups.map(
-    (group) => /\d/.test(group) && !(hasLongGroup && YEAR_PATTERN.test(group)),
+    (group) => /\d/.test(group) && !(canHaveYear && YEAR_PATTERN.test(group)),
   );
   return groups.slice(isSerialPart.indexOf(true), isSerialPart.lastIndexOf(true) + 1);
 }
@@ -57,11 +61,18 @@ function joinGroups(groups: string[]): string[] {
   return areSeparate && !isRegular ? longGroups : [joinedText];
 }
 
-/** Both start with 0. A dial may also show one digit per wheel, or its unit on the next line. */
+/**
+ * Both usually start with 0. A phone number may also be toll-free, and a dial may show one digit
+ * per wheel, or its unit on the next line.
+ */
 function isLikeDialOrPhoneNumber(groups: string[], isBeforeUnit: boolean): boolean {
-  const digits = groups.join("").replace(/O/g, "0");
+  const digits = getLookAlikeKey(groups.join(""));
+  const isTollFree = TOLL_FREE_PREFIX_PATTERN.test(getLookAlikeKey(groups.join(" ")));
   const hasSeparateDigits = groups.every((group) => group.length === 1);
-  return /^\d{1,11}$/.test(digits) && (digits.startsWith("0") || hasSeparateDigits || isBeforeUnit);
+  return (
+    /^\d{1,11}$/.test(digits) &&
+    (digits.startsWith("0") || isTollFree || hasSeparateDigits || isBeforeUnit)
+  );
 }
 
 function scoreGroups(

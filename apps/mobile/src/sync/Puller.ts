@@ -1,5 +1,6 @@
 import { pullResponseSchema } from "@meterway/domain";
 import type { PullResponse } from "@meterway/domain";
+import { AppError } from "../shared/api";
 import type { ChangeSet } from "../store/ChangeSet";
 import { appendToOutbox } from "../store/commands/enqueue";
 import type { LocalStore } from "../store/LocalStore";
@@ -89,7 +90,7 @@ export class Puller {
         schema: pullResponseSchema,
         signal,
       });
-      await this.storePage(page);
+      await this.storePage(page, signal);
     } while (page.hasMore);
     await pruneStore(store, this.cachedIds);
   }
@@ -102,7 +103,7 @@ export class Puller {
     );
   }
 
-  private async storePage(page: PullResponse): Promise<void> {
+  private async storePage(page: PullResponse, signal: AbortSignal): Promise<void> {
     const { store } = this.context;
     const { syncEpoch } = store.getState().values.pullProgress;
     const isServerRestored = syncEpoch !== null && syncEpoch !== page.syncEpoch;
@@ -114,6 +115,10 @@ export class Puller {
     const listedIds = this.fullSync?.listedIds ?? new Set<string>();
     visitRecords(page, (_table, id) => listedIds.add(id));
     await store.runTransaction((changes, state) => {
+      // A sign-out may have erased the store meanwhile, and this cursor would skip its records.
+      if (signal.aborted) {
+        throw new AppError("network", "The pull was aborted");
+      }
       let { removedJobIds } = page;
       if (page.isFullSync && !page.hasMore) {
         const unlistedJobIds = [...state.tables.job.keys()].filter((id) => !listedIds.has(id));

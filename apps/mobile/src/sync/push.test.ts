@@ -62,3 +62,15 @@ it("pushes 5,000 mutations in ten requests", async () => {
   await phone.sync();
   expect(api.listRequests(PUSH).map(({ body }) => body.items.length)).toEqual(Array(10).fill(500));
 });
+
+it("counts no attempt when the background task expires during a push", async () => {
+  const { phone, api, job } = await createFakePhone();
+  const expiry = new AbortController();
+  api.setReply(PUSH, () => {
+    expiry.abort();
+    return "offline";
+  });
+  await phone.startJob(job);
+  await phone.runtime.runBackgroundSync(expiry.signal);
+  expect(selectOutboxItems(phone.state)).toMatchObject([{ attempts: 0 }]);
+});

@@ -1,5 +1,5 @@
 import { comparePlannedOrder, isAssignedTo } from "@meterway/domain";
-import type { CalendarDate, Job, Media, MediaKind, Report } from "@meterway/domain";
+import type { CalendarDate, Media, MediaKind, Report } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../reduxStore";
 import { selectCurrentUser } from "./account";

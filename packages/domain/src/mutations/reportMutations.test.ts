@@ -67,6 +67,19 @@ describe("Close", () => {
     );
   });
 
+  it("rejects an installed meter on a reading job", () => {
+    expect(() =>
+      setUpVisit().closeReport({ installedMeter: { serial: "99999999", readings: [] } }),
+    ).toThrow("expected replacement");
+  });
+
+  it("rejects a media id that is listed twice", () => {
+    const mediaIds = ["00000000-0000-4000-8000-000000000001"];
+    expect(() => setUpVisit().closeReport({ photoIds: mediaIds, attachmentIds: mediaIds })).toThrow(
+      "listed twice",
+    );
+  });
+
   it("compares with the serial that the technician saw", () => {
     expect(
       setUpVisit().closeReport({ scannedSerial: "601399", expectedSerial: "601399" }).changes

@@ -1,7 +1,7 @@
 import { CodedError } from "../protocol/errors";
 import type { ConflictDetails, ConflictKind } from "../records/conflict";
 import { JOB_TYPES } from "../records/job";
-import type { Job } from "../records/job";
+import type { Job, JobType } from "../records/job";
 import { reportContentSchema } from "../records/report";
 import type { Report, ReportFields } from "../records/report";
 import type { Site } from "../records/site";
@@ -33,6 +33,20 @@ function getSeenJob(mutation: MutationOf<"report">, job: Job): Pick<Job, "planne
   };
 }
 
+function assertReportValid(fields: ReportFields, jobType: JobType): void {
+  const messages = validateReport(fields, jobType).map(({ field, code }) => `${field}: ${code}`);
+  if (fields.installedMeter && jobType !== "replacement") {
+    messages.push(`installedMeter: job type is ${jobType}; expected replacement`);
+  }
+  const mediaIds = [...fields.photoIds, ...fields.attachmentIds];
+  if (new Set(mediaIds).size < mediaIds.length) {
+    messages.push("photoIds, attachmentIds: an id is listed twice");
+  }
+  if (messages.length > 0) {
+    throw new CodedError("invalid_report", messages.join("; "));
+  }
+}
+
 function buildVisit(mutation: MutationOf<"report">, context: MutationContext): Visit {
   const job = getReferencedRecord(context, "job", mutation.payload.jobId);
   const site = getReferencedRecord(context, "site", job.siteId);
@@ -44,11 +58,7 @@ function buildVisit(mutation: MutationOf<"report">, context: MutationContext): V
     ...mutation.payload,
   };
 
-  const issues = validateReport(fields, getSeenJob(mutation, job).type);
-  if (issues.length > 0) {
-    const messages = issues.map(({ field, code }) => `${field}: ${code}`);
-    throw new CodedError("invalid_report", messages.join("; "));
-  }
+  assertReportValid(fields, getSeenJob(mutation, job).type);
   const report: Report = {
     ...fields,
     ...assessReport(fields, site, context.now),
@@ -135,7 +145,8 @@ function amendReport(
   // The stored closedAt is already corrected, so a second assessment cannot find the wrong clock.
   const clockFlags = storedReport.reviewFlags.filter((flag) => flag === "wrong_clock");
   const reviewFlags = [...new Set([...visit.report.reviewFlags, ...clockFlags])];
-  const report = { ...visit.report, reviewFlags, version: storedReport.version + 1 };
+  const { receivedAt, version } = storedReport;
+  const report = { ...visit.report, reviewFlags, receivedAt, version: version + 1 };
   const updatedSite = getSiteAfterReport(revertMeterState(site, report.id), report);
   return {
     changes: { report: [report], site: reviseSite(site, updatedSite, context) },

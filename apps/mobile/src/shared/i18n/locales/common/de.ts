@@ -144,6 +144,24 @@ export const de: typeof en = {
     showingSavedData: "Sie sind offline und sehen den zuletzt gespeicherten Stand.",
     needsConnection: "Dafür ist eine Verbindung nötig. Versuchen Sie es bei Empfang erneut.",
   },
+  syncState: {
+    synced: "Synchron",
+    syncing: "Abgleich läuft",
+    failed: "Nicht synchron",
+    unsynced: "{{itemCount, number}} ungesendet",
+  },
+  warnings: {
+    temporaryPassword: "Sie verwenden ein vorläufiges Passwort.",
+    updatePassword: "Ändern",
+    lowStorage:
+      "Auf diesem Telefon sind weniger als 200 MB frei. Schaffen Sie Platz, damit Ihre Arbeit gespeichert werden kann.",
+    wrongClock:
+      "Datum oder Uhrzeit dieses Telefons stimmen nicht. Ihre Arbeit ist sicher; korrigieren Sie die Zeit in den Einstellungen.",
+  },
+  crash: {
+    title: "Diese Ansicht reagiert nicht mehr",
+    message: "Ihre Arbeit ist auf diesem Telefon gespeichert und wird weiter synchronisiert.",
+  },
   states: {
     loading: "Wird geladen",
     errorTitle: "Das hat nicht geklappt",

@@ -147,6 +147,24 @@ export const en = {
     showingSavedData: "You are offline. This is what was last saved on this phone.",
     needsConnection: "This needs a connection. Try again when the signal returns.",
   },
+  syncState: {
+    synced: "Synced",
+    syncing: "Syncing",
+    failed: "Not synced",
+    unsynced: "{{itemCount, number}} unsynced",
+  },
+  warnings: {
+    temporaryPassword: "You are using a temporary password.",
+    updatePassword: "Change it",
+    lowStorage:
+      "Less than 200 MB is free on this phone. Free up space so that your work can be saved.",
+    wrongClock:
+      "This phone’s date or time is wrong. Your work is safe; correct it in the phone’s settings.",
+  },
+  crash: {
+    title: "This screen stopped working",
+    message: "Your work is saved on this phone and keeps syncing.",
+  },
   states: {
     loading: "Loading",
     errorTitle: "That did not work",

@@ -139,6 +139,23 @@ export const it: typeof en = {
     showingSavedData: "Sei offline. Vedi gli ultimi dati salvati sul telefono.",
     needsConnection: "Serve una connessione. Riprova quando torna il segnale.",
   },
+  syncState: {
+    synced: "Sincronizzato",
+    syncing: "In corso",
+    failed: "Non sincronizzato",
+    unsynced: "{{itemCount, number}} da inviare",
+  },
+  warnings: {
+    temporaryPassword: "Stai usando una password temporanea.",
+    updatePassword: "Cambiala",
+    lowStorage: "Sul telefono restano meno di 200 MB. Libera spazio per poter salvare il lavoro.",
+    wrongClock:
+      "La data o l’ora del telefono è errata. Il lavoro è al sicuro; correggila nelle impostazioni del telefono.",
+  },
+  crash: {
+    title: "Questa schermata si è bloccata",
+    message: "Il lavoro è salvato sul telefono e continua a sincronizzarsi.",
+  },
   states: {
     loading: "Caricamento",
     errorTitle: "Operazione non riuscita",

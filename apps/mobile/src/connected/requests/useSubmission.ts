@@ -1,0 +1,29 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorCode } from "../../shared/api";
+import type { AppErrorCode } from "../../shared/api";
+import type { CommandRunner } from "./useCommandRunner";
+
+export interface Submission {
+  runCommand: CommandRunner;
+  /** The last command's failure, until the next command starts. */
+  errorCode: AppErrorCode | null;
+  errorMessage: string | null;
+}
+
+/** For a form or a sheet, which shows a failure in its own banner rather than as a toast. */
+export function useSubmission(): Submission {
+  const { t } = useTranslation();
+  const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
+  const runCommand = useCallback<CommandRunner>(async (command) => {
+    setErrorCode(null);
+    try {
+      await command();
+      return true;
+    } catch (error) {
+      setErrorCode(getErrorCode(error));
+      return false;
+    }
+  }, []);
+  return { runCommand, errorCode, errorMessage: errorCode && t(`errors.${errorCode}`) };
+}

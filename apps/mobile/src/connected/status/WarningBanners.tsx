@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppNavigation } from "../../shared/navigation";
+import { Banner } from "../../shared/ui";
+import { selectCurrentUser, selectIsClockWrong, selectIsStorageLow } from "../../store";
+import { useAppSelector } from "../runtime";
+
+/** The account and device warnings of a role's home screen. */
+export function WarningBanners(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { hasTemporaryPassword } = useAppSelector(selectCurrentUser);
+  const isStorageLow = useAppSelector(selectIsStorageLow);
+  const isClockWrong = useAppSelector(selectIsClockWrong);
+
+  return (
+    <>
+      {isStorageLow && (
+        <Banner tone="warning" icon="sd-storage" message={t("warnings.lowStorage")} />
+      )}
+      {isClockWrong && <Banner tone="warning" icon="schedule" message={t("warnings.wrongClock")} />}
+      {hasTemporaryPassword && (
+        <Banner
+          tone="info"
+          icon="lock-reset"
+          message={t("warnings.temporaryPassword")}
+          action={{
+            label: t("warnings.updatePassword"),
+            onPress: () => navigation.navigate("PasswordUpdate"),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { CalendarDate, Workday } from "@meterway/domain";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+/** Screens that every role can open. */
+export type CommonRoutes = {
+  SyncStatus: undefined;
+  Settings: undefined;
+  PasswordUpdate: undefined;
+  PhotoViewer: { mediaIds: string[]; initialIndex: number };
+};
+
+export type TechnicianTabRoutes = {
+  MyDayTab: undefined;
+  SyncTab: undefined;
+  SettingsTab: undefined;
+};
+
+export type TechnicianRoutes = {
+  TechnicianHome: NavigatorScreenParams<TechnicianTabRoutes> | undefined;
+  DayMap: undefined;
+  JobDetail: { jobId: string };
+  ReportEditor: { jobId: string };
+  ClosedReport: { reportId: string };
+  Scanner: { jobId: string; target: "scannedSerial" | "installedSerial" };
+  MeterFinder: undefined;
+  PhotoCapture: { jobId: string };
+};
+
+export type OfficeTabRoutes = {
+  PlanningTab: undefined;
+  MapTab: undefined;
+  ReviewTab: undefined;
+  ContractsTab: undefined;
+  SettingsTab: undefined;
+  TeamTab: undefined;
+};
+
+export type OfficeRoutes = {
+  OfficeHome: NavigatorScreenParams<OfficeTabRoutes> | undefined;
+  Workday: Workday;
+  JobSearch: { filter?: "unassigned" | "overdue" };
+  AutoPlan: { contractId?: string };
+  JobOverview: { jobId: string };
+  /** Without `jobId` it creates a job, for which the other parameters are defaults. */
+  JobEditor: { jobId?: string; contractId?: string; plannedDate?: CalendarDate };
+  SiteEditor: { siteId: string };
+  SiteHistory: { siteId: string };
+  /** `jobIds` are the reports to step through. */
+  ReportReview: { jobId: string; jobIds?: string[] };
+  ConflictLog: undefined;
+  ContractDetail: { contractId: string };
+  ContractEditor: { contractId?: string };
+  JobImport: { contractId: string };
+};
+
+export type AdminRoutes = {
+  UserEditor: { userId?: string };
+  CrewEditor: { crewId?: string };
+};
+
+/** A role's navigator registers only that role's routes. */
+export type AppRoutes = CommonRoutes & TechnicianRoutes & OfficeRoutes & AdminRoutes;

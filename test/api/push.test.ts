@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addCalendarDays } from "@meterway/domain";
+import { buildJobEdit } from "../support/server/testActions";
 import { buildReportItem, buildStartItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
@@ -10,10 +11,6 @@ let company: TestCompany;
 beforeEach(async () => {
   company = await createTestCompany(server);
 });
-
-function buildJobEdit(job, payload, previousValues?) {
-  return { entity: "job", entityId: job.id, payload, previousValues };
-}
 
 describe("a technician's day", () => {
   it("completes a job from a Start and a report in one push", async () => {

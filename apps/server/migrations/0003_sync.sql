@@ -50,14 +50,15 @@ BEGIN
     factor * count(*) FILTER (WHERE deleted_at IS NULL),
     factor * count(*) FILTER (WHERE status IN ('completed', 'approved')),
     factor * count(*) FILTER (WHERE status = 'failed'),
-    max(change_seq)
+    -- A replaced row holds its old change_seq, which would hide a job's move to another contract.
+    (SELECT change_seq FROM companies WHERE companies.id = company_id)
   FROM counted_jobs
   GROUP BY company_id, contract_id
   ON CONFLICT (company_id, contract_id) DO UPDATE SET
     total_count = progress.total_count + excluded.total_count,
     completed_count = progress.completed_count + excluded.completed_count,
     failed_count = progress.failed_count + excluded.failed_count,
-    change_seq = greatest(progress.change_seq, excluded.change_seq);
+    change_seq = excluded.change_seq;
   RETURN NULL;
 END $$;
 

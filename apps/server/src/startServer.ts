@@ -40,14 +40,14 @@ export interface RunningServer {
 async function closeConnections(context: ServerContext, httpServer: Server): Promise<void> {
   // A keep-alive connection would stay open after its running request has finished.
   const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  try {
-    await Promise.race([
-      // Socket.IO closes the HTTP server too.
-      context.realtime.close().then(() => context.pool.end()),
-      delay(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }),
-    ]);
-  } finally {
-    clearInterval(idleCheck);
+  await Promise.race([
+    // Socket.IO closes the HTTP server too.
+    context.realtime.close().then(() => context.pool.end()),
+    delay(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }),
+  ]).finally(() => clearInterval(idleCheck));
+
+  if (!context.pool.ended) {
+    context.logger.warn({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, "Shutdown timed out");
     httpServer.closeAllConnections();
   }
 }

@@ -13,7 +13,7 @@ export class TestClient {
   accessToken: string;
   refreshToken: string;
 
-  constructor(serverUrl: string, session: SignInResponse, password: string) {
+  constructor(serverUrl: string, session: Omit<SignInResponse, "company">, password: string) {
     this.serverUrl = serverUrl;
     this.user = session.user;
     this.password = password;
@@ -27,6 +27,16 @@ export class TestClient {
       .send({ email, password })
       .expect(200);
     return new TestClient(serverUrl, response.body, password);
+  }
+
+  /** The same session, on another server of the same database. */
+  copyToServer(serverUrl: string) {
+    return new TestClient(serverUrl, this, this.password);
+  }
+
+  /** The same user on a second phone. */
+  addSession() {
+    return TestClient.signIn(this.serverUrl, this.user.email, this.password);
   }
 
   sendRequest(method: Method, path: string) {

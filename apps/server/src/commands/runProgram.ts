@@ -2,7 +2,10 @@ function describeError(error: unknown): string {
   if (error instanceof AggregateError) {
     return error.errors.map(describeError).join("; ");
   }
-  return error instanceof Error ? error.message : String(error);
+  if (error instanceof Error) {
+    return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
+  }
+  return String(error);
 }
 
 /** Runs an entry point. A failure prints one line and exits with status 1. */

@@ -7,7 +7,9 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, "../../migrations");
 
 /** Applies the pending migrations. Servers that start together take turns. */
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new Error("Cannot connect to the database at DATABASE_URL", { cause: error });
+  });
   try {
     // The library's own lock fails instead of waiting.
     await client.query("SELECT pg_advisory_lock(hashtext('meterway_migrations'))");

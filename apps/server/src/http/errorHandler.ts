@@ -63,7 +63,8 @@ export function toCodedError(error: unknown): CodedError {
 export function logServerFailure(logger: Logger, error: unknown): void {
   const { code } = toCodedError(error);
   if (code === "internal_error") {
-    logger.error({ err: error }, "Request failed");
+    // Only the stack, because the other fields of a PostgreSQL error quote whole rows.
+    logger.error({ stack: error instanceof Error ? error.stack : String(error) }, "Request failed");
   } else if (code === "service_unavailable") {
     logger.warn({ reason: String(error) }, "Database unavailable");
   }

@@ -2,6 +2,7 @@ import { comparePlannedOrder, isAssignedTo } from "@meterway/domain";
 import type { CalendarDate, Media, MediaKind, Report } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../reduxStore";
+import type { MediaUpload } from "../schema";
 import { selectCurrentUser } from "./account";
 import { selectJobs, selectReportById, selectReports } from "./records";
 
@@ -26,37 +27,46 @@ export const selectOwnJobsByDate = createSelector(
   (jobs, date) => jobs.filter((job) => job.plannedDate === date).sort(comparePlannedOrder),
 );
 
-/** The latest visit first. */
+/** The reports of `jobId`, the latest visit first. */
+export function listJobReports(reports: Report[], jobId: string): Report[] {
+  return reports
+    .filter((report) => report.jobId === jobId)
+    .sort(
+      (first, second) =>
+        second.visitNumber - first.visitNumber ||
+        Date.parse(second.closedAt) - Date.parse(first.closedAt),
+    );
+}
+
 export const selectReportsByJobId = createSelector(
   [selectReports, (_state: RootState, jobId: string) => jobId],
-  (reports, jobId): Report[] =>
-    reports
-      .filter((report) => report.jobId === jobId)
-      .sort(
-        (first, second) =>
-          second.visitNumber - first.visitNumber ||
-          Date.parse(second.closedAt) - Date.parse(first.closedAt),
-      ),
+  listJobReports,
 );
 
-/** Every file that the report lists: its photos, then its attachments. */
+/** Every file that `report` lists: its photos, then its attachments. */
+export function listReportMedia(
+  report: Report,
+  findFile: (mediaId: string) => Media | MediaUpload | undefined,
+): ReportMedia[] {
+  const describeMedia = (id: string, kind: MediaKind): ReportMedia => {
+    const file = findFile(id);
+    if (!file) {
+      return { id, kind, availability: "missing", file: null };
+    }
+    return { id, kind, availability: file.remotePath === null ? "local" : "uploaded", file };
+  };
+  return [
+    ...report.photoIds.map((id) => describeMedia(id, "photo")),
+    ...report.attachmentIds.map((id) => describeMedia(id, "file")),
+  ];
+}
+
 export const selectMediaByReportId = createSelector(
   [
     selectReportById,
     (state: RootState) => state.tables.media,
     (state: RootState) => state.tables.upload,
   ],
-  (report, serverMedia, uploads): ReportMedia[] => {
-    const describeMedia = (id: string, kind: MediaKind): ReportMedia => {
-      const file = serverMedia.get(id) ?? uploads.get(id);
-      if (!file) {
-        return { id, kind, availability: "missing", file: null };
-      }
-      return { id, kind, availability: file.remotePath === null ? "local" : "uploaded", file };
-    };
-    return [
-      ...(report?.photoIds ?? []).map((id) => describeMedia(id, "photo")),
-      ...(report?.attachmentIds ?? []).map((id) => describeMedia(id, "file")),
-    ];
-  },
+  (report, serverMedia, uploads): ReportMedia[] =>
+    report ? listReportMedia(report, (id) => serverMedia.get(id) ?? uploads.get(id)) : [],
 );

@@ -1,1 +1,2 @@
-export {};
+export * from "./reportFlags";
+export * from "./reviewMutations";

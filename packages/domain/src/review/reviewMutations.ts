@@ -1,0 +1,46 @@
+import type { z } from "zod";
+import { MAX_NOTE_LENGTH } from "../limits";
+import type { MutationOf } from "../mutations/mutation";
+import { jobFieldsSchema } from "../records/job";
+import type { Job, JobFields } from "../records/job";
+import { buildEdit } from "../rules/fieldConflicts";
+import { createTextSchema } from "../values/fields";
+
+export const reopenRequestSchema = jobFieldsSchema.pick({ plannedDate: true }).extend({
+  note: createTextSchema(MAX_NOTE_LENGTH).min(1),
+  /** Null keeps the job's assignment. */
+  assignment: jobFieldsSchema.pick({ crewId: true, assigneeId: true }).nullable(),
+});
+
+export type ReopenRequest = z.infer<typeof reopenRequestSchema>;
+
+export function buildApproveMutation(job: Job): MutationOf<"job"> {
+  return {
+    entity: "job",
+    entityId: job.id,
+    op: "upsert",
+    payload: { status: "approved", visitNumber: job.visitNumber },
+  };
+}
+
+/** Returns a completed job to the field, or plans the revisit of a failed one. */
+export function buildReopenMutation(
+  job: Job,
+  { note, plannedDate, assignment }: ReopenRequest,
+): MutationOf<"job"> {
+  const edit = buildEdit<JobFields>(job, assignment ?? {});
+  return {
+    entity: "job",
+    entityId: job.id,
+    op: "upsert",
+    // `plannedDate` is sent even if unchanged, because a Reopen without it defaults to today.
+    payload: {
+      ...edit.payload,
+      plannedDate,
+      status: "reopened",
+      visitNumber: job.visitNumber,
+      reopenNote: note,
+    },
+    previousValues: edit.previousValues,
+  };
+}

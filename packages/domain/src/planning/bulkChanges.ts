@@ -1,7 +1,9 @@
 import type { Mutation } from "../mutations/mutation";
 import type { Job } from "../records/job";
 import { canDeleteJob } from "../rules/statusFlow";
+import type { CalendarDate } from "../values/dates";
 import { buildJobEditMutations, buildSequenceMutations, getNextOrder } from "./orderMutations";
+import { groupByKey } from "./sorting";
 import { canMoveJob, getWorkdayKey } from "./workday";
 import type { Workday } from "./workday";
 
@@ -29,6 +31,26 @@ export function buildAssignChange(
       changes: { plannedDate, crewId, assigneeId },
       firstOrder: getNextOrder(allJobs, workday),
     }),
+    skippedJobs: jobs.filter((job) => !canMoveJob(job)),
+  };
+}
+
+/** Like `buildAssignChange`, but each job keeps its crew or technician. */
+export function buildRescheduleChange(
+  jobs: readonly Job[],
+  plannedDate: CalendarDate,
+  allJobs: readonly Job[],
+): BulkChange {
+  const movedJobs = jobs.filter((job) => canMoveJob(job) && job.plannedDate !== plannedDate);
+  const dateJobs = allJobs.filter((job) => job.plannedDate === plannedDate);
+  const groups = groupByKey(movedJobs, (job) => getWorkdayKey({ ...job, plannedDate }));
+  return {
+    mutations: [...groups.values()].flatMap((group) =>
+      buildSequenceMutations(group, {
+        changes: { plannedDate },
+        firstOrder: getNextOrder(dateJobs, { ...group[0], plannedDate }),
+      }),
+    ),
     skippedJobs: jobs.filter((job) => !canMoveJob(job)),
   };
 }

@@ -10,5 +10,5 @@ export * from "./planAutomatically";
 export { createJobMatcher, createSiteMatcher, normalizeSearchText } from "./search";
 export { MAX_ROUTE_JOB_COUNT, shortenRoute } from "./shortenRoute";
 export type { ShortenedRoute } from "./shortenRoute";
-export { sortByKey } from "./sorting";
+export { groupByKey, sortByKey } from "./sorting";
 export * from "./workday";

@@ -35,3 +35,21 @@ export function selectSmallest<Item>(
   });
   return selection.map(({ item }) => item);
 }
+
+/** Groups and their items keep the order of `items`. Hermes has no `Map.groupBy`. */
+export function groupByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  items.forEach((item) => {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  });
+  return groups;
+}

@@ -1,6 +1,7 @@
 import type { Assignment, Job } from "../records/job";
 import type { Site } from "../records/site";
 import { hasAssignment, isJobClosed } from "../rules/statusFlow";
+import type { CalendarDate } from "../values/dates";
 import { compareKeys } from "./sorting";
 
 /** One date of a crew or of a single technician. Every job is a `Workday` too. */
@@ -27,6 +28,7 @@ export function comparePlannedOrder(
 export function listWorkdayJobs(jobs: readonly Job[], workday: Workday): Job[] {
   const workdayKey = getWorkdayKey(workday);
   return jobs
+    .filter((job) => job.plannedDate === workday.plannedDate)
     .filter((job) => job.deletedAt === null && getWorkdayKey(job) === workdayKey)
     .sort(comparePlannedOrder);
 }
@@ -38,4 +40,9 @@ export function canMoveJob(job: Pick<Job, "status" | "deletedAt">): boolean {
 /** Includes a started or reopened job that lost its assignment, which keeps its status. */
 export function needsAssignment(job: Job): boolean {
   return canMoveJob(job) && !hasAssignment(job);
+}
+
+/** An assigned job of a past day that is still open. */
+export function isJobOverdue(job: Job, today: CalendarDate): boolean {
+  return job.plannedDate < today && canMoveJob(job) && hasAssignment(job);
 }

@@ -1,1 +1,48 @@
-export const en = {};
+export const en = {
+  jobCount_one: "{{count, number}} job",
+  jobCount_other: "{{count, number}} jobs",
+  noJobs: "No jobs",
+  assignee: {
+    label: "Crew or technician",
+    crew: "Crew",
+    emptyCrew: "Crew with no members",
+    unknown: "No longer available",
+  },
+  assign: {
+    title_one: "Assign job",
+    title_other: "Assign {{count, number}} jobs",
+    subtitle: "Choose the day, then who goes.",
+    date: "Date",
+    otherDate: "Other day",
+    keepAssignment: "Keep crew or technician",
+    keepAssignmentHint: "Only move to {{date}}",
+    unassign: "Unassign",
+    noAssignees: "There are no crews or technicians yet. An admin adds them in Team.",
+  },
+  deletion: {
+    title_one: "Delete {{count, number}} job?",
+    title_other: "Delete {{count, number}} jobs?",
+    message_one:
+      "The job leaves its contract and the technician’s day, with its instructions and client reference. The site stays. This cannot be undone.",
+    message_other:
+      "The jobs leave their contract and the technicians’ days, with their instructions and client references. The sites stay. This cannot be undone.",
+    skipped_one: "{{count, number}} job is kept, because work on it has begun.",
+    skipped_other: "{{count, number}} jobs are kept, because work on them has begun.",
+    confirm_one: "Delete job",
+    confirm_other: "Delete {{count, number}} jobs",
+  },
+  toast: {
+    assigned_one: "Job assigned to {{name}}, {{date}}",
+    assigned_other: "{{count, number}} jobs assigned to {{name}}, {{date}}",
+    rescheduled_one: "Job moved to {{date}}",
+    rescheduled_other: "{{count, number}} jobs moved to {{date}}",
+    unassigned_one: "Job unassigned",
+    unassigned_other: "{{count, number}} jobs unassigned",
+    deleted_one: "Job deleted",
+    deleted_other: "{{count, number}} jobs deleted",
+    skipped_one: "{{count, number}} closed job skipped",
+    skipped_other: "{{count, number}} closed jobs skipped",
+    unchanged: "Nothing to change",
+    undone: "Change undone",
+  },
+};

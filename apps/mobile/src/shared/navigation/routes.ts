@@ -27,7 +27,8 @@ export type TechnicianRoutes = {
 };
 
 export type OfficeTabRoutes = {
-  PlanningTab: undefined;
+  /** Without a date it shows today. */
+  PlanningTab: { date?: CalendarDate } | undefined;
   MapTab: undefined;
   ReviewTab: undefined;
   ContractsTab: undefined;

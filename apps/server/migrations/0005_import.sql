@@ -13,8 +13,9 @@ CREATE TABLE import_mappings (
 CREATE TABLE imported_rows (
   company_id uuid NOT NULL,
   contract_id uuid NOT NULL,
+  -- No foreign key: jobs are only soft-deleted, and with stale statistics each check scans the company's jobs.
   job_id uuid NOT NULL,
   row_key text NOT NULL,
   PRIMARY KEY (company_id, contract_id, job_id),
-  FOREIGN KEY (company_id, job_id) REFERENCES jobs
+  FOREIGN KEY (company_id, contract_id) REFERENCES contracts
 );

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { CodedError, getCalendarDate, MAX_LISTED_ROW_ERROR_COUNT } from "@meterway/domain";
 import type { Contract, ImportOptions, ImportQuestion, ImportResult } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
@@ -72,6 +73,8 @@ async function prepareRecords(
   const jobs = await selectExistingJobs(client, contract);
   const indexedSites = await selectIndexedSites(client, contract.companyId);
   const newRows = matchRows(rows, jobs, indexedSites);
+  // Lets the event loop serve other requests between two long computations.
+  await setImmediate();
 
   const usedSiteIds = new Set(newRows.map(({ siteId }) => siteId));
   const reusedSiteIds = indexedSites.map(({ id }) => id).filter((id) => usedSiteIds.has(id));

@@ -34,16 +34,27 @@ async function parseInWorker(file: Buffer): Promise<Sheet[]> {
   return sheets;
 }
 
+function toWorkbookError(error: unknown): CodedError {
+  if (error instanceof CodedError) {
+    return error;
+  }
+  if ((error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY") {
+    return new CodedError(
+      "import_workbook_too_large",
+      `Workbook needs more than ${WORKER_HEAP_LIMIT_MB} MB of memory; delete the cells outside the table`,
+    );
+  }
+  return new CodedError(
+    "import_file_unreadable",
+    `File is not a readable XLSX workbook: ${String(error)}`,
+  );
+}
+
 export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
   try {
     await assertUnpackedSizeAllowed(file);
     return await parseInWorker(file);
   } catch (error) {
-    throw error instanceof CodedError
-      ? error
-      : new CodedError(
-          "import_file_unreadable",
-          `File is not a readable XLSX workbook: ${String(error)}`,
-        );
+    throw toWorkbookError(error);
   }
 }

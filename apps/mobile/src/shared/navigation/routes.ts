@@ -46,8 +46,8 @@ export type OfficeRoutes = {
   JobEditor: { jobId?: string; contractId?: string; plannedDate?: CalendarDate };
   SiteEditor: { siteId: string };
   SiteHistory: { siteId: string };
-  /** `jobIds` are the reports to step through. */
-  ReportReview: { jobId: string; jobIds?: string[] };
+  /** `jobIds` are the reports to step through. `reportId` defaults to the job's current report. */
+  ReportReview: { jobId: string; jobIds?: string[]; reportId?: string };
   ConflictLog: undefined;
   ContractDetail: { contractId: string };
   ContractEditor: { contractId?: string };

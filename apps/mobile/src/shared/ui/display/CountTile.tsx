@@ -9,6 +9,8 @@ interface CountTileProps {
   value: string;
   label: string;
   tone?: Tone;
+  /** For a tile that filters a list. */
+  selected?: boolean;
   onPress?: () => void;
 }
 
@@ -17,13 +19,16 @@ export function CountTile({
   value,
   label,
   tone = "neutral",
+  selected,
   onPress,
 }: CountTileProps): ReactElement {
   const { colors, tones } = useAppTheme();
-  const color = tone === "neutral" ? colors.onSurface : tones[tone].text;
+  const toneColor = tone === "neutral" ? colors.onSurface : tones[tone].text;
+  const color = selected ? colors.onPrimary : toneColor;
   const tileProps = {
     "aria-label": `${value} ${label}`,
-    style: [styles.tile, { backgroundColor: tones[tone].tint }],
+    "aria-selected": selected,
+    style: [styles.tile, { backgroundColor: selected ? colors.primary : tones[tone].tint }],
   };
   const content = (
     <>

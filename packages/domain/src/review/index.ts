@@ -1,2 +1,3 @@
+export * from "./consumptionSeries";
 export * from "./reportFlags";
 export * from "./reviewMutations";

@@ -53,6 +53,7 @@ export async function loadBrowserFileStore(freeByteCount: number): Promise<Brows
       blobsByUri.delete(temporaryUri);
       URL.revokeObjectURL(temporaryUri);
     },
+    copyToCache: (uri) => Promise.resolve(addTemporaryFile(readBlob(uri))),
     listDocuments: (directoryPath) =>
       Promise.resolve(
         [...urisByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`)),

@@ -46,6 +46,10 @@ export class MemoryFileStore implements FileStore {
     });
   }
 
+  copyToCache(uri: string, fileName: string): Promise<string> {
+    return runAsync(() => this.createTemporaryFile(this.readBytes(uri), fileName).uri);
+  }
+
   listDocuments(directoryPath: string): Promise<string[]> {
     return runAsync(() =>
       [...this.bytesByUri.keys()]

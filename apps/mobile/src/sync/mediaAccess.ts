@@ -1,5 +1,5 @@
 import { getMediaRemotePath } from "@meterway/domain";
-import { AppError, getErrorDetails } from "../shared/api";
+import { AppError, getErrorDetails, throwStorageError } from "../shared/api";
 import type { ApiRequest, AuthorizedSource } from "../shared/api";
 import { listLocalMedia } from "../store/mediaFiles";
 import type { SyncContext } from "./SyncContext";
@@ -13,25 +13,40 @@ export interface MediaAccess {
   getMediaSource: (mediaId: string) => Promise<AuthorizedSource>;
   /** Returns the URI of a temporary copy. The platform gives no status, so any failure is `network`. */
   downloadFile: (download: FileDownload) => Promise<string>;
+  /** Returns the URI of a temporary copy named `fileName`, from this phone or else from the server. */
+  copyMediaFile: (mediaId: string, fileName: string) => Promise<string>;
 }
 
 export function createMediaAccess({ store, api, services: { files } }: SyncContext): MediaAccess {
+  async function findLocalUri(mediaId: string): Promise<string | null> {
+    const media = listLocalMedia(store.getState()).find(({ id }) => id === mediaId);
+    const uri = media && files.resolveUri(media.localUri);
+    return uri && (await files.getByteCount(uri)) !== null ? uri : null;
+  }
+
+  async function downloadFile({ fileName, ...route }: FileDownload): Promise<string> {
+    const { uri: url, headers } = await api.getAuthorizedSource(route);
+    return files.downloadFile({ url, headers, fileName }).catch((cause: unknown) => {
+      const message = `Download of ${route.path} failed: ${getErrorDetails(cause).message}`;
+      throw new AppError("network", message, { cause });
+    });
+  }
+
   return {
+    downloadFile,
+
     async getMediaSource(mediaId) {
-      const media = listLocalMedia(store.getState()).find(({ id }) => id === mediaId);
-      const uri = media && files.resolveUri(media.localUri);
-      if (uri && (await files.getByteCount(uri)) !== null) {
-        return { uri, headers: {} };
-      }
-      return api.getAuthorizedSource({ path: getMediaRemotePath(mediaId) });
+      const uri = await findLocalUri(mediaId);
+      return uri
+        ? { uri, headers: {} }
+        : api.getAuthorizedSource({ path: getMediaRemotePath(mediaId) });
     },
 
-    async downloadFile({ fileName, ...route }) {
-      const { uri: url, headers } = await api.getAuthorizedSource(route);
-      return files.downloadFile({ url, headers, fileName }).catch((cause: unknown) => {
-        const message = `Download of ${route.path} failed: ${getErrorDetails(cause).message}`;
-        throw new AppError("network", message, { cause });
-      });
+    async copyMediaFile(mediaId, fileName) {
+      const uri = await findLocalUri(mediaId);
+      return uri
+        ? files.copyToCache(uri, fileName).catch(throwStorageError)
+        : downloadFile({ path: getMediaRemotePath(mediaId), fileName });
     },
   };
 }

@@ -14,6 +14,8 @@ export interface DownloadRequest {
 export interface FileStore {
   /** Moves a temporary file to `path`, where the system does not purge it. */
   moveToDocuments(temporaryUri: string, path: string): Promise<void>;
+  /** Returns the URI of a temporary copy named `fileName`. */
+  copyToCache(uri: string, fileName: string): Promise<string>;
   /** Returns the paths of the files in `directoryPath`. */
   listDocuments(directoryPath: string): Promise<string[]>;
   resolveUri(path: string): string;

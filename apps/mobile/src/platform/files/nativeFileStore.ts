@@ -9,11 +9,23 @@ function runAsync<T>(operation: () => T): Promise<T> {
   return Promise.resolve().then(operation);
 }
 
+function createCacheDestination(fileName: string): File {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  directory.create({ idempotent: true, intermediates: true });
+  return new File(directory, sanitizeFileName(fileName));
+}
+
 export const nativeFileStore: FileStore = {
   async moveToDocuments(temporaryUri, path) {
     const destination = new File(Paths.document, path);
     destination.parentDirectory.create({ idempotent: true, intermediates: true });
     await new File(temporaryUri).move(destination, { overwrite: true });
+  },
+
+  async copyToCache(uri, fileName) {
+    const destination = createCacheDestination(fileName);
+    await new File(uri).copy(destination, { overwrite: true });
+    return destination.uri;
   },
 
   listDocuments: (directoryPath) =>
@@ -48,9 +60,7 @@ export const nativeFileStore: FileStore = {
     runAsync(() => form.append(fieldName, { uri, name, type: mime } as unknown as Blob)),
 
   async downloadFile({ url, headers, fileName }) {
-    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
-    directory.create({ idempotent: true, intermediates: true });
-    const destination = new File(directory, sanitizeFileName(fileName));
+    const destination = createCacheDestination(fileName);
     return (await File.downloadFileAsync(url, destination, { headers, idempotent: true })).uri;
   },
 };

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
+import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
+import { useFormatters } from "../../../../shared/format";
+import { CountTile, EqualColumns, HeaderCard } from "../../../../shared/ui";
+import { REVIEW_STATUSES, selectReviewEntriesByStatus } from "../../selectors/reviewEntries";
+import type { ReviewStatus } from "../../selectors/reviewEntries";
+import { ConflictLogLink } from "./ConflictLogLink";
+
+interface ReviewHeaderProps {
+  selectedStatus: ReviewStatus;
+  onSelectStatus: (status: ReviewStatus) => void;
+}
+
+export function ReviewHeader({ selectedStatus, onSelectStatus }: ReviewHeaderProps): ReactElement {
+  const { t } = useTranslation(["review", "common"]);
+  const { formatCount } = useFormatters();
+  const entriesByStatus = useAppSelector(selectReviewEntriesByStatus);
+
+  return (
+    <HeaderCard
+      eyebrow={t("list.eyebrow")}
+      title={t("common:tabs.review")}
+      actions={<SyncCountChip />}
+    >
+      <EqualColumns>
+        {REVIEW_STATUSES.map((status) => (
+          <CountTile
+            key={status}
+            value={formatCount(entriesByStatus[status].length)}
+            label={t(`list.status.${status}`)}
+            tone={status === "failed" && entriesByStatus.failed.length > 0 ? "error" : "neutral"}
+            selected={status === selectedStatus}
+            onPress={() => onSelectStatus(status)}
+          />
+        ))}
+      </EqualColumns>
+      <ConflictLogLink />
+    </HeaderCard>
+  );
+}

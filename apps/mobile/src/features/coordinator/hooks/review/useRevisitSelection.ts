@@ -1,0 +1,31 @@
+import type { Job } from "@meterway/domain";
+import { useCallback, useState } from "react";
+import { useAppSelector } from "../../../../connected/runtime";
+import { selectReviewEntriesByStatus } from "../../selectors/reviewEntries";
+
+export interface RevisitSelection {
+  /** Null outside selection mode. */
+  jobIds: ReadonlySet<string> | null;
+  /** The selected jobs whose status is still failed. */
+  jobs: Job[];
+  setJobIds: (jobIds: ReadonlySet<string> | null) => void;
+  toggleJob: (jobId: string) => void;
+}
+
+export function useRevisitSelection(): RevisitSelection {
+  const [jobIds, setJobIds] = useState<ReadonlySet<string> | null>(null);
+  const { failed: failedEntries } = useAppSelector(selectReviewEntriesByStatus);
+  const jobs = failedEntries.map(({ job }) => job).filter(({ id }) => jobIds?.has(id));
+
+  const toggleJob = useCallback((jobId: string) => {
+    setJobIds((previousIds) => {
+      const nextIds = new Set(previousIds);
+      if (!nextIds.delete(jobId)) {
+        nextIds.add(jobId);
+      }
+      return nextIds;
+    });
+  }, []);
+
+  return { jobIds, jobs, setJobIds, toggleJob };
+}

@@ -1,0 +1,107 @@
+import {
+  createJobMatcher,
+  listReportFlags,
+  NO_ACCESS_REASONS,
+  OUTCOMES,
+  REPORT_FLAGS,
+} from "@meterway/domain";
+import type { Job, Report, ReportFlag, Site } from "@meterway/domain";
+import { createSelector } from "@reduxjs/toolkit";
+import { createSearchMatcher } from "../../../shared/format/text";
+import { selectJobs, selectReportsById, selectSitesById, selectUsers } from "../../../store";
+import type { RootState } from "../../../store";
+
+export const REVIEW_STATUSES = ["completed", "failed", "approved"] as const;
+const REVIEW_TAGS = [...NO_ACCESS_REASONS, ...OUTCOMES, "flagged", ...REPORT_FLAGS] as const;
+
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
+/** A value by which the list can be filtered: a flag, any flag, or the cause of a failure. */
+export type ReviewTag = (typeof REVIEW_TAGS)[number];
+
+/** A closed job with its current report. */
+export interface ReviewEntry {
+  job: Job;
+  site: Site;
+  report: Report;
+  tags: ReviewTag[];
+  closedAtMs: number;
+}
+
+export interface ReviewFilter {
+  status: ReviewStatus;
+  tag: ReviewTag | null;
+  query: string;
+}
+
+export interface TagCount {
+  tag: ReviewTag;
+  entryCount: number;
+}
+
+function listTags(report: Report, flags: ReportFlag[]): ReviewTag[] {
+  const flagTags: ReviewTag[] = flags.length > 0 ? ["flagged", ...flags] : [];
+  return report.outcome === "done"
+    ? flagTags
+    : [report.noAccessReason ?? report.outcome, ...flagTags];
+}
+
+/** Undecided reports are oldest first, so that an arriving report moves no row. */
+export const selectReviewEntriesByStatus = createSelector(
+  [selectJobs, selectSitesById, selectReportsById, (state: RootState) => state.tables.media],
+  (jobs, sites, reports, receivedMedia): Record<ReviewStatus, ReviewEntry[]> => {
+    const entries: ReviewEntry[] = [];
+    for (const job of jobs) {
+      const report = job.reportId === null ? undefined : reports.get(job.reportId);
+      const site = report && sites.get(job.siteId);
+      if (report && site) {
+        const tags = listTags(report, listReportFlags(report, receivedMedia));
+        entries.push({ job, site, report, tags, closedAtMs: Date.parse(report.closedAt) });
+      }
+    }
+    entries.sort((first, second) => first.closedAtMs - second.closedAtMs);
+    return {
+      completed: entries.filter(({ job }) => job.status === "completed"),
+      failed: entries.filter(({ job }) => job.status === "failed"),
+      approved: entries.filter(({ job }) => job.status === "approved").reverse(),
+    };
+  },
+);
+
+const selectSearchResults = createSelector(
+  [
+    (state: RootState, { status }: ReviewFilter) => selectReviewEntriesByStatus(state)[status],
+    (_state: RootState, { query }: ReviewFilter) => query,
+    selectUsers,
+  ],
+  (entries, query, users) => {
+    const matchesJob = createJobMatcher(query);
+    const matchesName = createSearchMatcher(query);
+    const authorIds = new Set(
+      users.filter(({ displayName }) => matchesName(displayName)).map(({ id }) => id),
+    );
+    return entries.filter(
+      ({ job, site, report }) => authorIds.has(report.authorId) || matchesJob(job, site),
+    );
+  },
+);
+
+function selectFilterTag(_state: RootState, filter: ReviewFilter): ReviewTag | null {
+  return filter.tag;
+}
+
+export const selectFilteredReviewEntries = createSelector(
+  [selectSearchResults, selectFilterTag],
+  (entries, tag) => entries.filter(({ tags }) => tag === null || tags.includes(tag)),
+);
+
+/** The tags that occur in the search results. The filter's own tag stays, so that it can be cleared. */
+export const selectReviewTagCounts = createSelector(
+  [selectSearchResults, selectFilterTag],
+  (entries, filterTag): TagCount[] => {
+    const entryTags = entries.flatMap(({ tags }) => tags);
+    return REVIEW_TAGS.map((tag) => ({
+      tag,
+      entryCount: entryTags.filter((entryTag) => entryTag === tag).length,
+    })).filter(({ tag, entryCount }) => entryCount > 0 || tag === filterTag);
+  },
+);

@@ -15,13 +15,19 @@ export type TechnicianTabRoutes = {
   SettingsTab: undefined;
 };
 
+export interface SerialScan {
+  target: "scannedSerial" | "installedSerial";
+  serial: string;
+}
+
 export type TechnicianRoutes = {
   TechnicianHome: NavigatorScreenParams<TechnicianTabRoutes> | undefined;
   DayMap: undefined;
   JobDetail: { jobId: string };
-  ReportEditor: { jobId: string };
+  /** The editor enters `scan` into the draft. */
+  ReportEditor: { jobId: string; scan?: SerialScan };
   ClosedReport: { reportId: string };
-  Scanner: { jobId: string; target: "scannedSerial" | "installedSerial" };
+  Scanner: { jobId: string; target: SerialScan["target"] };
   MeterFinder: undefined;
   PhotoCapture: { jobId: string };
 };

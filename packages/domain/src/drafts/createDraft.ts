@@ -32,15 +32,29 @@ function createReadingRows(previousReadings: Reading[]): DraftReading[] {
     : previousReadings.map(({ register, unit }) => ({ register, valueText: "", unit }));
 }
 
-export function createDraft({ id, job, site, startedAt }: DraftOptions): ReportDraft {
+/** The fields that tie a draft to the job's current visit. */
+export function getVisitFields({
+  job,
+  site,
+  startedAt,
+}: Omit<DraftOptions, "id">): Pick<
+  ReportDraft,
+  "visitNumber" | "startedAt" | "expectedSerial" | "previousReadings"
+> {
   return {
-    ...INITIAL_VALUES,
-    id,
-    jobId: job.id,
     visitNumber: job.visitNumber,
     startedAt,
     expectedSerial: site.meterSerial,
     previousReadings: site.lastReadings,
+  };
+}
+
+export function createDraft({ id, job, site, startedAt }: DraftOptions): ReportDraft {
+  return {
+    ...INITIAL_VALUES,
+    ...getVisitFields({ job, site, startedAt }),
+    id,
+    jobId: job.id,
     readings: createReadingRows(site.lastReadings),
     installedReadings: job.type === "replacement" ? createReadingRows(site.lastReadings) : [],
     media: [],

@@ -1,0 +1,41 @@
+import { useEffect, useRef } from "react";
+import type { LocationFix } from "../../../../platform/location/LocationProvider";
+import { useServices } from "../../../../platform/ServicesProvider";
+import { useIsInForeground } from "../scanner/useIsInForeground";
+import { usePermission } from "../scanner/usePermission";
+
+/** Long enough to keep the fix from the door of a cellar that has no reception. */
+const MAX_CLOSING_FIX_AGE_MS = 60_000;
+
+interface ClosingFix {
+  isLocationDenied: boolean;
+  getFreshFix: () => LocationFix | null;
+}
+
+/** Watches the position while the editor is open, so that Close never waits for a fix. */
+export function useClosingFix(hasWorkBegun: boolean): ClosingFix {
+  const { location, device } = useServices();
+  const permission = usePermission(location, { canRequest: hasWorkBegun });
+  const isInForeground = useIsInForeground();
+  const latestFixRef = useRef<LocationFix>(null);
+  const canWatch = isInForeground && (permission === "granted" || permission === "reduced");
+
+  useEffect(() => {
+    if (!canWatch) {
+      return;
+    }
+    const subscription = location
+      .watchPosition((fix) => {
+        latestFixRef.current = fix;
+      })
+      .catch(() => null);
+    return () => void subscription.then((stopWatching) => stopWatching?.());
+  }, [canWatch, location]);
+
+  function getFreshFix(): LocationFix | null {
+    const fix = latestFixRef.current;
+    return fix && device.getTimeMs() - fix.timestampMs <= MAX_CLOSING_FIX_AGE_MS ? fix : null;
+  }
+
+  return { isLocationDenied: permission === "denied", getFreshFix };
+}

@@ -1,0 +1,81 @@
+import { buildCloseMutation } from "@meterway/domain";
+import type { Job, ReportDraft } from "@meterway/domain";
+import { useTranslation } from "react-i18next";
+import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
+import { useAppStore, useCommands } from "../../../../connected/runtime";
+import type { LocationFix } from "../../../../platform/location/LocationProvider";
+import { useServices } from "../../../../platform/ServicesProvider";
+import { useAppNavigation } from "../../../../shared/navigation";
+import { useToast } from "../../../../shared/ui";
+import { selectNextStop } from "../../selectors/nextStop";
+
+interface ExitOptions {
+  draft: ReportDraft;
+  job: Job;
+  getFreshFix: () => LocationFix | null;
+  allowLeaving: () => void;
+}
+
+/** Each one leaves the editor only after its write has succeeded. */
+interface EditorExits {
+  closeReport: () => Promise<void>;
+  discardDraft: () => Promise<void>;
+  /** Moves the serial to the report of `jobId`. The other entries stay in this draft. */
+  switchJob: (jobId: string) => Promise<void>;
+}
+
+export function useEditorExits({
+  draft,
+  job,
+  getFreshFix,
+  allowLeaving,
+}: ExitOptions): EditorExits {
+  const { t } = useTranslation("report");
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  const commands = useCommands();
+  const runCommand = useCommandRunner();
+
+  function openNextStop(): void {
+    const nextJob = selectNextStop(store.getState());
+    navigation.popTo("TechnicianHome", { screen: "MyDayTab" });
+    if (nextJob) {
+      navigation.navigate("JobDetail", { jobId: nextJob.id });
+    }
+  }
+
+  async function closeReport(): Promise<void> {
+    const fix = getFreshFix();
+    const mutation = buildCloseMutation({ draft, job, fix, closedAt: commands.getTimestamp() });
+    if (await runCommand(() => commands.closeReport(draft, mutation))) {
+      if (fix) {
+        commands.setLatestFix(fix);
+      }
+      haptics.playFeedback("success");
+      showToast(t(fix ? "closed" : "closedWithoutPosition"));
+      allowLeaving();
+      openNextStop();
+    }
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await runCommand(() => commands.discardDraft(job.id))) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  async function switchJob(jobId: string): Promise<void> {
+    if (await runCommand(() => commands.saveDraft({ ...draft, scannedSerial: "" }))) {
+      allowLeaving();
+      navigation.replace("ReportEditor", {
+        jobId,
+        scan: { target: "scannedSerial", serial: draft.scannedSerial },
+      });
+    }
+  }
+
+  return { closeReport, discardDraft, switchJob };
+}

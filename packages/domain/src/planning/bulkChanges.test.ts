@@ -9,6 +9,7 @@ import type { Job } from "../records/job";
 import {
   buildAssignChange,
   buildDeleteChange,
+  buildRescheduleChange,
   buildUnassignChange,
   buildUndoMutations,
 } from "./bulkChanges";
@@ -105,5 +106,34 @@ describe("buildUndoMutations", () => {
 
   it("has no inverse for a deletion", () => {
     expect(buildUndoMutations(buildDeleteChange([buildJob()]).mutations)).toEqual([]);
+  });
+});
+
+describe("buildRescheduleChange", () => {
+  const plannedDate = "2026-03-20";
+
+  it("keeps each job's crew or technician", () => {
+    const jobs = [buildJob(crewDay), buildJob(technicianDay)];
+
+    const { mutations } = buildRescheduleChange(jobs, plannedDate, jobs);
+
+    expect(applyMutations(jobs, mutations)).toMatchObject([
+      { ...crewDay, plannedDate },
+      { ...technicianDay, plannedDate },
+    ]);
+  });
+
+  it("appends to the jobs that the crew already has on that date", () => {
+    const jobs = [
+      buildJob({ ...crewDay, order: 1 }),
+      buildJob({ ...crewDay, plannedDate, order: 9000 }),
+    ];
+
+    const [movedJob, existingJob] = applyMutations(
+      jobs,
+      buildRescheduleChange(jobs, plannedDate, jobs).mutations,
+    );
+
+    expect(movedJob.order).toBeGreaterThan(existingJob.order);
   });
 });

@@ -12,3 +12,4 @@ export { MAX_ROUTE_JOB_COUNT, shortenRoute } from "./shortenRoute";
 export type { ShortenedRoute } from "./shortenRoute";
 export { groupByKey, sortByKey } from "./sorting";
 export * from "./workday";
+export * from "./planDates";

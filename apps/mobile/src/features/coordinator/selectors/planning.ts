@@ -5,9 +5,16 @@ import {
   hasAssignment,
   isJobOverdue,
 } from "@meterway/domain";
-import type { CalendarDate, Job, Workday } from "@meterway/domain";
+import type { CalendarDate, Job, PlanningJob, User, Workday } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectJobs, selectToday, selectUsers } from "../../../store";
+import {
+  selectContracts,
+  selectCurrentUser,
+  selectJobs,
+  selectSiteById,
+  selectToday,
+  selectUsers,
+} from "../../../store";
 import type { RootState } from "../../../store";
 
 const NO_JOBS: readonly Job[] = [];
@@ -39,4 +46,33 @@ export const selectWorkdayJobs = createSelector(
 
 export const selectOverdueJobs = createSelector([selectJobs, selectToday], (jobs, today) =>
   jobs.filter((job) => isJobOverdue(job, today)),
+);
+
+/** The users who hold jobs on any of `dates` without a crew, by name. */
+export function selectIndividualAssignees(
+  state: RootState,
+  dates: readonly CalendarDate[],
+): User[] {
+  const userIds = new Set(
+    dates
+      .flatMap((date) => [...selectJobsByWorkday(state, date).values()])
+      .map(([job]) => job.crewId ?? job.assigneeId),
+  );
+  return selectUsers(state).filter((user) => userIds.has(user.id));
+}
+
+/** Pairs each of `jobs` with its site, for the routing functions. */
+export function selectPlanningJobs(state: RootState, jobs: readonly Job[]): PlanningJob[] {
+  return jobs.flatMap((job) => {
+    const site = selectSiteById(state, job.siteId);
+    return site ? [{ job, site }] : [];
+  });
+}
+
+export function selectIsAdmin(state: RootState): boolean {
+  return selectCurrentUser(state).role === "admin";
+}
+
+export const selectOpenContracts = createSelector([selectContracts], (contracts) =>
+  contracts.filter((contract) => contract.status === "open"),
 );

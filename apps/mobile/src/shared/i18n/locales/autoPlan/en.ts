@@ -1,1 +1,52 @@
-export const en = {};
+export const en = {
+  title: "Plan automatically",
+  unassignedCount_one: "{{count, number}} unassigned job",
+  unassignedCount_other: "{{count, number}} unassigned jobs",
+  form: {
+    contract: "Contract",
+    allContracts: "All open contracts",
+    crews: "Crews",
+    allCrews: "All crews",
+    firstDay: "First day",
+    lastDay: "Last day",
+    weekdays: "Working days",
+    jobsPerDay: "Jobs per crew per day",
+    jobsPerDayHint: "Jobs that are already planned count towards it.",
+    submit: "Preview plan",
+  },
+  validation: {
+    noCrew: "Choose at least one crew.",
+    noDay: "None of these days falls between the first and the last day.",
+    reversedRange: "The last day cannot be before the first.",
+    rangeTooLong: "Plan at most {{maximum, number}} days at a time.",
+    wholeNumber: "Enter a whole number, such as 25.",
+  },
+  progress: {
+    title: "Planning the days",
+    message: "Grouping nearby jobs and ordering each route. This can take a few seconds.",
+  },
+  preview: {
+    title: "Plan preview",
+    subtitle: "Nothing changes until you apply it.",
+    planned: "To plan",
+    days_one: "Day",
+    days_other: "Days",
+    leftOver: "Left over",
+    datesReplaced: "These jobs get the dates below, instead of the dates they have now.",
+    leftOverHint_one:
+      "{{count, number}} job does not fit and stays unassigned. Add days or crews to include it.",
+    leftOverHint_other:
+      "{{count, number}} jobs do not fit and stay unassigned. Add days or crews to include them.",
+    outdated: "Some jobs changed in the meantime, so the plan was made again. Check it once more.",
+    added: "+{{count, number}}",
+    total_one: "{{count, number}} job in all",
+    total_other: "{{count, number}} jobs in all",
+    fullTitle: "These days are full",
+    fullMessage: "Add days or crews, or allow more jobs per day.",
+    apply: "Apply plan",
+    adjust: "Adjust",
+  },
+  applied_one: "{{count, number}} job planned",
+  applied_other: "{{count, number}} jobs planned",
+  nothingToPlan: "There are no unassigned jobs to plan here.",
+};

@@ -1,0 +1,55 @@
+import type { ReactElement, Ref } from "react";
+import { ChipRow, FieldFrame, FilterChip } from "../../../../shared/ui";
+import type { FieldHandle } from "../../../../shared/ui";
+
+interface ChipsFieldProps<Value> {
+  label: string;
+  /** When given, a first chip with this label toggles every option. */
+  allLabel?: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value[];
+  onChange: (value: Value[]) => void;
+  error?: string;
+  ref?: Ref<FieldHandle>;
+}
+
+/** A multiple choice. */
+export function ChipsField<Value extends string | number>({
+  allLabel,
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: ChipsFieldProps<Value>): ReactElement {
+  const areAllSelected = options.every((option) => value.includes(option.value));
+
+  function toggleValue(toggledValue: Value): void {
+    onChange(
+      value.includes(toggledValue)
+        ? value.filter((other) => other !== toggledValue)
+        : [...value, toggledValue],
+    );
+  }
+
+  return (
+    <FieldFrame {...frameProps}>
+      <ChipRow>
+        {allLabel ? (
+          <FilterChip
+            label={allLabel}
+            selected={areAllSelected}
+            onPress={() => onChange(areAllSelected ? [] : options.map((option) => option.value))}
+          />
+        ) : null}
+        {options.map((option) => (
+          <FilterChip
+            key={option.value}
+            label={option.label}
+            selected={value.includes(option.value)}
+            onPress={() => toggleValue(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,66 @@
+import type { CalendarDate } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAppSelector } from "../../../../connected/runtime";
+import { useFormatters } from "../../../../shared/format";
+import { radius, sizes, useAppTheme } from "../../../../shared/theme";
+import { AppText, Touchable } from "../../../../shared/ui";
+import { selectToday } from "../../../../store";
+import { useDragRegion } from "../../hooks/planning/useDrag";
+
+const MAX_FONT_SCALE = 1.2;
+
+interface WeekDayProps {
+  date: CalendarDate;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One day of the week strip. A past day accepts no drop. */
+export function WeekDay({ date, isSelected, onPress }: WeekDayProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { formatDate } = useFormatters();
+  const today = useAppSelector(selectToday);
+  const { viewRef, isHovered } = useDragRegion({
+    target: date < today ? undefined : { kind: "date", date },
+  });
+  const isFilled = isSelected && !isHovered;
+  const textProps = {
+    color: isFilled ? colors.onPrimary : undefined,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  };
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.column}>
+      <Touchable
+        aria-label={formatDate(date, "weekdayDayMonth")}
+        aria-selected={isSelected}
+        onPress={onPress}
+        style={[
+          styles.day,
+          (date === today || isHovered) && { backgroundColor: colors.primaryContainer },
+          isFilled && { backgroundColor: colors.primary },
+          isHovered && [styles.hovered, { borderColor: colors.primary }],
+        ]}
+      >
+        <AppText variant="secondary" {...textProps}>
+          {formatDate(date, "weekdayShort")}
+        </AppText>
+        <AppText variant="rowTitle" {...textProps}>
+          {formatDate(date, "day")}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  day: {
+    alignItems: "center",
+    justifyContent: "center",
+    height: sizes.control,
+    borderRadius: radius.banner,
+  },
+  hovered: { borderWidth: 2, borderStyle: "dashed" },
+});

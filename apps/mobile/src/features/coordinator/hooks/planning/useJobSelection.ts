@@ -1,0 +1,40 @@
+import { canMoveJob } from "@meterway/domain";
+import type { Job } from "@meterway/domain";
+import { useCallback, useMemo, useState } from "react";
+
+export interface JobSelection {
+  /** The listed jobs that are not closed. */
+  selectableJobs: Job[];
+  /** In list order. A job that has left the list is not included. */
+  selectedJobs: Job[];
+  selectedIds: ReadonlySet<string>;
+  /** Selects `jobs`, or deselects them if all are selected. */
+  toggleJobs: (jobs: readonly Job[]) => void;
+  clearSelection: () => void;
+}
+
+export function useJobSelection(listedJobs: readonly Job[]): JobSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const selectableJobs = useMemo(() => listedJobs.filter(canMoveJob), [listedJobs]);
+  const selectedJobs = useMemo(
+    () => selectableJobs.filter((job) => selectedIds.has(job.id)),
+    [selectableJobs, selectedIds],
+  );
+
+  const toggleJobs = useCallback((jobs: readonly Job[]) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      const areAllSelected = jobs.every((job) => ids.has(job.id));
+      jobs.forEach((job) => (areAllSelected ? ids.delete(job.id) : ids.add(job.id)));
+      return ids;
+    });
+  }, []);
+
+  return {
+    selectableJobs,
+    selectedJobs,
+    selectedIds,
+    toggleJobs,
+    clearSelection: () => setSelectedIds(new Set()),
+  };
+}

@@ -1,0 +1,4 @@
+/** Lets a busy indicator reach the screen before a computation blocks the JavaScript thread. */
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}

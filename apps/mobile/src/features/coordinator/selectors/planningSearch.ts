@@ -1,0 +1,56 @@
+import { createJobMatcher, groupByKey, isJobOverdue, needsAssignment } from "@meterway/domain";
+import type { CalendarDate, Job, JobType } from "@meterway/domain";
+import type { JobEntry } from "./planningEntries";
+
+/** A null filter matches every job. */
+export interface SearchFilters {
+  query: string;
+  category: "unassigned" | "overdue" | null;
+  contractId: string | null;
+  /** The id of a crew or of a technician. */
+  assignedTo: string | null;
+  type: JobType | null;
+}
+
+export interface StreetItem {
+  streetKey: string;
+  entries: [JobEntry, ...JobEntry[]];
+}
+
+export interface SearchResults {
+  jobs: Job[];
+  /** Each street, followed by its jobs. */
+  items: (StreetItem | JobEntry)[];
+}
+
+export const NO_FILTERS: SearchFilters = {
+  query: "",
+  category: null,
+  contractId: null,
+  assignedTo: null,
+  type: null,
+};
+
+/** The results keep the order of `entries`. */
+export function searchJobs(
+  entries: readonly JobEntry[],
+  { query, category, contractId, assignedTo, type }: SearchFilters,
+  today: CalendarDate,
+): SearchResults {
+  const matchesQuery = createJobMatcher(query);
+  const matches = entries.filter(
+    ({ job, site }) =>
+      (category !== "unassigned" || needsAssignment(job)) &&
+      (category !== "overdue" || isJobOverdue(job, today)) &&
+      (contractId === null || job.contractId === contractId) &&
+      (assignedTo === null || job.crewId === assignedTo || job.assigneeId === assignedTo) &&
+      (type === null || job.type === type) &&
+      matchesQuery(job, site),
+  );
+  const items: SearchResults["items"] = [];
+  groupByKey(matches, (entry) => entry.streetKey).forEach((streetEntries, streetKey) => {
+    items.push({ streetKey, entries: streetEntries });
+    streetEntries.forEach((entry) => items.push(entry));
+  });
+  return { jobs: matches.map(({ job }) => job), items };
+}

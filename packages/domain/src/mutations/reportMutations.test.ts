@@ -73,6 +73,12 @@ describe("Close", () => {
     ).toThrow("expected replacement");
   });
 
+  it("advances the job by one visit at most", () => {
+    expect(setUpVisit().closeReport({ visitNumber: 10_000 }).changes.job).toMatchObject([
+      { visitNumber: 2 },
+    ]);
+  });
+
   it("rejects a media id that is listed twice", () => {
     const mediaIds = ["00000000-0000-4000-8000-000000000001"];
     expect(() => setUpVisit().closeReport({ photoIds: mediaIds, attachmentIds: mediaIds })).toThrow(

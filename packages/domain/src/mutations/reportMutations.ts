@@ -50,12 +50,14 @@ function assertReportValid(fields: ReportFields, jobType: JobType): void {
 function buildVisit(mutation: MutationOf<"report">, context: MutationContext): Visit {
   const job = getReferencedRecord(context, "job", mutation.payload.jobId);
   const site = getReferencedRecord(context, "site", job.siteId);
+  const { visitNumber = job.visitNumber } = mutation.payload;
   const fields: ReportFields = {
-    visitNumber: job.visitNumber,
     startedAt: mutation.payload.closedAt,
     expectedSerial: site.meterSerial,
     previousReadings: site.lastReadings,
     ...mutation.payload,
+    // A report is ahead of its job only if a restore has lost the Reopen.
+    visitNumber: Math.min(visitNumber, job.visitNumber + 1),
   };
 
   assertReportValid(fields, getSeenJob(mutation, job).type);

@@ -10,7 +10,7 @@ export const calendarDateSchema = z.iso.date().startsWith("20", "Year must be 20
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const accuracySchema = z.number().nonnegative();
-export const visitNumberSchema = z.int().min(1).max(10_000);
+export const visitNumberSchema = z.int32().min(1);
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(MAX_EMAIL_LENGTH));
 
 /** Fields of every synced record. */

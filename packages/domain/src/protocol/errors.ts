@@ -40,6 +40,8 @@ export type ErrorCode = (typeof ERROR_CODES)[number];
 export const errorDetailsSchema = z.object({
   code: z.string().pipe(z.enum(ERROR_CODES).catch("internal_error")),
   message: z.string(),
+  /** With `import_file_unreadable`, the CSV row that has an unbalanced quote. */
+  rowNumber: z.int().optional(),
 });
 
 export const errorResponseSchema = z.object({ error: errorDetailsSchema });

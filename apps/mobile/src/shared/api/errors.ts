@@ -1,5 +1,5 @@
 import { CodedError } from "@meterway/domain";
-import type { ErrorCode } from "@meterway/domain";
+import type { ErrorCode, ErrorDetails } from "@meterway/domain";
 
 export type AppErrorCode =
   ErrorCode | "network" | "invalid_response" | "storage_failed" | "file_missing";
@@ -10,14 +10,18 @@ export interface AppErrorDetails {
   message: string;
 }
 
+type AppErrorOptions = ErrorOptions & Pick<ErrorDetails, "rowNumber">;
+
 /** A failed request, storage call or file operation. */
 export class AppError extends Error {
   readonly code: AppErrorCode;
+  readonly rowNumber: number | undefined;
 
-  constructor(code: AppErrorCode, message: string, options?: ErrorOptions) {
+  constructor(code: AppErrorCode, message: string, options?: AppErrorOptions) {
     super(message, options);
     this.name = "AppError";
     this.code = code;
+    this.rowNumber = options?.rowNumber;
   }
 }
 

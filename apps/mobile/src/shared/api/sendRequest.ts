@@ -32,7 +32,8 @@ export function buildAuthorizationHeaders(accessToken: string): Record<string, s
 function buildResponseError({ status, data }: AxiosResponse<unknown>, route: string): AppError {
   const refusal = errorResponseSchema.safeParse(data);
   if (refusal.success) {
-    return new AppError(refusal.data.error.code, refusal.data.error.message);
+    const { code, message, rowNumber } = refusal.data.error;
+    return new AppError(code, message, { rowNumber });
   }
   const message = `${route} returned status ${status} without an error code`;
   if (status === 413) {

@@ -1,4 +1,5 @@
 import { CodedError, MAX_IMPORT_ROW_COUNT } from "@meterway/domain";
+import type { ErrorDetails } from "@meterway/domain";
 import Papa from "papaparse";
 import { findTable, HEADER_SEARCH_ROW_COUNT } from "../columns/findTable";
 import { hasContent } from "./sheet";
@@ -10,6 +11,20 @@ const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const MAX_ROW_NUMBER = 1_048_576;
 /** Excel's delimiter hint, which it does not show as a row. */
 const DELIMITER_HINT_PATTERN = /^"?sep=."?\n/i;
+
+/** Refuses the whole file, because the boundaries of the following rows are unknown. */
+class UnbalancedQuoteError extends CodedError {
+  private readonly rowNumber: number;
+
+  constructor(rowNumber: number, parserMessage: string) {
+    super("import_file_unreadable", `Row ${rowNumber}: ${parserMessage}`);
+    this.rowNumber = rowNumber;
+  }
+
+  override toDetails(): ErrorDetails {
+    return { ...super.toDetails(), rowNumber: this.rowNumber };
+  }
+}
 
 /** Higher for a delimiter that reveals known headers, then for one that fills their columns. */
 function scoreDelimiter(sample: string, delimiter: string): number {
@@ -40,8 +55,7 @@ export function readCsv(fileText: string): Sheet {
     step: ({ data: cells, errors: [error] }, parser) => {
       rowNumber += 1;
       if (error) {
-        // After a broken quote, the boundaries of the following rows are unknown.
-        throw new CodedError("import_file_unreadable", `Row ${rowNumber}: ${error.message}`);
+        throw new UnbalancedQuoteError(rowNumber, error.message);
       }
       if (rowNumber > MAX_ROW_NUMBER) {
         throw new CodedError(

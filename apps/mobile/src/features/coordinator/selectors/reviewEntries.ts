@@ -45,34 +45,41 @@ function listTags(report: Report, flags: ReportFlag[]): ReviewTag[] {
     : [report.noAccessReason ?? report.outcome, ...flagTags];
 }
 
-/** Undecided reports are oldest first, so that an arriving report moves no row. */
-export const selectReviewEntriesByStatus = createSelector(
-  [selectJobs, selectSitesById, selectReportsById, (state: RootState) => state.tables.media],
-  (jobs, sites, reports, receivedMedia): Record<ReviewStatus, ReviewEntry[]> => {
+export const selectClosedJobsByStatus = createSelector(
+  [selectJobs],
+  (jobs): Record<ReviewStatus, Job[]> => ({
+    completed: jobs.filter(({ status }) => status === "completed"),
+    failed: jobs.filter(({ status }) => status === "failed"),
+    approved: jobs.filter(({ status }) => status === "approved"),
+  }),
+);
+
+/** Undecided reports are oldest first, so that new reports join the end of the list. */
+const selectReviewEntries = createSelector(
+  [
+    selectClosedJobsByStatus,
+    selectSitesById,
+    selectReportsById,
+    (state: RootState) => state.tables.media,
+    (_state: RootState, { status }: ReviewFilter) => status,
+  ],
+  (jobsByStatus, sites, reports, receivedMedia, status) => {
     const entries: ReviewEntry[] = [];
-    for (const job of jobs) {
-      const report = job.reportId === null ? undefined : reports.get(job.reportId);
-      const site = report && sites.get(job.siteId);
+    for (const job of jobsByStatus[status]) {
+      const report = reports.get(job.reportId ?? "");
+      const site = sites.get(job.siteId);
       if (report && site) {
         const tags = listTags(report, listReportFlags(report, receivedMedia));
         entries.push({ job, site, report, tags, closedAtMs: Date.parse(report.closedAt) });
       }
     }
     entries.sort((first, second) => first.closedAtMs - second.closedAtMs);
-    return {
-      completed: entries.filter(({ job }) => job.status === "completed"),
-      failed: entries.filter(({ job }) => job.status === "failed"),
-      approved: entries.filter(({ job }) => job.status === "approved").reverse(),
-    };
+    return status === "approved" ? entries.reverse() : entries;
   },
 );
 
 const selectSearchResults = createSelector(
-  [
-    (state: RootState, { status }: ReviewFilter) => selectReviewEntriesByStatus(state)[status],
-    (_state: RootState, { query }: ReviewFilter) => query,
-    selectUsers,
-  ],
+  [selectReviewEntries, (_state: RootState, { query }: ReviewFilter) => query, selectUsers],
   (entries, query, users) => {
     const matchesJob = createJobMatcher(query);
     const matchesName = createSearchMatcher(query);

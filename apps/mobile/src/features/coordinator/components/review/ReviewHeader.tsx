@@ -4,7 +4,7 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
 import { useFormatters } from "../../../../shared/format";
 import { CountTile, EqualColumns, HeaderCard } from "../../../../shared/ui";
-import { REVIEW_STATUSES, selectReviewEntriesByStatus } from "../../selectors/reviewEntries";
+import { REVIEW_STATUSES, selectClosedJobsByStatus } from "../../selectors/reviewEntries";
 import type { ReviewStatus } from "../../selectors/reviewEntries";
 import { ConflictLogLink } from "./ConflictLogLink";
 
@@ -16,7 +16,7 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ selectedStatus, onSelectStatus }: ReviewHeaderProps): ReactElement {
   const { t } = useTranslation(["review", "common"]);
   const { formatCount } = useFormatters();
-  const entriesByStatus = useAppSelector(selectReviewEntriesByStatus);
+  const jobsByStatus = useAppSelector(selectClosedJobsByStatus);
 
   return (
     <HeaderCard
@@ -28,9 +28,9 @@ export function ReviewHeader({ selectedStatus, onSelectStatus }: ReviewHeaderPro
         {REVIEW_STATUSES.map((status) => (
           <CountTile
             key={status}
-            value={formatCount(entriesByStatus[status].length)}
+            value={formatCount(jobsByStatus[status].length)}
             label={t(`list.status.${status}`)}
-            tone={status === "failed" && entriesByStatus.failed.length > 0 ? "error" : "neutral"}
+            tone={status === "failed" && jobsByStatus.failed.length > 0 ? "error" : "neutral"}
             selected={status === selectedStatus}
             onPress={() => onSelectStatus(status)}
           />

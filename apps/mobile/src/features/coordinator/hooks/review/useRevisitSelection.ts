@@ -1,7 +1,7 @@
 import type { Job } from "@meterway/domain";
 import { useCallback, useState } from "react";
 import { useAppSelector } from "../../../../connected/runtime";
-import { selectReviewEntriesByStatus } from "../../selectors/reviewEntries";
+import { selectClosedJobsByStatus } from "../../selectors/reviewEntries";
 
 export interface RevisitSelection {
   /** Null outside selection mode. */
@@ -14,8 +14,8 @@ export interface RevisitSelection {
 
 export function useRevisitSelection(): RevisitSelection {
   const [jobIds, setJobIds] = useState<ReadonlySet<string> | null>(null);
-  const { failed: failedEntries } = useAppSelector(selectReviewEntriesByStatus);
-  const jobs = failedEntries.map(({ job }) => job).filter(({ id }) => jobIds?.has(id));
+  const { failed: failedJobs } = useAppSelector(selectClosedJobsByStatus);
+  const jobs = failedJobs.filter(({ id }) => jobIds?.has(id));
 
   const toggleJob = useCallback((jobId: string) => {
     setJobIds((previousIds) => {

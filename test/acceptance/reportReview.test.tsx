@@ -1,0 +1,211 @@
+import { randomUUID } from "node:crypto";
+import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
+import supertest from "supertest";
+import {
+  NO_ACCESS_REPORT,
+  addClosedJob,
+  buildReadings,
+  getServerJob,
+  openReport,
+  openReviewTab,
+} from "../support/app/reviewActions";
+import { createTestPhone } from "../support/app/testPhone";
+import { fillField, pressButton } from "../support/app/userActions";
+import { buildJobEdit } from "../support/server/testActions";
+import { TEST_SERIAL, buildReportItem, createTestCompany } from "../support/server/testCompany";
+import type { TestCompany } from "../support/server/testCompany";
+import { setUpTestServer } from "../support/server/testServer";
+
+const server = setUpTestServer();
+let company: TestCompany;
+
+beforeEach(async () => {
+  company = await createTestCompany(server);
+});
+
+async function addReportWithPhotos(photoCount: number, uploadCount: number) {
+  const photoIds = Array.from({ length: photoCount }, () => randomUUID());
+  const { reportId } = await addClosedJob(company, "2 Mill Lane", { photoIds });
+  for (const id of photoIds.slice(0, uploadCount)) {
+    await company.technician.uploadMedia({ id, reportId, content: Buffer.from(id) });
+  }
+  return photoIds;
+}
+
+/** Downloads the image of the button named `name`, as the native image view would. */
+async function downloadImage(name: string) {
+  const button = await screen.findByRole("button", { name });
+  const image = await waitFor(() => button.find(({ props }) => Boolean(props.source?.uri)));
+  const { uri, headers } = image.props.source;
+  return (await supertest(uri).get("").set(headers).responseType("blob")).body.toString();
+}
+
+it("acceptance check 12: a reopened job reaches the technician with the note", async () => {
+  await addClosedJob(company, "2 Mill Lane");
+  const coordinatorPhone = await openReport(company, "2 Mill Lane");
+
+  await pressButton("Reopen with note");
+  await fillField("Note for the technician", "The photo is blurred");
+  await pressButton("Reopen job");
+  await screen.findByText("Nothing to review");
+  await coordinatorPhone.syncNow();
+  await createTestPhone(server.url).launchSignedIn(company.technician);
+
+  expect(await screen.findByText("Reopened")).toBeVisible();
+  expect(screen.getByText(/The photo is blurred/)).toBeVisible();
+});
+
+it("acceptance check 4: the coordinator sees the uploaded photos", async () => {
+  const photoIds = await addReportWithPhotos(2, 2);
+
+  await openReport(company, "2 Mill Lane");
+
+  expect(await downloadImage("Open photo 1 of 2")).toBe(photoIds[0]);
+  expect(await downloadImage("Open photo 2 of 2")).toBe(photoIds[1]);
+});
+
+it("counts the photos that have not arrived", async () => {
+  await addReportWithPhotos(3, 1);
+
+  await openReport(company, "2 Mill Lane");
+
+  expect(await screen.findByText("2 photos have not arrived yet.")).toBeVisible();
+});
+
+it("shows both meters of a replacement", async () => {
+  const installedMeter = { serial: "26WM000123", readings: buildReadings(2) };
+  await addClosedJob(company, "2 Mill Lane", { installedMeter }, { type: "replacement" });
+
+  await openReport(company, "2 Mill Lane");
+
+  for (const text of [
+    "Removed meter",
+    TEST_SERIAL,
+    "5042 m³",
+    "Installed meter",
+    "26WM000123",
+    "2 m³",
+  ]) {
+    expect(await screen.findByText(text)).toBeVisible();
+  }
+});
+
+it("approves a report", async () => {
+  const job = await addClosedJob(company, "2 Mill Lane");
+  const phone = await openReport(company, "2 Mill Lane");
+
+  await pressButton("Approve");
+  await screen.findByText("Nothing to review");
+  await phone.syncNow();
+
+  expect(await getServerJob(company, job)).toMatchObject({ status: "approved" });
+});
+
+it("sends an offline approval when the signal returns", async () => {
+  const job = await addClosedJob(company, "2 Mill Lane");
+  const phone = await openReport(company, "2 Mill Lane");
+  await phone.setAirplaneMode(true);
+
+  await pressButton("Approve");
+  await screen.findByText("1 unsynced");
+  await phone.setAirplaneMode(false);
+
+  await screen.findByText("Synced");
+  expect(await getServerJob(company, job)).toMatchObject({ status: "approved" });
+});
+
+it("requires a note to reopen", async () => {
+  await addClosedJob(company, "2 Mill Lane");
+  await openReport(company, "2 Mill Lane");
+
+  await pressButton("Reopen with note");
+  await pressButton("Reopen job");
+
+  expect(await screen.findByText("Fill in this field.")).toBeVisible();
+});
+
+it("offers a failed job a revisit instead of approval", async () => {
+  await addClosedJob(company, "2 Mill Lane", NO_ACCESS_REPORT);
+  await openReviewTab(company);
+
+  await pressButton("1 Failed");
+  await pressButton(/2 Mill Lane/);
+
+  expect(await screen.findByRole("button", { name: "Plan a revisit" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Approve" })).toBeNull();
+});
+
+it("opens an earlier visit's report", async () => {
+  const job = await addClosedJob(company, "2 Mill Lane", { notes: "Glass was fogged." });
+  const reopenItem = buildJobEdit(job, { status: "reopened", reopenNote: "Wipe the glass" });
+  const { jobs } = await company.coordinator.applyItems(reopenItem);
+  await company.technician.applyItems(buildReportItem(jobs[0]));
+  await openReport(company, "2 Mill Lane");
+
+  await pressButton(/visit 1/);
+
+  expect(await screen.findByText("Glass was fogged.")).toBeVisible();
+});
+
+it("shows a crew mate's second report with its conflict", async () => {
+  const crewMate = await company.addUser("technician", "Luca Moretti");
+  const crew = await company.addCrew("Harbour", [company.technician.user.id, crewMate.user.id]);
+  const job = await addClosedJob(company, "2 Mill Lane", {}, { crewId: crew.id });
+  await crewMate.pushItems(buildReportItem(job));
+
+  await openReport(company, "2 Mill Lane");
+
+  const row = await screen.findByRole("button", { name: /Second report/ });
+  expect(within(row).getByText(/Luca Moretti/)).toBeVisible();
+  expect(screen.getByText(/Luca Moretti sent a second report/)).toBeVisible();
+});
+
+describe("with three reports", () => {
+  beforeEach(async () => {
+    for (const address of ["2 Mill Lane", "4 Mill Lane", "6 Mill Lane"]) {
+      await addClosedJob(company, address);
+    }
+    await openReport(company, "2 Mill Lane");
+  });
+
+  it("steps forward and back", async () => {
+    await pressButton("Next report");
+    await pressButton("Next report");
+    await pressButton("Previous report");
+
+    expect(await screen.findByText("Report 2 of 3")).toBeVisible();
+    expect(screen.getByText("4 Mill Lane")).toBeVisible();
+  });
+
+  it("advances after each decision", async () => {
+    await pressButton("Approve");
+    await screen.findByText("Report 2 of 3");
+    await pressButton("Reopen with note");
+    await fillField("Note for the technician", "Read it again");
+    await pressButton("Reopen job");
+
+    expect(await screen.findByText("Report 3 of 3")).toBeVisible();
+  });
+
+  it("skips a report that is already decided", async () => {
+    await pressButton("Next report");
+    await pressButton("Approve");
+    await screen.findByText("Report 3 of 3");
+    await pressButton("Previous report");
+    await pressButton("Previous report");
+
+    await pressButton("Approve");
+
+    expect(await screen.findByText("Report 3 of 3")).toBeVisible();
+  });
+
+  it("approves only one report on a double tap", async () => {
+    const approveButton = await screen.findByRole("button", { name: "Approve" });
+
+    await fireEventAsync.press(approveButton);
+    await fireEventAsync.press(screen.getByRole("button", { name: "Approve" }));
+
+    expect(screen.getByText("Report 2 of 3")).toBeVisible();
+    expect(screen.getByText("Completed")).toBeVisible();
+  });
+});

@@ -1,1 +1,3 @@
+export * from "./exportPresets";
 export * from "./exportRequest";
+export * from "./pace";

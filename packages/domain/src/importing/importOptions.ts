@@ -21,6 +21,7 @@ export const IMPORT_FIELDS = [
   "contactPhone",
 ] as const;
 
+export const DEFAULT_IMPORT_JOB_TYPE = "reading";
 export const IMPORT_DATE_ORDERS = ["day_first", "month_first"] as const;
 export const IMPORT_DECIMAL_SEPARATORS = ["point", "comma"] as const;
 /** The choices for a CSV file that is not UTF-8. */
@@ -61,7 +62,7 @@ export const importOptionsSchema = z.strictObject({
   sheetName: z.string().optional(),
   /** Replaces the whole proposed mapping. */
   mapping: importMappingSchema.optional(),
-  /** The type of rows that name none. Default: `reading`. */
+  /** The type of rows that name none. Default: `DEFAULT_IMPORT_JOB_TYPE`. */
   defaultJobType: z.enum(JOB_TYPES).optional(),
   dateOrder: z.enum(IMPORT_DATE_ORDERS).optional(),
   decimalSeparator: z.enum(IMPORT_DECIMAL_SEPARATORS).optional(),

@@ -1,0 +1,47 @@
+import type { Contract } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useSubmission } from "../../../../connected/requests/useSubmission";
+import { Banner, ConfirmSheet } from "../../../../shared/ui";
+import { useContractCommands } from "../../hooks/contracts/useContractCommands";
+import { useContractProgress } from "../../hooks/contracts/useContractProgress";
+
+interface CloseContractSheetProps {
+  contract: Contract;
+  onDismiss: () => void;
+}
+
+export function CloseContractSheet({ contract, onDismiss }: CloseContractSheetProps): ReactElement {
+  const { t } = useTranslation("contracts");
+  const { updateContract } = useContractCommands();
+  const { runCommand, errorMessage } = useSubmission();
+  const { remainingJobCount } = useContractProgress(contract).pace;
+
+  async function closeContract(): Promise<void> {
+    if (await runCommand(() => updateContract(contract, { status: "closed" }))) {
+      onDismiss();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t("closing.title", { code: contract.code })}
+      message={t("closing.message")}
+      confirmLabel={t("actions.close")}
+      variant={remainingJobCount > 0 ? "cautious" : "default"}
+      cancelLabel={t("closing.keepOpen")}
+      onConfirm={closeContract}
+      onClose={onDismiss}
+    >
+      {remainingJobCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t("closing.openJobs", { count: remainingJobCount })}
+          message={t("closing.openJobsMessage")}
+        />
+      )}
+      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+    </ConfirmSheet>
+  );
+}

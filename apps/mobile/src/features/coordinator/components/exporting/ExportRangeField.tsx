@@ -1,0 +1,55 @@
+import { EXPORT_PRESETS, getExportPresetRange } from "@meterway/domain";
+import type { CalendarDate, DateRange, ErrorCode } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ChipRow, DateField, EqualColumns, FieldError, FilterChip } from "../../../../shared/ui";
+
+interface ExportRangeFieldProps {
+  range: DateRange;
+  today: CalendarDate;
+  errorCode: ErrorCode | undefined;
+  onChange: (range: Partial<DateRange>) => void;
+}
+
+export function ExportRangeField({
+  range,
+  today,
+  errorCode,
+  onChange,
+}: ExportRangeFieldProps): ReactElement {
+  const { t } = useTranslation(["contracts", "common"]);
+  return (
+    <>
+      <ChipRow>
+        {EXPORT_PRESETS.map((preset) => {
+          const presetRange = getExportPresetRange(preset, today);
+          return (
+            <FilterChip
+              key={preset}
+              label={t(`export.presets.${preset}`)}
+              selected={presetRange.from === range.from && presetRange.to === range.to}
+              onPress={() => onChange(presetRange)}
+            />
+          );
+        })}
+      </ChipRow>
+      <EqualColumns>
+        <DateField
+          hideLabel
+          label={t("export.from")}
+          value={range.from}
+          today={today}
+          onChange={(from) => onChange({ from })}
+        />
+        <DateField
+          hideLabel
+          label={t("export.to")}
+          value={range.to}
+          today={today}
+          onChange={(to) => onChange({ to })}
+        />
+      </EqualColumns>
+      {errorCode && <FieldError message={t(`common:errors.${errorCode}`)} />}
+    </>
+  );
+}

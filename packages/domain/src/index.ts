@@ -23,6 +23,7 @@ export * from "./rules/fieldConflicts";
 export * from "./rules/meterState";
 export * from "./rules/readings";
 export * from "./rules/reportValidation";
+export * from "./rules/meterPosition";
 export * from "./rules/reviewFlags";
 export * from "./rules/scope";
 export * from "./rules/serialMatch";

@@ -17,6 +17,10 @@ export type ReportAssessment = Pick<
   "serialMatch" | "reviewFlags" | "distanceFromMeterM" | "startedAt" | "closedAt"
 >;
 
+export function isFarFromMeter(distanceM: number, accuracyM: number | null): boolean {
+  return distanceM > MAX_CLOSING_DISTANCE_M + (accuracyM ?? 0);
+}
+
 function isTimePlausible(time: string, receivedAt: string): boolean {
   const ageMs = Date.parse(receivedAt) - Date.parse(time);
   return -MAX_CLOSING_LEAD_MS <= ageMs && ageMs <= MAX_CLOSING_AGE_MS;
@@ -40,7 +44,7 @@ export function assessReport(
     lower_reading: comparisons.some(({ flag }) => flag === "lower_reading"),
     high_reading: comparisons.some(({ flag }) => flag === "high_reading"),
     no_position: !hasCoordinates(report),
-    far_from_meter: (distanceFromMeterM ?? 0) > MAX_CLOSING_DISTANCE_M + (report.accuracyM ?? 0),
+    far_from_meter: isFarFromMeter(distanceFromMeterM ?? 0, report.accuracyM),
     wrong_clock: !isTimePlausible(report.closedAt, receivedAt),
   };
   const closedAt = isFlagged.wrong_clock ? receivedAt : report.closedAt;

@@ -14,11 +14,16 @@ export interface TrackingNotification {
   body: string;
 }
 
+export interface WatchOptions {
+  /** Suppresses Android's dialog that offers to turn location on. */
+  isSilent?: boolean;
+}
+
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   /** Delivers fixes at the highest accuracy until the returned function is called. */
-  watchPosition(onFix: (fix: LocationFix) => void): Promise<() => void>;
+  watchPosition(onFix: (fix: LocationFix) => void, options?: WatchOptions): Promise<() => void>;
   /** Starts the background location task, which the entry point defines. Foreground only. */
   startTracking(notification: TrackingNotification): Promise<void>;
   stopTracking(): Promise<void>;

@@ -1,6 +1,6 @@
 import { MAX_EXACT_ACCURACY_M } from "@meterway/domain";
 import type { Device } from "../device/Device";
-import type { LocationFix, LocationProvider } from "./LocationProvider";
+import type { LocationFix, LocationProvider, WatchOptions } from "./LocationProvider";
 
 /** A watch often starts with a cached fix from the previous stop. */
 const MAX_FIX_AGE_MS = 15_000;
@@ -10,7 +10,7 @@ interface FixServices {
   device: Pick<Device, "getTimeMs">;
 }
 
-export interface FixOptions {
+export interface FixOptions extends WatchOptions {
   timeoutMs: number;
   /** A fix at least this accurate ends the search. */
   targetAccuracyM?: number;
@@ -29,7 +29,13 @@ function getAccuracyM(fix: LocationFix | null): number {
  */
 export function acquireFreshFix(
   { location, device }: FixServices,
-  { timeoutMs, targetAccuracyM = MAX_EXACT_ACCURACY_M, abortSignal, onProgress }: FixOptions,
+  {
+    timeoutMs,
+    targetAccuracyM = MAX_EXACT_ACCURACY_M,
+    abortSignal,
+    onProgress,
+    isSilent,
+  }: FixOptions,
 ): Promise<LocationFix | null> {
   if (abortSignal?.aborted) {
     return Promise.resolve(null);
@@ -61,7 +67,7 @@ export function acquireFreshFix(
     }
 
     abortSignal?.addEventListener("abort", finishSearch);
-    location.watchPosition(handleFix).then((unsubscribe) => {
+    location.watchPosition(handleFix, { isSilent }).then((unsubscribe) => {
       stopWatching = unsubscribe;
       if (isFinished) {
         unsubscribe();

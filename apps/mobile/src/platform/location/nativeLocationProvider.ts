@@ -39,9 +39,14 @@ export const nativeLocationProvider: LocationProvider = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
 
-  async watchPosition(onFix) {
+  async watchPosition(onFix, options) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.Highest, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: WATCH_INTERVAL_MS,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: !options?.isSilent,
+      },
       (location) => onFix(toFix(location)),
     );
     return () => subscription.remove();

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ClosedReportScreen } from "../../features/technician/screens/ClosedReportScreen";
 import { DayMapScreen } from "../../features/technician/screens/DayMapScreen";
+import { DaySearchScreen } from "../../features/technician/screens/DaySearchScreen";
 import { JobDetailScreen } from "../../features/technician/screens/JobDetailScreen";
 import { MeterFinderScreen } from "../../features/technician/screens/MeterFinderScreen";
 import { PhotoCaptureScreen } from "../../features/technician/screens/PhotoCaptureScreen";
@@ -14,6 +15,7 @@ export function TechnicianNavigator(): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="TechnicianHome" component={TechnicianTabNavigator} />
       <Stack.Screen name="DayMap" component={DayMapScreen} />
+      <Stack.Screen name="DaySearch" component={DaySearchScreen} />
       <Stack.Screen name="JobDetail" component={JobDetailScreen} />
       <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
       <Stack.Screen name="ClosedReport" component={ClosedReportScreen} />

@@ -23,6 +23,7 @@ export interface SerialScan {
 export type TechnicianRoutes = {
   TechnicianHome: NavigatorScreenParams<TechnicianTabRoutes> | undefined;
   DayMap: undefined;
+  DaySearch: undefined;
   JobDetail: { jobId: string };
   /** The editor enters `scan` into the draft. */
   ReportEditor: { jobId: string; scan?: SerialScan };

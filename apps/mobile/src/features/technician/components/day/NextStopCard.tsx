@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useOwnPosition } from "../../hooks/day/useOwnPosition";
+import type { Stop } from "../../selectors/daySections";
+import { StopCard } from "./StopCard";
+
+interface NextStopCardProps {
+  stop: Stop;
+}
+
+export function NextStopCard({ stop }: NextStopCardProps): ReactElement {
+  const { t } = useTranslation("myDay");
+  const ownPosition = useOwnPosition();
+  const eyebrow = t("stop.next", { stopNumber: stop.stopNumber });
+  return <StopCard stop={stop} eyebrow={eyebrow} ownPosition={ownPosition} />;
+}

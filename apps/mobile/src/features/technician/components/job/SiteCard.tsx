@@ -1,0 +1,44 @@
+import type { JobStatus, Site } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SiteMiniMap } from "../../../../connected/map/SiteMiniMap";
+import { radius, spacing } from "../../../../shared/theme";
+import { Button, Card, EqualColumns } from "../../../../shared/ui";
+import { useMeterPosition } from "../../hooks/job/useMeterPosition";
+import { MeterPositionSheet } from "./MeterPositionSheet";
+import { NavigateButton } from "./NavigateButton";
+
+interface SiteCardProps {
+  site: Site;
+  status: JobStatus;
+}
+
+export function SiteCard({ site, status }: SiteCardProps): ReactElement {
+  const { t } = useTranslation("myDay");
+  const { step, ...commands } = useMeterPosition(site);
+
+  return (
+    <Card style={styles.card}>
+      <SiteMiniMap site={site} status={status} style={styles.map} />
+      <View style={styles.actions}>
+        <EqualColumns>
+          <NavigateButton site={site} />
+          <Button
+            variant="tonal"
+            icon="my-location"
+            label={t("actions.meterIsHere")}
+            onPress={commands.locateMeter}
+          />
+        </EqualColumns>
+      </View>
+      {step && <MeterPositionSheet step={step} {...commands} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  map: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  actions: { padding: spacing.md },
+});

@@ -1,5 +1,6 @@
 import { act, configure, render, screen } from "@testing-library/react-native";
 import { App } from "../../../apps/mobile/src/app/App";
+import type { LocationFix } from "../../../apps/mobile/src/platform/location/LocationProvider";
 import { createServerTransport } from "../../../apps/mobile/src/platform/transport/createServerTransport";
 import { createAppRuntime } from "../../../apps/mobile/src/sync/createAppRuntime";
 import type { AppRuntime } from "../../../apps/mobile/src/sync/createAppRuntime";
@@ -54,11 +55,24 @@ export function createTestPhone(serverUrl: string) {
     await syncNow();
   }
 
+  /** Delivers `fix` as the background location task does. */
+  function reportLocationFix(fix: LocationFix) {
+    return act(() => runtime.reportLocationFixes([fix]));
+  }
+
   function setAirplaneMode(isEnabled: boolean) {
     return act(async () => services.setAirplaneMode(isEnabled));
   }
 
-  return { services, launchApp, launchSignedIn, getWorkspace, syncNow, setAirplaneMode };
+  return {
+    services,
+    launchApp,
+    launchSignedIn,
+    getWorkspace,
+    syncNow,
+    reportLocationFix,
+    setAirplaneMode,
+  };
 }
 
 export type TestPhone = ReturnType<typeof createTestPhone>;

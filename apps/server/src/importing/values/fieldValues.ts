@@ -1,4 +1,4 @@
-import { importRowSchema, readingSchema } from "@meterway/domain";
+import { DEFAULT_IMPORT_JOB_TYPE, importRowSchema, readingSchema } from "@meterway/domain";
 import type {
   CalendarDate,
   ImportDateOrder,
@@ -102,7 +102,7 @@ export function readDate(cell: Cell, dateOrder: ImportDateOrder | undefined): Ca
   return date;
 }
 
-export function readJobType(cell: Cell, defaultType: JobType = "reading"): JobType {
+export function readJobType(cell: Cell, defaultType: JobType = DEFAULT_IMPORT_JOB_TYPE): JobType {
   const text = cleanText(cell);
   const type = text === "" ? defaultType : parseJobType(text);
   if (!type) {

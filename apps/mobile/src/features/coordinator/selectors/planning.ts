@@ -44,8 +44,12 @@ export const selectWorkdayJobs = createSelector(
   (jobs) => [...jobs].sort(comparePlannedOrder),
 );
 
-export const selectOverdueJobs = createSelector([selectJobs, selectToday], (jobs, today) =>
-  jobs.filter((job) => isJobOverdue(job, today)),
+export const selectOverdueJobs = createSelector(
+  [selectJobsByDate, selectToday],
+  (jobsByDate, today) =>
+    [...jobsByDate].flatMap(([date, jobs]) =>
+      date < today ? jobs.filter((job) => isJobOverdue(job, today)) : [],
+    ),
 );
 
 /** The users who hold jobs on any of `dates` without a crew, by name. */

@@ -1,50 +1,20 @@
-import { getAddressKeys, needsAssignment } from "@meterway/domain";
-import type { Job, Site } from "@meterway/domain";
+import { needsAssignment } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectJobs, selectSitesById } from "../../../store";
-import type { RootState } from "../../../store";
-import { createIncrementalSorter } from "./planningSort";
+import { createAddressSorter } from "./planningSort";
 
-export interface JobEntry {
-  job: Job;
-  site: Site;
-  streetKey: string;
-  sortKey: string;
-}
+export type { JobEntry } from "./planningSort";
 
-/** Records are immutable, so an address is parsed again only when its job or site changes. */
-const entryCache = new WeakMap<Job, JobEntry>();
-
-function getJobEntry(job: Job, site: Site | undefined): JobEntry | undefined {
-  if (!site) {
-    return undefined;
-  }
-  let entry = entryCache.get(job);
-  if (entry?.site !== site) {
-    const { streetKey, sortKey } = getAddressKeys(site.address);
-    entry = { job, site, streetKey, sortKey: `${sortKey} ${job.id}` };
-    entryCache.set(job, entry);
-  }
-  return entry;
-}
-
-function createEntrySelector(
-  selectSourceJobs: (state: RootState) => Job[],
-): (state: RootState) => JobEntry[] {
-  const sortEntries = createIncrementalSorter((entry: JobEntry) => entry.sortKey);
-  return createSelector([selectSourceJobs, selectSitesById], (jobs, sites) =>
-    sortEntries(
-      jobs
-        .map((job) => getJobEntry(job, sites.get(job.siteId)))
-        .filter((entry) => entry !== undefined),
-    ),
-  );
-}
+const selectUnassignedJobs = createSelector([selectJobs], (jobs) => jobs.filter(needsAssignment));
 
 /** Every job with its site, by address. */
-export const selectJobEntries = createEntrySelector(selectJobs);
+export const selectJobEntries = createSelector(
+  [selectJobs, selectSitesById],
+  createAddressSorter(),
+);
 
 /** The open jobs that have no crew or technician, whatever their date, by address. */
-export const selectUnassignedEntries = createEntrySelector(
-  createSelector([selectJobs], (jobs) => jobs.filter(needsAssignment)),
+export const selectUnassignedEntries = createSelector(
+  [selectUnassignedJobs, selectSitesById],
+  createAddressSorter(),
 );

@@ -1,6 +1,6 @@
 import { createJobMatcher, groupByKey, isJobOverdue, needsAssignment } from "@meterway/domain";
 import type { CalendarDate, Job, JobType } from "@meterway/domain";
-import type { JobEntry } from "./planningEntries";
+import type { JobEntry } from "./planningSort";
 
 /** A null filter matches every job. */
 export interface SearchFilters {

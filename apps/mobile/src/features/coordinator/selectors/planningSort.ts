@@ -1,36 +1,97 @@
-import { sortByKey } from "@meterway/domain";
+import { getAddressKeys, sortByKey } from "@meterway/domain";
+import type { Job, Site } from "@meterway/domain";
 
-function mergeSorted<Item>(
-  items: readonly Item[],
-  additions: readonly Item[],
-  getKey: (item: Item) => string,
-): Item[] {
-  const merged: Item[] = [];
-  let additionIndex = 0;
-  items.forEach((item) => {
-    let addition = additions[additionIndex];
-    while (addition !== undefined && getKey(addition) < getKey(item)) {
-      merged.push(addition);
-      additionIndex++;
-      addition = additions[additionIndex];
+export interface JobEntry {
+  job: Job;
+  site: Site;
+  streetKey: string;
+  sortKey: string;
+}
+
+type SitesById = ReadonlyMap<string, Site>;
+
+function buildSortedEntries(jobs: readonly Job[], sites: SitesById): JobEntry[] {
+  const entries = jobs.flatMap((job) => {
+    const site = sites.get(job.siteId);
+    if (!site) {
+      return [];
     }
-    merged.push(item);
+    const { streetKey, sortKey } = getAddressKeys(site.address);
+    return [{ job, site, streetKey, sortKey: `${sortKey} ${job.id}` }];
   });
-  return merged.concat(additions.slice(additionIndex));
+  return sortByKey(entries, (entry) => entry.sortKey);
+}
+
+/** Skips the lists' common start and end, so that a single edit hashes a single job. */
+function diffJobs(
+  previous: readonly Job[],
+  next: readonly Job[],
+): { removed: Set<Job>; added: Job[] } {
+  let start = 0;
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (start < nextEnd && previous[start] === next[start]) {
+    start++;
+  }
+  while (
+    previousEnd > start &&
+    nextEnd > start &&
+    previous[previousEnd - 1] === next[nextEnd - 1]
+  ) {
+    previousEnd--;
+    nextEnd--;
+  }
+  const removed = new Set(previous.slice(start, previousEnd));
+  const added = next.slice(start, nextEnd).filter((job) => !removed.delete(job));
+  return { removed, added };
+}
+
+function findInsertionIndex(entries: readonly JobEntry[], sortKey: string): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((entries[middle]?.sortKey ?? "") < sortKey) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+function mergeEntries(entries: readonly JobEntry[], additions: readonly JobEntry[]): JobEntry[] {
+  const segments: JobEntry[][] = [];
+  let start = 0;
+  for (const addition of additions) {
+    const end = findInsertionIndex(entries, addition.sortKey);
+    segments.push(entries.slice(start, end), [addition]);
+    start = end;
+  }
+  return segments.flat().concat(entries.slice(start));
 }
 
 /**
- * Returns a sort function that reuses its previous result and sorts only the items that are new.
- * Items are compared by identity, so the key of an item must never change.
+ * Returns a function that pairs jobs with their sites and sorts them by address. It keeps its last
+ * result, and parses and sorts only the jobs whose record or site has changed since.
  */
-export function createIncrementalSorter<Item>(
-  getKey: (item: Item) => string,
-): (items: readonly Item[]) => Item[] {
-  let sortedItems: Item[] = [];
-  return (items) => {
-    const newItems = new Set(items);
-    const keptItems = sortedItems.filter((item) => newItems.delete(item));
-    sortedItems = mergeSorted(keptItems, sortByKey([...newItems], getKey), getKey);
-    return sortedItems;
+export function createAddressSorter(): (jobs: readonly Job[], sites: SitesById) => JobEntry[] {
+  let previousJobs: readonly Job[] = [];
+  let previousSites: SitesById | undefined;
+  let entries: JobEntry[] = [];
+
+  return (jobs, sites) => {
+    const { removed, added } = diffJobs(previousJobs, jobs);
+    let keptEntries = entries.filter((entry) => !removed.has(entry.job));
+    if (sites !== previousSites) {
+      const hasCurrentSite = (entry: JobEntry): boolean =>
+        entry.site === sites.get(entry.job.siteId);
+      keptEntries.filter((entry) => !hasCurrentSite(entry)).forEach(({ job }) => added.push(job));
+      keptEntries = keptEntries.filter(hasCurrentSite);
+    }
+    entries = mergeEntries(keptEntries, buildSortedEntries(added, sites));
+    previousJobs = jobs;
+    previousSites = sites;
+    return entries;
   };
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { joinDetails } from "../../../../shared/format";
 import { ItemList } from "../../../../shared/ui";
 import type { JobSelection } from "../../hooks/planning/useJobSelection";
-import type { JobEntry } from "../../selectors/planningEntries";
+import type { JobEntry } from "../../selectors/planningSort";
 import type { SearchFilters, StreetItem } from "../../selectors/planningSearch";
 import { GroupCheckbox } from "./GroupCheckbox";
 import { NoSearchResults } from "./NoSearchResults";

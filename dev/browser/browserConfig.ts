@@ -1,0 +1,54 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+import { BROWSER_OUTPUT_DIRECTORY } from "./previewExport";
+
+const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const CHROMIUM_ARGUMENTS = [
+  "--disable-gpu",
+  "--disable-quic",
+  "--no-first-run",
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+];
+
+function findChromium(): string {
+  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = "" } = process.env;
+  const searchedPaths = searchPath
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = (configuredPath ? [configuredPath] : searchedPaths).find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `Chromium was not found at ${configuredPath || "any directory of PATH"}. ` +
+        "Install it, or set CHROMIUM_PATH to its executable.",
+    );
+  }
+  return executablePath;
+}
+
+/** In this zone it is now between 11:00 and 12:00, so that no run crosses midnight. */
+function getLateMorningTimeZone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - 11;
+  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
+}
+
+/** The settings that the browser tests and the screenshots share. */
+export const browserConfig = defineConfig({
+  globalSetup: require.resolve("./previewExport"),
+  outputDir: path.join(BROWSER_OUTPUT_DIRECTORY, "results"),
+  // Every test starts its own server on the same port.
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: getLateMorningTimeZone(),
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+});

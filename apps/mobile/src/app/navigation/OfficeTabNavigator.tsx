@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../connected/runtime";
 import { TeamScreen } from "../../features/admin/screens/TeamScreen";
 import { ContractsScreen } from "../../features/coordinator/screens/ContractsScreen";
@@ -29,7 +30,7 @@ export function OfficeTabNavigator(): ReactElement {
       <Tab.Screen
         name="MapTab"
         component={MapScreen}
-        options={buildTabOptions(t("tabs.map"), "map")}
+        options={{ ...buildTabOptions(t("tabs.map"), "map"), tabBarStyle: styles.overMap }}
       />
       <Tab.Screen
         name="ReviewTab"
@@ -57,3 +58,7 @@ export function OfficeTabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  overMap: { position: "absolute", left: 0, right: 0, bottom: 0, backgroundColor: "transparent" },
+});

@@ -1,11 +1,16 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { radius, sizes, spacing, useAppTheme } from "../../theme";
 import { TabBarItem } from "./TabBarItem";
 import { useKeyboardVisible } from "./useKeyboardVisible";
 
-/** Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads `title`, `tabBarIcon` and `tabBarBadge`. */
+/**
+ * Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads `title`, `tabBarIcon`, `tabBarBadge`
+ * and the selected tab's `tabBarStyle`.
+ */
 export function TabBar({
   state,
   descriptors,
@@ -14,6 +19,8 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement | null {
   const { colors, shadows } = useAppTheme();
   const isKeyboardVisible = useKeyboardVisible();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const selectedRoute = state.routes[state.index];
 
   function selectTab(route: (typeof state.routes)[number]): void {
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -26,10 +33,12 @@ export function TabBar({
     return null;
   }
   return (
-    <View
+    <Animated.View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
         styles.container,
         { paddingBottom: Math.max(insets.bottom, spacing.md), backgroundColor: colors.background },
+        selectedRoute && descriptors[selectedRoute.key]?.options.tabBarStyle,
       ]}
     >
       <View
@@ -50,7 +59,7 @@ export function TabBar({
           );
         })}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

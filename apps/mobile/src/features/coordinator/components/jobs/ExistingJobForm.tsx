@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen, StackHeader } from "../../../../shared/ui";
+import { useJobRecords } from "../../hooks/useJobRecords";
+import { JobRecordsFallback } from "../review/JobRecordsFallback";
+import { JobForm } from "./JobForm";
+
+interface ExistingJobFormProps {
+  jobId: string;
+}
+
+export function ExistingJobForm({ jobId }: ExistingJobFormProps): ReactElement {
+  const { t } = useTranslation("jobs");
+  const records = useJobRecords(jobId);
+
+  return records.status === "ready" ? (
+    <JobForm records={records} />
+  ) : (
+    <Screen header={<StackHeader title={t("editor.editTitle")} />}>
+      <JobRecordsFallback records={records} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { canMoveJob, isJobOverdue } from "@meterway/domain";
+import type { Job } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
+import { useAppNavigation } from "../../../../shared/navigation";
+import { Banner } from "../../../../shared/ui";
+import { selectIsOffline, selectJobSyncState, selectToday } from "../../../../store";
+
+interface JobNoticesProps {
+  job: Job;
+}
+
+export function JobNotices({ job }: JobNoticesProps): ReactElement {
+  const { t } = useTranslation(["jobs", "common"]);
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const isOffline = useAppSelector(selectIsOffline);
+  const syncState = useAppSelector((state) => selectJobSyncState(state, job.id));
+
+  return (
+    <>
+      {syncState === "failed" && (
+        <Banner
+          tone="error"
+          message={t("overview.syncFailed")}
+          action={{
+            label: t("overview.showSync"),
+            onPress: () => navigation.navigate("SyncStatus"),
+          }}
+        />
+      )}
+      {syncState === "pending" && isOffline && (
+        <Banner tone="neutral" icon="cloud-off" message={t("common:offline.savedLocally")} />
+      )}
+      {job.reopenNote !== null && (
+        <Banner
+          tone={canMoveJob(job) ? "accent" : "neutral"}
+          icon="replay"
+          title={t("overview.reopenNote")}
+          message={job.reopenNote}
+        />
+      )}
+      {isJobOverdue(job, today) && (
+        <Banner tone="error" icon="history" message={t("overview.overdue")} />
+      )}
+    </>
+  );
+}

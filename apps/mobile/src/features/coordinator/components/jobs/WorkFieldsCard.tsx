@@ -1,0 +1,64 @@
+import { JOB_TYPES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@meterway/domain";
+import type { ReactElement } from "react";
+import { useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
+import { joinDetails } from "../../../../shared/format";
+import { Card, FormField, FormTextField, SelectField } from "../../../../shared/ui";
+import { selectContracts } from "../../../../store";
+import type { JobFormValues } from "../../hooks/jobs/jobFormSchema";
+
+interface WorkFieldsCardProps {
+  /** Remains an option when it is closed. */
+  currentContractId: string | undefined;
+}
+
+export function WorkFieldsCard({ currentContractId }: WorkFieldsCardProps): ReactElement {
+  const { t } = useTranslation(["jobs", "common"]);
+  const { control } = useFormContext<JobFormValues>();
+  const contractOptions = useAppSelector(selectContracts)
+    .filter(({ id, status }) => status === "open" || id === currentContractId)
+    .map(({ id, clientName, code }) => ({ value: id, label: joinDetails(clientName, code) }));
+  const typeOptions = JOB_TYPES.map((value) => ({ value, label: t(`common:jobType.${value}`) }));
+
+  return (
+    <Card title={t("editor.work")}>
+      <FormField
+        control={control}
+        name="contractId"
+        render={(binding) => (
+          <SelectField
+            {...binding}
+            label={t("fields.contract")}
+            icon="work"
+            options={contractOptions}
+          />
+        )}
+      />
+      <FormField
+        control={control}
+        name="type"
+        render={(binding) => (
+          <SelectField {...binding} label={t("fields.type")} icon="build" options={typeOptions} />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="clientReference"
+        label={t("fields.clientReference")}
+        placeholder={t("editor.optional")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="instructions"
+        label={t("fields.instructions")}
+        placeholder={t("editor.instructionsPlaceholder")}
+        maxLength={MAX_NOTE_LENGTH}
+      />
+    </Card>
+  );
+}

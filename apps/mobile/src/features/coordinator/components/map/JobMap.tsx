@@ -1,0 +1,115 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useAppSelector } from "../../../../connected/runtime";
+import { useServices } from "../../../../platform/ServicesProvider";
+import { createRegionAround } from "../../../../shared/map/region";
+import type { MapRegion } from "../../../../shared/map/region";
+import { Banner, Card } from "../../../../shared/ui";
+import { selectIsOffline } from "../../../../store";
+import { useClusteredPins } from "../../hooks/map/useClusteredPins";
+import { useEmptyMapContent } from "../../hooks/map/useEmptyMapContent";
+import { useMapMarkers } from "../../hooks/map/useMapMarkers";
+import type { MapTechnician } from "../../hooks/map/useMapTechnicians";
+import type { MapJobs } from "../../selectors/mapFilters";
+import { JobSummaryCard } from "./JobSummaryCard";
+import { MapFilterChips } from "./MapFilterChips";
+import type { MapFilterChipsProps } from "./MapFilterChips";
+import { MapJobsSheet } from "./MapJobsSheet";
+import { MapOverlay } from "./MapOverlay";
+import { MapToolbar } from "./MapToolbar";
+import { TechnicianRow } from "./TechnicianRow";
+
+export interface MapContentProps extends MapJobs, MapFilterChipsProps {
+  technicians: readonly MapTechnician[];
+}
+
+interface JobMapProps extends MapContentProps {
+  /** Holds every pin and technician. */
+  fullRegion: MapRegion;
+}
+
+export function JobMap({
+  pins,
+  unmappedEntries,
+  technicians,
+  fullRegion,
+  filters,
+  onFiltersChange,
+}: JobMapProps): ReactElement {
+  const { t } = useTranslation(["map", "common"]);
+  const { map } = useServices();
+  const isOffline = useAppSelector(selectIsOffline);
+  const emptyContent = useEmptyMapContent(onFiltersChange);
+  const { mapRef, visiblePins, listedPins, setRegion, openCluster, closeList } = useClusteredPins(
+    pins,
+    fullRegion,
+  );
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const markers = useMapMarkers(visiblePins, technicians, selectedId);
+  const selectedPin = pins.find(({ job }) => job.id === selectedId);
+  const selectedTechnician = technicians.find(({ user }) => user.id === selectedId);
+
+  function fitAll(): void {
+    mapRef.current?.animateToRegion(fullRegion);
+  }
+
+  function showTechnician({ user, position }: MapTechnician): void {
+    setSelectedId(user.id);
+    mapRef.current?.animateToRegion(createRegionAround(position));
+  }
+
+  // New filters move the map. A sync or a new position does not.
+  const handleFiltersChange = useEffectEvent(fitAll);
+  useEffect(() => handleFiltersChange(), [filters]);
+
+  return (
+    <>
+      <map.View
+        ref={mapRef}
+        accessibilityLabel={t("mapLabel")}
+        initialRegion={fullRegion}
+        markers={markers}
+        onRegionChange={setRegion}
+        onMarkerPress={({ kind, id }) => (kind === "cluster" ? openCluster(id) : setSelectedId(id))}
+        onPress={() => setSelectedId(null)}
+        style={styles.map}
+      />
+      <MapOverlay
+        header={
+          <>
+            <MapFilterChips filters={filters} onFiltersChange={onFiltersChange} />
+            {isOffline && <Banner tone="neutral" icon="cloud-off" message={t("offline")} />}
+            {pins.length + unmappedEntries.length === 0 && (
+              <Banner tone="info" message={emptyContent.title} action={emptyContent.action} />
+            )}
+          </>
+        }
+      >
+        <MapToolbar
+          unmappedEntries={unmappedEntries}
+          technicians={technicians}
+          onShowTechnician={showTechnician}
+          onFitAll={fitAll}
+        />
+        {selectedPin && <JobSummaryCard {...selectedPin} />}
+        {selectedTechnician && (
+          <Card aria-live="polite">
+            <TechnicianRow technician={selectedTechnician} variant="plain" />
+          </Card>
+        )}
+      </MapOverlay>
+      <MapJobsSheet
+        visible={listedPins.length > 0}
+        title={t("jobsHere", { count: listedPins.length })}
+        entries={listedPins}
+        onClose={closeList}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import { useMemo } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
+import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
+import { useServices } from "../../../../platform/ServicesProvider";
+import {
+  Banner,
+  EmptyState,
+  HeaderCard,
+  Screen,
+  SectionLabel,
+  SkeletonRows,
+} from "../../../../shared/ui";
+import { selectHasCompletedFirstPull, selectIsOffline, selectIsSyncing } from "../../../../store";
+import { useEmptyMapContent } from "../../hooks/map/useEmptyMapContent";
+import type { MapContentProps } from "./JobMap";
+import { MapFilterChips } from "./MapFilterChips";
+import { MapJobList } from "./MapJobList";
+import { TechnicianRow } from "./TechnicianRow";
+
+/** The Map tab as a list, for a build without a Maps key and for when nothing has a position. */
+export function MapListFallback({
+  pins,
+  unmappedEntries,
+  technicians,
+  ...filterProps
+}: MapContentProps): ReactElement {
+  const { t } = useTranslation(["map", "common"]);
+  const { map } = useServices();
+  const tabBarHeight = useBottomTabBarHeight();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isLoading = useAppSelector(
+    (state) => !selectHasCompletedFirstPull(state) && selectIsSyncing(state),
+  );
+  const emptyContent = useEmptyMapContent(filterProps.onFiltersChange);
+  const entries = useMemo(() => [...pins, ...unmappedEntries], [pins, unmappedEntries]);
+  const hasJobs = entries.length > 0;
+
+  return (
+    <Screen
+      body="fixed"
+      contentStyle={{ marginBottom: tabBarHeight }}
+      header={
+        <>
+          <HeaderCard
+            eyebrow={t("jobCount", { count: entries.length })}
+            title={t("common:tabs.map")}
+            actions={<SyncCountChip />}
+          />
+          <MapFilterChips {...filterProps} />
+        </>
+      }
+    >
+      <MapJobList
+        entries={entries}
+        rowVariant="surface"
+        ListHeaderComponent={
+          <>
+            {isOffline && <Banner tone="neutral" icon="cloud-off" message={t("offline")} />}
+            {hasJobs && (
+              <Banner
+                tone="info"
+                icon="map"
+                title={t(map.isAvailable ? "unmapped.allTitle" : "unavailable.title")}
+                message={t(map.isAvailable ? "unmapped.hint" : "unavailable.message")}
+              />
+            )}
+            {technicians.length > 0 && (
+              <>
+                <SectionLabel>
+                  {t("technicians.title", { technicianCount: technicians.length })}
+                </SectionLabel>
+                {technicians.map((technician) => (
+                  <TechnicianRow
+                    key={technician.user.id}
+                    technician={technician}
+                    variant="surface"
+                  />
+                ))}
+                {hasJobs && <SectionLabel>{t("jobCount", { count: entries.length })}</SectionLabel>}
+              </>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          isLoading ? <SkeletonRows /> : <EmptyState icon="map" {...emptyContent} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  createSiteMatcher,
+  getAddressKeys,
+  MIN_SITE_QUERY_LENGTH,
+  siteSearchResponseSchema,
+  sortByKey,
+} from "@meterway/domain";
+import type { Site, SiteSearchResponse } from "@meterway/domain";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useOnlineQuery } from "../../../../connected/requests/useOnlineQuery";
+import { useAppSelector } from "../../../../connected/runtime";
+import type { ApiRequest } from "../../../../shared/api";
+import { selectIsOffline, selectSites, selectSitesById } from "../../../../store";
+
+const DEBOUNCE_DELAY_MS = 300;
+const MAX_STORED_RESULT_COUNT = 50;
+
+export interface SiteSearch {
+  /** The stored matches, then those that only the server has, so that no row moves. */
+  sites: Site[];
+  isTruncated: boolean;
+  serverStatus: "done" | "searching" | "offline" | "failed";
+  retry: () => void;
+}
+
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+function buildSearchRequest(query: string): ApiRequest<SiteSearchResponse> | null {
+  return query.length < MIN_SITE_QUERY_LENGTH
+    ? null
+    : { method: "GET", path: "/sites", query: { query }, schema: siteSearchResponseSchema };
+}
+
+export function useSiteSearch(query: string): SiteSearch {
+  const storedSites = useAppSelector(selectSites);
+  const storedSitesById = useAppSelector(selectSitesById);
+  const isOffline = useAppSelector(selectIsOffline);
+  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedText(query);
+  const request = useMemo(
+    () => (isOffline ? null : buildSearchRequest(debouncedQuery)),
+    [debouncedQuery, isOffline],
+  );
+  const { data, errorCode, isLoading, retry } = useOnlineQuery(request);
+  const storedMatches = useMemo(
+    () => storedSites.filter(createSiteMatcher(deferredQuery)),
+    [deferredQuery, storedSites],
+  );
+  const isDebouncing = query !== debouncedQuery;
+  const serverMatches = isDebouncing ? [] : (data?.sites ?? []);
+
+  function getServerStatus(): SiteSearch["serverStatus"] {
+    if (isOffline) {
+      return "offline";
+    }
+    if (isLoading || isDebouncing) {
+      return "searching";
+    }
+    return errorCode ? "failed" : "done";
+  }
+
+  return {
+    sites: [
+      ...sortByKey(
+        storedMatches.slice(0, MAX_STORED_RESULT_COUNT),
+        (site) => getAddressKeys(site.address).sortKey,
+      ),
+      ...serverMatches.filter((site) => !storedSitesById.has(site.id)),
+    ],
+    isTruncated: storedMatches.length > MAX_STORED_RESULT_COUNT,
+    serverStatus: getServerStatus(),
+    retry,
+  };
+}

@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import supertest from "supertest";
+import { launchMyDay, openJobDetail } from "../support/app/myDayActions";
 import {
   NO_ACCESS_REPORT,
   addClosedJob,
   buildReadings,
   getServerJob,
-  openReport,
-  openReviewTab,
+  launchReportReview,
+  launchReviewTab,
 } from "../support/app/reviewActions";
-import { createTestPhone } from "../support/app/testPhone";
 import { fillField, pressButton } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
 import { TEST_SERIAL, buildReportItem, createTestCompany } from "../support/server/testCompany";
@@ -42,14 +42,15 @@ async function downloadImage(name: string) {
 
 it("acceptance check 12: a reopened job reaches the technician with the note", async () => {
   await addClosedJob(company, "2 Mill Lane");
-  const coordinatorPhone = await openReport(company, "2 Mill Lane");
+  const coordinatorPhone = await launchReportReview(company, "2 Mill Lane");
 
   await pressButton("Reopen with note");
   await fillField("Note for the technician", "The photo is blurred");
   await pressButton("Reopen job");
   await screen.findByText("Nothing to review");
   await coordinatorPhone.syncNow();
-  await createTestPhone(server.url).launchSignedIn(company.technician);
+  await launchMyDay(company);
+  await openJobDetail("2 Mill Lane");
 
   expect(await screen.findByText("Reopened")).toBeVisible();
   expect(screen.getByText(/The photo is blurred/)).toBeVisible();
@@ -58,7 +59,7 @@ it("acceptance check 12: a reopened job reaches the technician with the note", a
 it("acceptance check 4: the coordinator sees the uploaded photos", async () => {
   const photoIds = await addReportWithPhotos(2, 2);
 
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   expect(await downloadImage("Open photo 1 of 2")).toBe(photoIds[0]);
   expect(await downloadImage("Open photo 2 of 2")).toBe(photoIds[1]);
@@ -67,7 +68,7 @@ it("acceptance check 4: the coordinator sees the uploaded photos", async () => {
 it("counts the photos that have not arrived", async () => {
   await addReportWithPhotos(3, 1);
 
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   expect(await screen.findByText("2 photos have not arrived yet.")).toBeVisible();
 });
@@ -76,7 +77,7 @@ it("shows both meters of a replacement", async () => {
   const installedMeter = { serial: "26WM000123", readings: buildReadings(2) };
   await addClosedJob(company, "2 Mill Lane", { installedMeter }, { type: "replacement" });
 
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   for (const text of [
     "Removed meter",
@@ -92,7 +93,7 @@ it("shows both meters of a replacement", async () => {
 
 it("approves a report", async () => {
   const job = await addClosedJob(company, "2 Mill Lane");
-  const phone = await openReport(company, "2 Mill Lane");
+  const phone = await launchReportReview(company, "2 Mill Lane");
 
   await pressButton("Approve");
   await screen.findByText("Nothing to review");
@@ -103,7 +104,7 @@ it("approves a report", async () => {
 
 it("sends an offline approval when the signal returns", async () => {
   const job = await addClosedJob(company, "2 Mill Lane");
-  const phone = await openReport(company, "2 Mill Lane");
+  const phone = await launchReportReview(company, "2 Mill Lane");
   await phone.setAirplaneMode(true);
 
   await pressButton("Approve");
@@ -116,7 +117,7 @@ it("sends an offline approval when the signal returns", async () => {
 
 it("requires a note to reopen", async () => {
   await addClosedJob(company, "2 Mill Lane");
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   await pressButton("Reopen with note");
   await pressButton("Reopen job");
@@ -126,7 +127,7 @@ it("requires a note to reopen", async () => {
 
 it("offers a failed job a revisit instead of approval", async () => {
   await addClosedJob(company, "2 Mill Lane", NO_ACCESS_REPORT);
-  await openReviewTab(company);
+  await launchReviewTab(company);
 
   await pressButton("1 Failed");
   await pressButton(/2 Mill Lane/);
@@ -140,7 +141,7 @@ it("opens an earlier visit's report", async () => {
   const reopenItem = buildJobEdit(job, { status: "reopened", reopenNote: "Wipe the glass" });
   const { jobs } = await company.coordinator.applyItems(reopenItem);
   await company.technician.applyItems(buildReportItem(jobs[0]));
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   await pressButton(/visit 1/);
 
@@ -153,7 +154,7 @@ it("shows a crew mate's second report with its conflict", async () => {
   const job = await addClosedJob(company, "2 Mill Lane", {}, { crewId: crew.id });
   await crewMate.pushItems(buildReportItem(job));
 
-  await openReport(company, "2 Mill Lane");
+  await launchReportReview(company, "2 Mill Lane");
 
   const row = await screen.findByRole("button", { name: /Second report/ });
   expect(within(row).getByText(/Luca Moretti/)).toBeVisible();
@@ -165,7 +166,7 @@ describe("with three reports", () => {
     for (const address of ["2 Mill Lane", "4 Mill Lane", "6 Mill Lane"]) {
       await addClosedJob(company, address);
     }
-    await openReport(company, "2 Mill Lane");
+    await launchReportReview(company, "2 Mill Lane");
   });
 
   it("steps forward and back", async () => {

@@ -6,7 +6,7 @@ import {
   addClosedJob,
   buildReadings,
   getServerJob,
-  openReviewTab,
+  launchReviewTab,
 } from "../support/app/reviewActions";
 import { fillField, pressButton, pressControl } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
@@ -37,7 +37,7 @@ it.each([
   await addClosedJob(company, "2 Mill Lane");
   await addClosedJob(company, "4 Mill Lane", { readings: buildReadings(4042) });
   await addClosedJob(company, "6 Mill Lane", { photoIds: [randomUUID()] });
-  await openReviewTab(company);
+  await launchReviewTab(company);
 
   await pressButton(chipLabel);
 
@@ -47,7 +47,7 @@ it.each([
 it("searches by address", async () => {
   await addClosedJob(company, "Old Mill Lane");
   await addClosedJob(company, "New Mill Lane");
-  await openReviewTab(company);
+  await launchReviewTab(company);
 
   await fillField("Address, serial or technician", " mill OLD");
 
@@ -61,7 +61,7 @@ it("approves all unflagged reports and no other", async () => {
     await addClosedJob(company, "6 Mill Lane", { scannedSerial: "99XX01", notes: "New meter" }),
     await addClosedJob(company, "8 Mill Lane", { photoIds: [randomUUID()] }),
   ];
-  const phone = await openReviewTab(company);
+  const phone = await launchReviewTab(company);
 
   await pressButton("Approve all unflagged (2)");
   await pressButton("Approve 2 reports");
@@ -78,7 +78,7 @@ it("approves all unflagged reports and no other", async () => {
 
 it("does not approve a report that arrives while the confirmation is open", async () => {
   await addClosedJob(company, "2 Mill Lane");
-  const phone = await openReviewTab(company);
+  const phone = await launchReviewTab(company);
   await pressButton("Approve all unflagged (1)");
 
   await act(() => addClosedJob(company, "4 Mill Lane"));
@@ -100,7 +100,7 @@ describe("with three failed jobs", () => {
   });
 
   async function startSelection() {
-    const phone = await openReviewTab(company);
+    const phone = await launchReviewTab(company);
     await pressButton("3 Failed");
     await pressButton("Select jobs to revisit");
     return phone;
@@ -152,7 +152,7 @@ describe("the conflict log", () => {
     const job = await company.addJob({ instructions: "Ring twice" });
     const { id: crewId } = await company.addCrew("Harbour");
     await company.admin.pushItems(buildJobEdit(job, { crewId }, { crewId: null }));
-    await openReviewTab(company);
+    await launchReviewTab(company);
     await pressButton("Conflict log · 1");
   });
 

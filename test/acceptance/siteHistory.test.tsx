@@ -1,6 +1,6 @@
 import { addCalendarDays } from "@meterway/domain";
 import { screen } from "@testing-library/react-native";
-import { addClosedJob, buildReadings, openReport } from "../support/app/reviewActions";
+import { addClosedJob, buildReadings, launchReportReview } from "../support/app/reviewActions";
 import { pressButton } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
 import { createTestCompany } from "../support/server/testCompany";
@@ -22,7 +22,7 @@ async function openReportAfterReplacement() {
   await company.coordinator.applyItems(buildJobEdit(replacement, { status: "approved" }));
   const reportFields = { scannedSerial: installedMeter.serial, readings: buildReadings(37) };
   await addClosedJob(company, "2 Mill Lane", reportFields, { siteId: replacement.siteId });
-  return openReport(company, "2 Mill Lane");
+  return launchReportReview(company, "2 Mill Lane");
 }
 
 it("charts the consumption across a replacement", async () => {

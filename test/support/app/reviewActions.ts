@@ -27,15 +27,15 @@ export async function addClosedJob(
 }
 
 /** Launches the coordinator's phone on the Review tab. */
-export async function openReviewTab({ coordinator }: TestCompany) {
+export async function launchReviewTab({ coordinator }: TestCompany) {
   const phone = createTestPhone(coordinator.serverUrl);
   await phone.launchSignedIn(coordinator);
   await pressControl("tab", /Review/);
   return phone;
 }
 
-export async function openReport(company: TestCompany, address: string) {
-  const phone = await openReviewTab(company);
+export async function launchReportReview(company: TestCompany, address: string) {
+  const phone = await launchReviewTab(company);
   await pressButton(new RegExp(address));
   return phone;
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing, useAppTheme } from "../../shared/theme";
+import { spacing } from "../../shared/theme";
 import { AppText, Icon, Touchable } from "../../shared/ui";
 import type { ReportMedia } from "../../store";
 import { MediaImage } from "../media/MediaImage";
+
+export const PHOTO_ASPECT_RATIO = 1.62;
 
 interface PhotoPageProps {
   photo: ReportMedia;
@@ -15,11 +17,11 @@ interface PhotoPageProps {
 
 export function PhotoPage({ photo, label, width, onPress }: PhotoPageProps): ReactElement {
   const { t } = useTranslation("review");
-  const { colors } = useAppTheme();
+  const size = { width, height: width / PHOTO_ASPECT_RATIO };
 
   if (photo.availability === "missing") {
     return (
-      <View accessible style={[styles.missing, { width, backgroundColor: colors.surface }]}>
+      <View accessible style={[styles.missing, size]}>
         <Icon name="cloud-upload" size={36} tone="neutral" />
         <AppText variant="bodyStrong" align="center">
           {t("report.photoMissing")}
@@ -31,8 +33,8 @@ export function PhotoPage({ photo, label, width, onPress }: PhotoPageProps): Rea
     );
   }
   return (
-    <Touchable aria-label={label} onPress={onPress} style={{ width }}>
-      <MediaImage mediaId={photo.id} style={styles.image} />
+    <Touchable aria-label={label} onPress={onPress}>
+      <MediaImage mediaId={photo.id} style={size} />
     </Touchable>
   );
 }
@@ -44,5 +46,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.xxl,
   },
-  image: { width: "100%", height: "100%" },
 });

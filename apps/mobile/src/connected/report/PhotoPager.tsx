@@ -6,7 +6,7 @@ import { useAppNavigation } from "../../shared/navigation";
 import { radius, spacing, useAppTheme } from "../../shared/theme";
 import { Chip } from "../../shared/ui";
 import type { ReportMedia } from "../../store";
-import { PhotoPage } from "./PhotoPage";
+import { PHOTO_ASPECT_RATIO, PhotoPage } from "./PhotoPage";
 
 interface PhotoPagerProps {
   photos: ReportMedia[];
@@ -58,6 +58,6 @@ export function PhotoPager({ photos }: PhotoPagerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1.62, borderRadius: radius.card, overflow: "hidden" },
+  frame: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radius.card, overflow: "hidden" },
   counter: { position: "absolute", right: spacing.md, bottom: spacing.md, pointerEvents: "none" },
 });

@@ -44,9 +44,9 @@ export const de: typeof en = {
     status: {
       completed: "Zu prüfen",
       failed: "Erfolglos",
-      approved: "Freigegeben",
+      approved: "Freigaben",
     },
-    search: "Adresse, Zähler oder Techniker",
+    search: "Adresse, Zähler, Name",
     all: "Alle",
     flagged: "Auffällig",
     startReview_one: "{{count, number}} auffälligen Bericht prüfen",
@@ -82,8 +82,8 @@ export const de: typeof en = {
     cancel: "Auswahl beenden",
     selectAll: "Alle",
     selectNone: "Keine",
-    revisit_one: "{{count, number}} Folgebesuch",
-    revisit_other: "{{count, number}} Folgebesuche",
+    revisit_one: "{{count, number}} Besuch",
+    revisit_other: "{{count, number}} Besuche",
   },
   queue: {
     title: "Bericht",
@@ -96,7 +96,7 @@ export const de: typeof en = {
     approved: "Freigegeben: {{address}}",
   },
   reopen: {
-    title: "Mit Notiz wieder öffnen",
+    title: "Wieder öffnen",
     note: "Notiz für den Techniker",
     notePlaceholder: "Was soll geprüft oder wiederholt werden?",
     date: "Datum",

@@ -43,7 +43,7 @@ export const it: typeof en = {
     eyebrow: "Rapportini chiusi",
     status: {
       completed: "Da verificare",
-      failed: "Non riusciti",
+      failed: "Non eseguiti",
       approved: "Approvati",
     },
     search: "Indirizzo, matricola o tecnico",
@@ -56,7 +56,7 @@ export const it: typeof en = {
     openPlanning: "Apri l’agenda",
     emptyTitle: {
       completed: "Niente da verificare",
-      failed: "Nessun intervento non riuscito",
+      failed: "Nessun intervento da ripetere",
       approved: "Nessuna approvazione recente",
     },
     emptyMessage: {

@@ -107,6 +107,10 @@ describe("selection", () => {
     ]);
   });
 
+  it("holds only the header when no job matches", async () => {
+    expect((await requestExport()).text).toMatch(/Client reference,.*Photo link 1\r\n$/);
+  });
+
   it("counts the jobs that the export holds", async () => {
     await closeJob();
     await company.addJob();
@@ -153,6 +157,15 @@ describe("spreadsheet format", () => {
 
     expect(await exportRows()).toMatchObject([{ Longitude: "-3.7" }]);
   });
+
+  it.each(['Marked "old"', "Left, then up", "Left; then up"])(
+    "keeps the note %s in one cell",
+    async (notes) => {
+      await closeJob({ notes });
+
+      expect(await exportRows()).toMatchObject([{ Notes: notes }]);
+    },
+  );
 
   it("quotes a note with a line break", async () => {
     await closeJob({ notes: "First\nSecond" });

@@ -1,7 +1,7 @@
 import { addCalendarDays } from "@meterway/domain";
 import { renewSyncEpochs } from "../../apps/server/src/companies/companyQueries";
 import { addPendingMedia, buildJobEdit, buildUserEdit } from "../support/server/testActions";
-import { createTestCompany } from "../support/server/testCompany";
+import { buildReportItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
 
@@ -128,6 +128,15 @@ describe("an incremental pull", () => {
     });
 
     expect(page.sites).toMatchObject([payload]);
+  });
+
+  it("does not propagate a site edit to an approved job that no phone holds", async () => {
+    const job = await company.addJob({ plannedDate: addCalendarDays(company.getToday(), -30) });
+    await company.technician.applyItems(buildReportItem(job));
+    await company.admin.applyItems(buildJobEdit(job, { status: "approved" }));
+    const siteEdit = { entity: "site", entityId: job.siteId, payload: { accessNotes: "Gate" } };
+
+    expect((await pullAfterItem(company.coordinator, siteEdit)).removedJobIds).toEqual([]);
   });
 
   it("propagates a contract edit to its technicians", async () => {

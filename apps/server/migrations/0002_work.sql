@@ -94,9 +94,12 @@ CREATE TABLE jobs (
     EXCLUDE (contract_id WITH =, client_reference WITH =, company_id WITH =)
     WHERE (client_reference IS NOT NULL AND deleted_at IS NULL) DEFERRABLE
 );
-CREATE INDEX jobs_by_change ON jobs (company_id, change_seq, id);
+-- The predicate reserves this index for queries on change_seq. With stale statistics, lookups by id
+-- and foreign key checks would otherwise scan it instead of using the primary key.
+CREATE INDEX jobs_by_change ON jobs (company_id, change_seq, id) WHERE change_seq IS NOT NULL;
+CREATE INDEX unapproved_jobs_by_change ON jobs (company_id, change_seq, id) WHERE status <> 'approved';
 CREATE INDEX jobs_by_site ON jobs (site_id);
-CREATE INDEX jobs_by_contract ON jobs (contract_id, planned_date, id);
+CREATE INDEX jobs_by_contract ON jobs (contract_id, status, planned_date, id);
 CREATE INDEX jobs_by_crew ON jobs (crew_id, planned_date) WHERE crew_id IS NOT NULL;
 CREATE INDEX jobs_by_assignee ON jobs (assignee_id, planned_date) WHERE assignee_id IS NOT NULL;
 
@@ -143,6 +146,7 @@ CREATE TABLE reports (
   CHECK (outcome <> 'done' OR scanned_serial <> '')
 );
 CREATE INDEX reports_by_job ON reports (job_id);
+CREATE INDEX reports_by_closing_time ON reports (closed_at, company_id);
 
 CREATE TABLE media (
   company_id uuid NOT NULL,

@@ -17,6 +17,9 @@ import { createSiteRouter } from "./sites/siteRoutes";
 import { createSyncRouter } from "./sync/syncRoutes";
 import { createUserRouter } from "./users/userRoutes";
 
+/** zlib waits for the event loop after each chunk of output, which is 16 kB by default. */
+const COMPRESSION_CHUNK_BYTES = 256 * 1024;
+
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set("trust proxy", context.config.trustedProxyCount);
@@ -24,7 +27,7 @@ export function createApp(context: ServerContext): Express {
 
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
-  app.use(compression());
+  app.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
   app.use((_request, response, next) => {
     response.set("Cache-Control", "no-store");
     next();

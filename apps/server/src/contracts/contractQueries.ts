@@ -1,4 +1,4 @@
-import { CodedError } from "@meterway/domain";
+import { CodedError, JOB_STATUSES } from "@meterway/domain";
 import type { Contract, ContractJobsQuery, ContractJobsResponse, Job } from "@meterway/domain";
 import type { Queryable } from "../db/pool";
 import { selectJobRelations } from "../jobs/jobRelations";
@@ -24,15 +24,18 @@ export async function selectContractJobs(
   { id, companyId }: Contract,
   { after, status }: ContractJobsQuery,
 ): Promise<ContractJobsResponse> {
+  const pageClause = `ORDER BY planned_date DESC, id DESC LIMIT ${CONTRACT_JOBS_PAGE_SIZE + 1}`;
+  // The index is ordered within each status, so the page is merged from one page for each.
   const { rows } = await client.query<Job>(
-    `SELECT ${jobsTable.selectList} FROM jobs
-     WHERE company_id = $1 AND contract_id = $2 AND deleted_at IS NULL
-       AND ($3::text IS NULL OR status = $3)
-       AND ($4::uuid IS NULL OR (planned_date, id) < (
-         SELECT planned_date, id FROM jobs WHERE company_id = $1 AND id = $4
-       ))
-     ORDER BY planned_date DESC, id DESC LIMIT ${CONTRACT_JOBS_PAGE_SIZE + 1}`,
-    [companyId, id, status, after],
+    `SELECT ${jobsTable.selectList} FROM unnest($3::text[]) AS listed_status, LATERAL (
+       SELECT * FROM jobs
+       WHERE company_id = $1 AND contract_id = $2 AND status = listed_status AND deleted_at IS NULL
+         AND ($4::uuid IS NULL OR (planned_date, id) < (
+           (SELECT planned_date FROM jobs WHERE company_id = $1 AND id = $4), $4
+         ))
+       ${pageClause}
+     ) AS jobs ${pageClause}`,
+    [companyId, id, status ? [status] : JOB_STATUSES, after],
   );
   const jobs = rows.slice(0, CONTRACT_JOBS_PAGE_SIZE);
   const relations = await selectJobRelations(client, companyId, jobs);

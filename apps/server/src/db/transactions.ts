@@ -5,6 +5,9 @@ type TransactionBody<Result> = (client: PoolClient) => Promise<Result>;
 /** Frees the locks of a server that has lost power or its network in mid-transaction. */
 const BEGIN_WRITE = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '2min'";
 
+/** A plan with many key lookups has a high estimated cost, and compiling it takes longer than it saves. */
+const DISABLE_JIT = "SET LOCAL jit = off";
+
 async function runInTransaction<Result>(
   pool: Pool,
   beginStatement: string,
@@ -13,7 +16,7 @@ async function runInTransaction<Result>(
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query(beginStatement);
+    await client.query(`${beginStatement}; ${DISABLE_JIT}`);
     const result = await body(client);
     await client.query("COMMIT");
     return result;

@@ -13,7 +13,8 @@ import { ACCESS_POLICIES, getCaller, requireAccess } from "../auth/authenticatio
 import type { Caller } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
 import { getContract } from "../contracts/contractQueries";
-import { measureExport } from "./exportQueries";
+import { readSnapshot } from "../db/transactions";
+import { countExportRows } from "./exportQueries";
 import type { ExportRequest } from "./exportQueries";
 import { writeExport } from "./writeExport";
 
@@ -50,7 +51,9 @@ export function createExportRouter(context: ServerContext): Router {
 
   router.get("/contracts/:id/export-count", requireOffice, async (request, response) => {
     const exportRequest = await parseExportRequest(context, getCaller(response), request);
-    const { jobCount } = await measureExport(context.pool, exportRequest);
+    const jobCount = await readSnapshot(context.pool, (client) =>
+      countExportRows(client, exportRequest),
+    );
     response.json({ jobCount });
   });
 

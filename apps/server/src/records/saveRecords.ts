@@ -1,4 +1,4 @@
-import { hasAssignment } from "@meterway/domain";
+import { addCalendarDays, getCalendarDate, getHistoryStart, hasAssignment } from "@meterway/domain";
 import type { Contract, Crew, Job, RecordLists, Site, User } from "@meterway/domain";
 import type { CompanyWrite } from "./runCompanyWrite";
 import {
@@ -10,17 +10,20 @@ import {
   usersTable,
 } from "./tables";
 
-/** Makes the next pull send these jobs again, with their site, reports and media. */
+/** Makes the next pull send these jobs again, with their site, reports and media, if a phone holds them. */
 export async function markJobsChanged(
   write: CompanyWrite,
   column: "id" | "site_id",
   ids: string[],
 ): Promise<void> {
   if (ids.length > 0) {
+    // No time zone's date is earlier than yesterday's in UTC.
+    const historyStart = getHistoryStart(addCalendarDays(getCalendarDate(write.now, "UTC"), -1));
     await write.client.query(
       `UPDATE jobs SET change_seq = $2
-       WHERE company_id = $1 AND ${column} = ANY($3) AND change_seq <> $2`,
-      [write.companyId, write.changeSeq, ids],
+       WHERE company_id = $1 AND ${column} = ANY($3) AND change_seq <> $2
+         AND (status <> 'approved' OR planned_date >= $4)`,
+      [write.companyId, write.changeSeq, ids, historyStart],
     );
   }
 }

@@ -77,14 +77,15 @@ async function loadRecords(write: CompanyWrite, mutations: Mutation[]): Promise<
   const contractIds = [...ids.contract, ...jobs.map(({ contractId }) => contractId)];
   const siteIds = [...ids.site, ...jobs.map(({ siteId }) => siteId)];
   const reportIds = [...ids.report, ...removeMissing(jobs.map(({ reportId }) => reportId))];
-  return new RecordSet({
-    job: [...jobs, ...(await selectReferenceHolders(write, mutations, jobs))],
-    contract: await contractsTable.selectByIds(client, companyId, contractIds),
-    site: await sitesTable.selectByIds(client, companyId, siteIds),
-    report: await reportsTable.selectByIds(client, companyId, reportIds),
-    crew: await crewsTable.selectByIds(client, companyId, ids.crew),
-    user: await selectUsers(write, mutations, ids.user),
-  });
+  const [referenceHolders, contract, site, report, crew, user] = await Promise.all([
+    selectReferenceHolders(write, mutations, jobs),
+    contractsTable.selectByIds(client, companyId, contractIds),
+    sitesTable.selectByIds(client, companyId, siteIds),
+    reportsTable.selectByIds(client, companyId, reportIds),
+    crewsTable.selectByIds(client, companyId, ids.crew),
+    selectUsers(write, mutations, ids.user),
+  ]);
+  return new RecordSet({ job: [...jobs, ...referenceHolders], contract, site, report, crew, user });
 }
 
 /** Keeps the `jobs` that are or were assigned to the technician, or to a crew that they are or were in. */

@@ -64,14 +64,18 @@ async function selectPage(client: Queryable, request: PageRequest): Promise<Pull
   const position = cursor?.page ?? getFirstPosition(cursor, changeSeq);
   const { nextPosition, ...jobChanges } = await selectJobPage(client, companyId, scope, position);
   const referenceQuery = { client, companyId, afterSeq: cursor?.changeSeq ?? 0, now };
+  const [relations, referenceRecords] = await Promise.all([
+    selectJobRelations(client, companyId, jobChanges.jobs),
+    selectReferenceRecords(referenceQuery, scope, jobChanges.jobs),
+  ]);
   return {
     cursor: encodeCursor({ fingerprint, changeSeq, page: nextPosition }),
     isFullSync: position.isFullSync,
     isFullSyncStart: cursor === undefined,
     hasMore: nextPosition !== undefined,
     ...jobChanges,
-    ...(await selectJobRelations(client, companyId, jobChanges.jobs)),
-    ...(await selectReferenceRecords(referenceQuery, scope, jobChanges.jobs)),
+    ...relations,
+    ...referenceRecords,
   };
 }
 

@@ -50,13 +50,14 @@ async function selectContractProgress(query: ReferenceQuery): Promise<ContractPr
 
 async function selectForOffice(query: ReferenceQuery): Promise<ReferenceRecords> {
   const { client, companyId, afterSeq } = query;
-  return {
-    contracts: await contractsTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
-    crews: await crewsTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
-    users: await usersTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
-    conflicts: await selectConflicts(query, null),
-    contractProgress: await selectContractProgress(query),
-  };
+  const [contracts, crews, users, conflicts, contractProgress] = await Promise.all([
+    contractsTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
+    crewsTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
+    usersTable.selectWhere(client, companyId, "change_seq > $2", [afterSeq]),
+    selectConflicts(query, null),
+    selectContractProgress(query),
+  ]);
+  return { contracts, crews, users, conflicts, contractProgress };
 }
 
 /** A technician receives only their own user, crews and conflicts, and the contracts of their jobs. */
@@ -69,8 +70,8 @@ async function selectForTechnician(
   const { id, crewIds } = technician;
   const isChangedAndListed = "change_seq > $2 AND id = ANY($3)";
   const pageContractIds = [...new Set(pageJobs.map(({ contractId }) => contractId))];
-  return {
-    contracts: await contractsTable.selectWhere(
+  const [contracts, crews, users, conflicts] = await Promise.all([
+    contractsTable.selectWhere(
       client,
       companyId,
       `id = ANY($3) OR (change_seq > $2 AND id IN (
@@ -80,11 +81,11 @@ async function selectForTechnician(
        ))`,
       [afterSeq, pageContractIds, id, crewIds, dateRange.from, dateRange.to],
     ),
-    crews: await crewsTable.selectWhere(client, companyId, isChangedAndListed, [afterSeq, crewIds]),
-    users: await usersTable.selectWhere(client, companyId, isChangedAndListed, [afterSeq, [id]]),
-    conflicts: await selectConflicts(query, id),
-    contractProgress: [],
-  };
+    crewsTable.selectWhere(client, companyId, isChangedAndListed, [afterSeq, crewIds]),
+    usersTable.selectWhere(client, companyId, isChangedAndListed, [afterSeq, [id]]),
+    selectConflicts(query, id),
+  ]);
+  return { contracts, crews, users, conflicts, contractProgress: [] };
 }
 
 export function selectReferenceRecords(

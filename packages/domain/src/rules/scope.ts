@@ -31,9 +31,14 @@ export function isAssignedTo(assignment: Assignment, user: Pick<Actor, "id" | "c
   );
 }
 
+/** Approved jobs planned before this day are on no phone. */
+export function getHistoryStart(today: CalendarDate): CalendarDate {
+  return addCalendarDays(getWeekStart(today), -7);
+}
+
 export function getSyncScope(actor: Actor, today: CalendarDate): SyncScope {
   if (isOfficeRole(actor.role)) {
-    return { kind: "office", historyStart: addCalendarDays(getWeekStart(today), -7) };
+    return { kind: "office", historyStart: getHistoryStart(today) };
   }
   return {
     kind: "technician",

@@ -6,10 +6,12 @@ import type { MapRegion } from "../../../shared/map/region";
 import type { MapPin } from "./mapFilters";
 
 export const MAX_MARKER_COUNT = 200;
-/** Pins that still overlap at this level, under 10 m apart, count as one point. */
+/** With this few jobs in view, only those at one point are clustered, so that statuses show. */
+export const MAX_UNCLUSTERED_PIN_COUNT = 80;
+/** Pins that still overlap at this level, about 10 m apart, count as one point. */
 const MAX_ZOOM_LEVEL = 19;
-/** With the map's tile size as `extent`, `radius` is in points. */
-const CLUSTER_OPTIONS = { extent: 256, radius: 38, maxZoom: MAX_ZOOM_LEVEL };
+/** With the map's tile size as `extent`, `radius` is in points. Small nodes index faster. */
+const CLUSTER_OPTIONS = { extent: 256, radius: 48, nodeSize: 16, maxZoom: MAX_ZOOM_LEVEL };
 /** Includes the markers just outside the view, which a short pan reveals. */
 const OVERSCAN_FACTOR = 1.3;
 
@@ -72,6 +74,13 @@ export function listVisiblePins(
   });
   let zoomLevel = Math.min(getZoomLevel(region, width), MAX_ZOOM_LEVEL);
   let features = index.getClusters(boundingBox, zoomLevel);
+  const pinCount = features.reduce(
+    (sum, { properties }) => sum + ("cluster" in properties ? properties.point_count : 1),
+    0,
+  );
+  if (pinCount <= MAX_UNCLUSTERED_PIN_COUNT) {
+    features = index.getClusters(boundingBox, MAX_ZOOM_LEVEL);
+  }
   while (features.length > MAX_MARKER_COUNT && zoomLevel > 0) {
     zoomLevel -= 1;
     features = index.getClusters(boundingBox, zoomLevel);

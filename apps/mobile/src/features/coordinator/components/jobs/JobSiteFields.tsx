@@ -52,9 +52,8 @@ export function JobSiteFields(): ReactElement {
           }
         />
       ) : (
-        <Card title={t("fields.site")}>
+        <Card>
           <PickerField
-            hideLabel
             ref={siteIdField.ref}
             label={t("fields.site")}
             icon="place"

@@ -23,6 +23,7 @@ import { TechnicianRow } from "./TechnicianRow";
 
 export interface MapContentProps extends MapJobs, MapFilterChipsProps {
   technicians: readonly MapTechnician[];
+  onClearFilters: () => void;
 }
 
 interface JobMapProps extends MapContentProps {
@@ -36,12 +37,13 @@ export function JobMap({
   technicians,
   fullRegion,
   filters,
-  onFiltersChange,
+  onOpenSheet,
+  onClearFilters,
 }: JobMapProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { map } = useServices();
   const isOffline = useAppSelector(selectIsOffline);
-  const emptyContent = useEmptyMapContent(onFiltersChange);
+  const emptyContent = useEmptyMapContent(onClearFilters);
   const { mapRef, visiblePins, listedPins, setRegion, openCluster, closeList } = useClusteredPins(
     pins,
     fullRegion,
@@ -79,7 +81,7 @@ export function JobMap({
       <MapOverlay
         header={
           <>
-            <MapFilterChips filters={filters} onFiltersChange={onFiltersChange} />
+            <MapFilterChips filters={filters} onOpenSheet={onOpenSheet} />
             {isOffline && <Banner tone="neutral" icon="cloud-off" message={t("offline")} />}
             {pins.length + unmappedEntries.length === 0 && (
               <Banner tone="info" message={emptyContent.title} action={emptyContent.action} />

@@ -1,101 +1,44 @@
-import { JOB_STATUSES } from "@meterway/domain";
-import type { JobStatus } from "@meterway/domain";
-import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../../../connected/runtime";
 import { useFormatters } from "../../../../shared/format";
-import { STATUS_APPEARANCE } from "../../../../shared/theme";
-import { ChipRow, DateSheet, FilterChip, OptionSheet } from "../../../../shared/ui";
-import { selectToday } from "../../../../store";
+import { ChipRow, FilterChip } from "../../../../shared/ui";
 import { useAssigneeOptions } from "../../hooks/assignment/useAssigneeOptions";
-import { DATE_PRESETS } from "../../selectors/mapFilters";
 import type { MapFilters } from "../../selectors/mapFilters";
-
-const DATE_OPTIONS = [...DATE_PRESETS, "calendar"] as const;
 
 export interface MapFilterChipsProps {
   filters: MapFilters;
-  onFiltersChange: (filters: MapFilters) => void;
+  onOpenSheet: (filterName: keyof MapFilters) => void;
 }
 
-export function MapFilterChips({ filters, onFiltersChange }: MapFilterChipsProps): ReactElement {
+export function MapFilterChips({
+  filters: { dates, assignedTo, status },
+  onOpenSheet,
+}: MapFilterChipsProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { formatDate } = useFormatters();
-  const today = useAppSelector(selectToday);
-  const assigneeOptions = useAssigneeOptions();
-  const [openSheet, setOpenSheet] = useState<keyof MapFilters | "calendar" | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const { dates, assignedTo, status } = filters;
+  const assigneeName = useAssigneeOptions().find(({ value }) => value === assignedTo)?.label;
   const isPreset = typeof dates === "string";
-  const crewOptions = [
-    { value: null, label: t("filters.allCrews"), icon: "apps" } as const,
-    ...assigneeOptions,
-  ];
 
   return (
-    <>
-      <ChipRow overflow="scroll">
-        <FilterChip
-          dropdown
-          label={isPreset ? t(`dates.${dates}`) : formatDate(dates.from, "weekdayDayMonthShort")}
-          selected={dates !== "all"}
-          onPress={() => setOpenSheet("dates")}
-        />
-        <FilterChip
-          dropdown
-          label={crewOptions.find(({ value }) => value === assignedTo)?.label ?? t("filters.crew")}
-          selected={assignedTo !== null}
-          onPress={() => setOpenSheet("assignedTo")}
-        />
-        <FilterChip
-          dropdown
-          label={t(status ? `common:jobStatus.${status}` : "filters.anyStatus")}
-          selected={status !== null}
-          onPress={() => setOpenSheet("status")}
-        />
-      </ChipRow>
-      <OptionSheet
-        visible={openSheet === "dates"}
-        title={t("filters.date")}
-        options={DATE_OPTIONS.map((value) => ({ value, label: t(`dates.${value}`) }))}
-        value={isPreset ? dates : "calendar"}
-        onSelect={(value) =>
-          value === "calendar" ? setOpenSheet(value) : onFiltersChange({ ...filters, dates: value })
-        }
-        onClose={closeSheet}
+    <ChipRow overflow="scroll">
+      <FilterChip
+        dropdown
+        label={isPreset ? t(`dates.${dates}`) : formatDate(dates.from, "weekdayDayMonthShort")}
+        selected={dates !== "all"}
+        onPress={() => onOpenSheet("dates")}
       />
-      <DateSheet
-        visible={openSheet === "calendar"}
-        title={t("filters.date")}
-        value={isPreset ? null : dates.from}
-        today={today}
-        onSelect={(date) => onFiltersChange({ ...filters, dates: { from: date, to: date } })}
-        onClose={closeSheet}
+      <FilterChip
+        dropdown
+        label={assignedTo === null ? t("filters.allCrews") : (assigneeName ?? t("filters.crew"))}
+        selected={assignedTo !== null}
+        onPress={() => onOpenSheet("assignedTo")}
       />
-      <OptionSheet<string | null>
-        visible={openSheet === "assignedTo"}
-        title={t("filters.crew")}
-        options={crewOptions}
-        value={assignedTo}
-        onSelect={(value) => onFiltersChange({ ...filters, assignedTo: value })}
-        onClose={closeSheet}
+      <FilterChip
+        dropdown
+        label={t(status ? `common:jobStatus.${status}` : "filters.anyStatus")}
+        selected={status !== null}
+        onPress={() => onOpenSheet("status")}
       />
-      <OptionSheet<JobStatus | null>
-        visible={openSheet === "status"}
-        title={t("filters.status")}
-        options={[
-          { value: null, label: t("filters.anyStatus"), icon: "apps" },
-          ...JOB_STATUSES.map((value) => ({
-            value,
-            label: t(`common:jobStatus.${value}`),
-            ...STATUS_APPEARANCE[value],
-          })),
-        ]}
-        value={status}
-        onSelect={(value) => onFiltersChange({ ...filters, status: value })}
-        onClose={closeSheet}
-      />
-    </>
+    </ChipRow>
   );
 }

@@ -25,6 +25,7 @@ export function MapListFallback({
   pins,
   unmappedEntries,
   technicians,
+  onClearFilters,
   ...filterProps
 }: MapContentProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
@@ -34,7 +35,7 @@ export function MapListFallback({
   const isLoading = useAppSelector(
     (state) => !selectHasCompletedFirstPull(state) && selectIsSyncing(state),
   );
-  const emptyContent = useEmptyMapContent(filterProps.onFiltersChange);
+  const emptyContent = useEmptyMapContent(onClearFilters);
   const entries = useMemo(() => [...pins, ...unmappedEntries], [pins, unmappedEntries]);
   const hasJobs = entries.length > 0;
 
@@ -63,8 +64,8 @@ export function MapListFallback({
               <Banner
                 tone="info"
                 icon="map"
-                title={t(map.isAvailable ? "unmapped.allTitle" : "unavailable.title")}
-                message={t(map.isAvailable ? "unmapped.hint" : "unavailable.message")}
+                title={map.isAvailable ? t("unmapped.allTitle") : undefined}
+                message={t(map.isAvailable ? "unmapped.hint" : "unavailable")}
               />
             )}
             {technicians.length > 0 && (

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../shared/theme";
 import { FilterChip, Row, Sheet } from "../../../../shared/ui";
 import type { MapTechnician } from "../../hooks/map/useMapTechnicians";
@@ -30,7 +30,7 @@ export function MapToolbar({
 
   return (
     <Row align="flex-end" style={styles.toolbar}>
-      <Row wrap gap={0} style={styles.chips}>
+      <View style={styles.chips}>
         {unmappedEntries.length > 0 && (
           <FilterChip
             icon="wrong-location"
@@ -45,7 +45,7 @@ export function MapToolbar({
             onPress={() => setOpenSheet("technicians")}
           />
         )}
-      </Row>
+      </View>
       <FilterChip iconOnly icon="zoom-out-map" label={t("fitAll")} onPress={onFitAll} />
       <MapJobsSheet
         visible={openSheet === "unmapped"}
@@ -78,5 +78,11 @@ export function MapToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { pointerEvents: "box-none" },
-  chips: { flex: 1, columnGap: spacing.sm, pointerEvents: "box-none" },
+  chips: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    pointerEvents: "box-none",
+  },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { Avatar, Chip, ListRow } from "../../../../shared/ui";
@@ -16,7 +15,6 @@ export function TechnicianRow({
   technician: { user, position, isStale, ageText },
   ...rowProps
 }: TechnicianRowProps): ReactElement {
-  const { t } = useTranslation("map");
   const { formatTime } = useFormatters();
   const crews = useAppSelector(selectCrewsById);
 
@@ -26,7 +24,7 @@ export function TechnicianRow({
       title={user.displayName}
       subtitle={joinDetails(
         ...user.crewIds.map((crewId) => crews.get(crewId)?.name),
-        t("technicians.seenAt", { time: formatTime(position.at) }),
+        formatTime(position.at),
       )}
       leading={<Avatar name={user.displayName} />}
       trailing={<Chip icon="my-location" tone={isStale ? "warning" : "success"} label={ageText} />}

@@ -3,8 +3,6 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
 import type { Action } from "../../../../shared/ui";
 import { selectJobs } from "../../../../store";
-import { NO_MAP_FILTERS } from "../../selectors/mapFilters";
-import type { MapFilters } from "../../selectors/mapFilters";
 
 interface EmptyMapContent {
   title: string;
@@ -13,9 +11,7 @@ interface EmptyMapContent {
 }
 
 /** What to say and offer when no job is shown. */
-export function useEmptyMapContent(
-  onFiltersChange: (filters: MapFilters) => void,
-): EmptyMapContent {
+export function useEmptyMapContent(onClearFilters: () => void): EmptyMapContent {
   const { t } = useTranslation("map");
   const navigation = useAppNavigation();
   const hasJobs = useAppSelector((state) => selectJobs(state).length > 0);
@@ -26,8 +22,7 @@ export function useEmptyMapContent(
     message: t(`${cause}.message`),
     action: {
       label: t(`${cause}.action`),
-      onPress: () =>
-        hasJobs ? onFiltersChange(NO_MAP_FILTERS) : navigation.navigate("JobEditor", {}),
+      onPress: () => (hasJobs ? onClearFilters() : navigation.navigate("JobEditor", {})),
     },
   };
 }

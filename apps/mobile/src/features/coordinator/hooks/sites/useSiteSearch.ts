@@ -13,7 +13,7 @@ import type { ApiRequest } from "../../../../shared/api";
 import { selectIsOffline, selectSites, selectSitesById } from "../../../../store";
 
 const DEBOUNCE_DELAY_MS = 300;
-const MAX_STORED_RESULT_COUNT = 50;
+const MAX_STORED_RESULT_COUNT = 200;
 
 export interface SiteSearch {
   /** The stored matches, then those that only the server has, so that no row moves. */
@@ -36,6 +36,15 @@ function buildSearchRequest(query: string): ApiRequest<SiteSearchResponse> | nul
   return query.length < MIN_SITE_QUERY_LENGTH
     ? null
     : { method: "GET", path: "/sites", query: { query }, schema: siteSearchResponseSchema };
+}
+
+/** By address, with those first that match without their serial or supply point. */
+function rankSites(sites: Site[], query: string): Site[] {
+  const matchesQuery = createSiteMatcher(query);
+  return sortByKey(sites, ({ address }) => {
+    const rank = matchesQuery({ address, meterSerial: null, supplyPointId: null }) ? 0 : 1;
+    return `${rank} ${getAddressKeys(address).sortKey}`;
+  });
 }
 
 export function useSiteSearch(query: string): SiteSearch {
@@ -68,10 +77,7 @@ export function useSiteSearch(query: string): SiteSearch {
 
   return {
     sites: [
-      ...sortByKey(
-        storedMatches.slice(0, MAX_STORED_RESULT_COUNT),
-        (site) => getAddressKeys(site.address).sortKey,
-      ),
+      ...rankSites(storedMatches.slice(0, MAX_STORED_RESULT_COUNT), deferredQuery),
       ...serverMatches.filter((site) => !storedSitesById.has(site.id)),
     ],
     isTruncated: storedMatches.length > MAX_STORED_RESULT_COUNT,

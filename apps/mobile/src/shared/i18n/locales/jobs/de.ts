@@ -63,7 +63,7 @@ export const de: typeof en = {
   },
   site: {
     edit: "Messstelle ändern",
-    editHint: "Gilt für alle Aufträge dieser Messstelle",
+    editHint: "Gilt für alle ihre Aufträge",
     history: "Verlauf",
     saved: "Messstelle gespeichert",
     meter: "Zähler",

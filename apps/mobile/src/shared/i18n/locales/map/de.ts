@@ -36,12 +36,8 @@ export const de: typeof en = {
   technicians: {
     title: "{{technicianCount, number}} im Dienst",
     hint: "Techniker erscheinen, solange sie ihre Position teilen.",
-    seenAt: "Position von {{time}}",
   },
-  unavailable: {
-    title: "Die Karte ist nicht verfügbar",
-    message: "Diese App-Version hat keine Karten. Aufträge und Techniker stehen in der Liste.",
-  },
+  unavailable: "Diese App-Version hat keine Karten.",
   noMatches: {
     title: "Keine Aufträge für diese Filter",
     message: "Wählen Sie einen anderen Tag, Trupp oder Status.",

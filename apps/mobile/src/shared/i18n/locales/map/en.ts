@@ -34,12 +34,8 @@ export const en = {
   technicians: {
     title: "{{technicianCount, number}} on shift",
     hint: "Technicians appear while they share their position.",
-    seenAt: "position at {{time}}",
   },
-  unavailable: {
-    title: "The map is not available",
-    message: "This version of the app has no maps, so jobs and technicians are listed.",
-  },
+  unavailable: "This version of the app has no maps.",
   noMatches: {
     title: "No jobs match these filters",
     message: "Choose another day, crew or status.",

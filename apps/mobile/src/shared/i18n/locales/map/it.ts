@@ -36,12 +36,8 @@ export const it: typeof en = {
   technicians: {
     title: "{{technicianCount, number}} in turno",
     hint: "I tecnici compaiono finché condividono la posizione.",
-    seenAt: "posizione delle {{time}}",
   },
-  unavailable: {
-    title: "La mappa non è disponibile",
-    message: "Questa versione dell’app non ha le mappe: interventi e tecnici sono in elenco.",
-  },
+  unavailable: "Questa versione dell’app non ha le mappe.",
   noMatches: {
     title: "Nessun intervento con questi filtri",
     message: "Scegli un altro giorno, squadra o stato.",

@@ -7,6 +7,7 @@ import {
   openJobDetail,
   saveEditedDraft,
 } from "../support/app/myDayActions";
+import { applyRemoteItems } from "../support/app/reportActions";
 import { fillField, pressButton, pressControl } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
 import { buildReportItem, buildStartItem, createTestCompany } from "../support/server/testCompany";
@@ -108,8 +109,7 @@ describe("the list", () => {
     const phone = await launchMyDay(company);
     await saveEditedDraft(phone, job.id);
 
-    await act(() => company.coordinator.applyItems(buildJobEdit(job, { crewId: null })));
-    await phone.syncNow();
+    await applyRemoteItems(phone, company.coordinator, buildJobEdit(job, { crewId: null }));
     await openJobDetail();
 
     expect(screen.getByText("The office took this job off your day")).toBeVisible();
@@ -124,8 +124,7 @@ describe("the list", () => {
     const phone = await launchMyDay(company);
     renderSpy.mockClear();
 
-    await act(() => company.technician.applyItems(buildStartItem(job)));
-    await phone.syncNow();
+    await applyRemoteItems(phone, company.technician, buildStartItem(job));
 
     const renderedTitles = new Set(renderSpy.mock.calls.map(([{ title }]) => title));
     expect(renderedTitles).toEqual(new Set(["2 Mill Lane"]));
@@ -167,7 +166,7 @@ describe("On shift", () => {
     await screen.findByText(/^Sharing your position since/);
     await phone.reportLocationFix({ ...fix, timestampMs: Date.now() });
 
-    const { body } = await company.coordinator.sendRequest("get", "/positions");
+    const { body } = await act(async () => company.coordinator.sendRequest("get", "/positions"));
     expect(body.positions).toMatchObject([{ ...fix, userId: company.technician.user.id }]);
   });
 

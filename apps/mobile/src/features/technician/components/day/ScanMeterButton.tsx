@@ -5,12 +5,17 @@ import { useAppNavigation } from "../../../../shared/navigation";
 import { radius, spacing, useAppTheme } from "../../../../shared/theme";
 import { Button } from "../../../../shared/ui";
 
+/** Separates the button from a Start button that scrolls behind it. */
+const OUTLINE_WIDTH = 2;
+
 export function ScanMeterButton(): ReactElement {
   const { t } = useTranslation("myDay");
-  const { shadows } = useAppTheme();
+  const { colors, shadows } = useAppTheme();
   const navigation = useAppNavigation();
   return (
-    <View style={[styles.container, { boxShadow: shadows.floating }]}>
+    <View
+      style={[styles.container, { backgroundColor: colors.background, boxShadow: shadows.card }]}
+    >
       <Button
         icon="qr-code-scanner"
         label={t("actions.scanMeter")}
@@ -24,9 +29,10 @@ export function ScanMeterButton(): ReactElement {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    right: spacing.lg,
+    right: spacing.lg - OUTLINE_WIDTH,
     bottom: spacing.md,
-    borderRadius: radius.control,
+    padding: OUTLINE_WIDTH,
+    borderRadius: radius.control + OUTLINE_WIDTH,
   },
   button: { paddingHorizontal: spacing.xl },
 });

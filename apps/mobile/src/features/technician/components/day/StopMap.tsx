@@ -8,13 +8,16 @@ import { joinDetails } from "../../../../shared/format";
 import type { MapMarker } from "../../../../shared/map/MapMarker";
 import { createRegionAround } from "../../../../shared/map/region";
 import type { MapRegion } from "../../../../shared/map/region";
-import { radius, spacing } from "../../../../shared/theme";
+import { radius, spacing, useAppTheme } from "../../../../shared/theme";
 import { IconButton, useBottomInset } from "../../../../shared/ui";
 import { useOwnPosition } from "../../hooks/day/useOwnPosition";
 import type { DayPin } from "../../selectors/dayPins";
 import { OwnPositionButton } from "./OwnPositionButton";
 import { PinSummary } from "./PinSummary";
 import { UnmappedStopsChip } from "./UnmappedStopsChip";
+
+/** A selected pin is at least this fraction of the view above its centre, clear of the summary. */
+const SELECTED_PIN_OFFSET_RATIO = 0.12;
 
 interface StopMapProps {
   pins: DayPin[];
@@ -25,7 +28,9 @@ interface StopMapProps {
 export function StopMap({ pins, fullRegion }: StopMapProps): ReactElement {
   const { t } = useTranslation(["myDay", "common", "media"]);
   const { map } = useServices();
+  const { colors, shadows } = useAppTheme();
   const mapRef = useRef<MapHandle>(null);
+  const regionRef = useRef(fullRegion);
   const bottomInset = useBottomInset();
   const ownPosition = useOwnPosition();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -57,20 +62,32 @@ export function StopMap({ pins, fullRegion }: StopMapProps): ReactElement {
     });
   }
 
+  function selectMarker({ kind, id, coordinates }: MapMarker): void {
+    setSelectedId(id);
+    const region = regionRef.current;
+    const lat = coordinates.lat - region.latDelta * SELECTED_PIN_OFFSET_RATIO;
+    if (kind === "job" && lat < region.lat) {
+      mapRef.current?.animateToRegion({ ...region, lat });
+    }
+  }
+
   return (
     <View style={styles.frame}>
       <map.View
         ref={mapRef}
         initialRegion={fullRegion}
         markers={markers}
-        onMarkerPress={({ id }) => setSelectedId(id)}
+        onRegionChange={(region) => {
+          regionRef.current = region;
+        }}
+        onMarkerPress={selectMarker}
         onPress={() => setSelectedId(null)}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.unmapped}>
         <UnmappedStopsChip />
       </View>
-      <View style={styles.controls}>
+      <View style={[styles.controls, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
         <OwnPositionButton
           onLocate={(position) => mapRef.current?.animateToRegion(createRegionAround(position))}
         />
@@ -98,6 +115,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   unmapped: { position: "absolute", top: spacing.sm, left: spacing.md, maxWidth: "75%" },
-  controls: { position: "absolute", top: spacing.md, right: spacing.md, gap: spacing.sm },
+  controls: {
+    position: "absolute",
+    top: spacing.md,
+    right: spacing.md,
+    borderRadius: radius.control,
+  },
   summary: { position: "absolute", left: spacing.md, right: spacing.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SiteMiniMap } from "../../../../connected/map/SiteMiniMap";
 import { radius, spacing } from "../../../../shared/theme";
-import { Button, Card, EqualColumns } from "../../../../shared/ui";
+import { Button, Card, Row } from "../../../../shared/ui";
 import { useMeterPosition } from "../../hooks/job/useMeterPosition";
 import { MeterPositionSheet } from "./MeterPositionSheet";
 import { NavigateButton } from "./NavigateButton";
@@ -21,17 +21,18 @@ export function SiteCard({ site, status }: SiteCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <SiteMiniMap site={site} status={status} style={styles.map} />
-      <View style={styles.actions}>
-        <EqualColumns>
+      <Row wrap gap={10} style={styles.actions}>
+        <View style={styles.action}>
           <NavigateButton site={site} />
-          <Button
-            variant="tonal"
-            icon="my-location"
-            label={t("actions.meterIsHere")}
-            onPress={commands.locateMeter}
-          />
-        </EqualColumns>
-      </View>
+        </View>
+        <Button
+          variant="tonal"
+          icon="my-location"
+          label={t("actions.meterIsHere")}
+          onPress={commands.locateMeter}
+          style={styles.action}
+        />
+      </Row>
       {step && <MeterPositionSheet step={step} {...commands} />}
     </Card>
   );
@@ -41,4 +42,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   map: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   actions: { padding: spacing.md },
+  action: { flexGrow: 1 },
 });

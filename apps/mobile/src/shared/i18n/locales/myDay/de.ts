@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 export const de: typeof en = {
-  progress: "{{closedCount}} von {{totalCount}} beendet",
+  progress: "{{closedCount}} von {{totalCount}} fertig",
   loadFailed: "Ihre Aufträge konnten nicht geladen werden",
   actions: {
     navigate: "Navigieren",
@@ -19,7 +19,7 @@ export const de: typeof en = {
     title: "Im Dienst",
     sharing: "Position wird seit {{time}} geteilt",
     notSharing: "Ihre Position wird nicht geteilt",
-    locationNeeded: "Erlauben Sie dafür den Zugriff auf den Standort.",
+    locationNeeded: "Kein Zugriff auf den Standort.",
     notification: "Ihre Position wird bis zum Dienstende mit dem Büro geteilt.",
   },
   empty: {
@@ -35,7 +35,7 @@ export const de: typeof en = {
   },
   stop: {
     number: "Stopp {{stopNumber}}",
-    next: "Als Nächstes · Stopp {{stopNumber}}",
+    next: "Jetzt · Stopp {{stopNumber}}",
     distance: "{{distance}} entfernt",
     draft: "Entwurf",
   },

@@ -19,7 +19,7 @@ export const it: typeof en = {
     title: "In turno",
     sharing: "Posizione condivisa dalle {{time}}",
     notSharing: "La tua posizione non è condivisa",
-    locationNeeded: "Consenti la localizzazione per condividere la posizione.",
+    locationNeeded: "Consenti la localizzazione.",
     notification: "La tua posizione è condivisa con l’ufficio fino alla fine del turno.",
   },
   empty: {

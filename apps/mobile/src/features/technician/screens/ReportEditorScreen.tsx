@@ -4,6 +4,7 @@ import { useAppSelector } from "../../../connected/runtime";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { EmptyState, Screen, StackHeader } from "../../../shared/ui";
 import { selectRecord, selectSiteById } from "../../../store";
+import { MissingRecord } from "../components/job/MissingRecord";
 import { ReportForm } from "../components/report/ReportForm";
 import { useInitialDraft } from "../hooks/report/useInitialDraft";
 
@@ -12,25 +13,27 @@ export function ReportEditorScreen({
   navigation,
 }: ScreenPropsOf<"ReportEditor">): ReactElement {
   const { jobId, scan } = route.params;
-  const { t } = useTranslation("report");
+  const { t } = useTranslation(["report", "myDay"]);
   // This includes a deleted job, whose draft can still be closed.
   const job = useAppSelector((state) => selectRecord(state, "job", jobId));
   const site = useAppSelector((state) => selectSiteById(state, job?.siteId));
   const initialDraft = useInitialDraft(job, site);
 
-  if (job && site && initialDraft) {
+  if (!job || !site) {
+    return <MissingRecord entity="job" />;
+  }
+  if (initialDraft) {
     return <ReportForm initialDraft={initialDraft} job={job} site={site} scan={scan} />;
   }
 
-  const cause = job && site ? "closed" : "missing";
   return (
     <Screen header={<StackHeader title={t("title")} subtitle={site?.address} />}>
       <EmptyState
-        icon={cause === "closed" ? "task-alt" : "event-busy"}
-        title={t(`unavailable.${cause}.title`)}
-        message={t(`unavailable.${cause}.message`)}
+        icon="task-alt"
+        title={t("alreadyClosed.title")}
+        message={t("alreadyClosed.message")}
         action={{
-          label: t("unavailable.back"),
+          label: t("myDay:actions.backToMyDay"),
           onPress: () => navigation.popTo("TechnicianHome", { screen: "MyDayTab" }),
         }}
       />

@@ -2,10 +2,9 @@ import { NO_ACCESS_REASONS } from "@meterway/domain";
 import type { NoAccessReason } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { buildPhoneUrl } from "../../../../platform/links/urls";
-import { useServices } from "../../../../platform/ServicesProvider";
 import type { IconName } from "../../../../shared/theme";
-import { Button, Card, ChoiceTile, Row, useToast } from "../../../../shared/ui";
+import { Card, ChoiceTile, Row } from "../../../../shared/ui";
+import { ContactRow } from "../job/ContactRow";
 
 const REASON_ICONS: Record<NoAccessReason, IconName> = {
   nobody_home: "person-off",
@@ -23,9 +22,6 @@ interface NoAccessCardProps {
 
 export function NoAccessCard({ value, contactPhone, onChange }: NoAccessCardProps): ReactElement {
   const { t } = useTranslation(["report", "common"]);
-  const { links } = useServices();
-  const { showToast } = useToast();
-  const phoneUrl = buildPhoneUrl(contactPhone ?? "");
 
   return (
     <Card title={t("noAccess.title")}>
@@ -40,14 +36,7 @@ export function NoAccessCard({ value, contactPhone, onChange }: NoAccessCardProp
           />
         ))}
       </Row>
-      {phoneUrl !== null && (
-        <Button
-          variant="tonal"
-          icon="call"
-          label={t("noAccess.call", { phone: contactPhone })}
-          onPress={() => links.openUrl(phoneUrl).catch(() => showToast(t("noAccess.callFailed")))}
-        />
-      )}
+      {contactPhone !== null && <ContactRow contactPhone={contactPhone} />}
     </Card>
   );
 }

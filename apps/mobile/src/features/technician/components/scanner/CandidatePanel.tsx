@@ -31,11 +31,9 @@ export function CandidatePanel({
   const { t } = useTranslation("scanner");
   const { colors } = useAppTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.xl);
-  const visibleSlots = expectedSerial ? [slots.expected, ...slots.others] : slots.others;
-  const scanningTitle = t(visibleSlots.some(Boolean) ? "panel.confirm" : "panel.searching");
-  const placeholder = expectedSerial
-    ? t("panel.expecting", { serial: expectedSerial })
-    : t("panel.empty");
+  const hasCandidates = [slots.expected, ...slots.others].some(Boolean);
+  const scanningTitle = t(hasCandidates ? "panel.confirm" : "panel.searching");
+  const placeholder = t(expectedSerial ? "panel.noOthers" : "panel.empty");
 
   return (
     <View style={[styles.panel, { paddingBottom, backgroundColor: colors.surface }]}>
@@ -43,7 +41,14 @@ export function CandidatePanel({
         {isPaused ? t("panel.paused") : scanningTitle}
       </AppText>
       <ScrollView style={styles.list} contentContainerStyle={styles.rows}>
-        {visibleSlots.map((slot, index) => (
+        {expectedSerial !== null && (
+          <CandidateRow
+            candidate={slots.expected?.candidate}
+            placeholder={t("panel.expecting", { serial: expectedSerial })}
+            onSelect={onSelect}
+          />
+        )}
+        {slots.others.map((slot, index) => (
           <CandidateRow
             key={index}
             candidate={slot?.candidate}

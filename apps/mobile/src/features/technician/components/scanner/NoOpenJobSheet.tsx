@@ -19,13 +19,17 @@ export function NoOpenJobSheet({
   closedMeter,
   onClose,
 }: NoOpenJobSheetProps): ReactElement {
-  const { t } = useTranslation(["scanner", "common"]);
+  const { t } = useTranslation(["scanner", "myDay", "common"]);
   const navigation = useAppNavigation();
   const cause = closedMeter ? "closed" : "unknown";
   const footer = (
     <>
       <Button label={t("finder.retry")} onPress={onClose} />
-      <Button variant="tonal" label={t("finder.back")} onPress={() => navigation.goBack()} />
+      <Button
+        variant="tonal"
+        label={t("myDay:actions.backToMyDay")}
+        onPress={() => navigation.goBack()}
+      />
     </>
   );
 

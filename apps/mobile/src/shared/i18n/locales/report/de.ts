@@ -88,8 +88,6 @@ export const de: typeof en = {
   },
   noAccess: {
     title: "Was hat den Zugang verhindert?",
-    call: "{{phone}} anrufen",
-    callFailed: "Dieses Telefon kann den Anruf nicht starten.",
   },
   photos: {
     title: "Fotos",
@@ -153,15 +151,8 @@ export const de: typeof en = {
     },
     useForThisVisit: "Für diesen Besuch verwenden",
   },
-  unavailable: {
-    closed: {
-      title: "Dieser Auftrag ist bereits abgeschlossen",
-      message: "Für einen weiteren Bericht muss das Büro ihn wieder öffnen.",
-    },
-    missing: {
-      title: "Dieser Auftrag ist nicht mehr verfügbar",
-      message: "Das Büro hat ihn verschoben oder gelöscht.",
-    },
-    back: "Zurück zu Mein Tag",
+  alreadyClosed: {
+    title: "Dieser Auftrag ist bereits abgeschlossen",
+    message: "Für einen weiteren Bericht muss das Büro ihn wieder öffnen.",
   },
 };

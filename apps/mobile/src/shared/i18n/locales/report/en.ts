@@ -85,8 +85,6 @@ export const en = {
   },
   noAccess: {
     title: "What stopped you?",
-    call: "Call {{phone}}",
-    callFailed: "This phone cannot make the call.",
   },
   photos: {
     title: "Photos",
@@ -149,15 +147,8 @@ export const en = {
     },
     useForThisVisit: "Use it for this visit",
   },
-  unavailable: {
-    closed: {
-      title: "This job is already closed",
-      message: "If it needs another report, ask your coordinator to reopen it.",
-    },
-    missing: {
-      title: "This job is no longer available",
-      message: "The office has moved or deleted it.",
-    },
-    back: "Back to My Day",
+  alreadyClosed: {
+    title: "This job is already closed",
+    message: "If it needs another report, ask your coordinator to reopen it.",
   },
 };

@@ -88,8 +88,6 @@ export const it: typeof en = {
   },
   noAccess: {
     title: "Cosa ha impedito l’accesso?",
-    call: "Chiama {{phone}}",
-    callFailed: "Questo telefono non può effettuare la chiamata.",
   },
   photos: {
     title: "Foto",
@@ -152,15 +150,8 @@ export const it: typeof en = {
     },
     useForThisVisit: "Usala per questa visita",
   },
-  unavailable: {
-    closed: {
-      title: "Questo intervento è già chiuso",
-      message: "Se serve un altro rapportino, chiedi al coordinatore di riaprirlo.",
-    },
-    missing: {
-      title: "Questo intervento non è più disponibile",
-      message: "L’ufficio lo ha spostato o eliminato.",
-    },
-    back: "Torna alla giornata",
+  alreadyClosed: {
+    title: "Questo intervento è già chiuso",
+    message: "Se serve un altro rapportino, chiedi al coordinatore di riaprirlo.",
   },
 };

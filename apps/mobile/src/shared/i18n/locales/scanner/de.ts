@@ -17,6 +17,7 @@ export const de: typeof en = {
     paused: "Pausiert, um Akku zu sparen",
     expecting: "Gesucht: {{serial}}",
     empty: "Nummern erscheinen hier",
+    noOthers: "Hier erscheinen weitere",
     resume: "Fortsetzen",
     type: "Eintippen",
   },
@@ -80,6 +81,5 @@ export const de: typeof en = {
         "Für {{serial}} gibt es schon einen Bericht. Das Büro kann den Auftrag wieder öffnen.",
     },
     retry: "Anderen Zähler suchen",
-    back: "Zurück zu Mein Tag",
   },
 };

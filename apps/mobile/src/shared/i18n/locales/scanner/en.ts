@@ -15,6 +15,7 @@ export const en = {
     paused: "Paused to save battery",
     expecting: "Looking for {{serial}}",
     empty: "Serials appear here",
+    noOthers: "Other serials appear here",
     resume: "Resume",
     type: "Type it instead",
   },
@@ -76,6 +77,5 @@ export const en = {
       message: "{{serial}} already has a report. Your coordinator can reopen the job.",
     },
     retry: "Try another meter",
-    back: "Back to My Day",
   },
 };

@@ -17,6 +17,7 @@ export const it: typeof en = {
     paused: "In pausa per risparmiare batteria",
     expecting: "Cerco {{serial}}",
     empty: "Le matricole compaiono qui",
+    noOthers: "Altre matricole compaiono qui",
     resume: "Riprendi",
     type: "Digitala",
   },
@@ -79,6 +80,5 @@ export const it: typeof en = {
       message: "{{serial}} ha già un rapportino. Il coordinatore può riaprire l’intervento.",
     },
     retry: "Prova un altro contatore",
-    back: "Torna alla giornata",
   },
 };

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Locator, Page, Route } from "@playwright/test";
 import { createCompany } from "../../apps/server/src/companies/createCompany";
 import { dragTo, moveDrag, startDrag } from "../../test/support/browser/dragTo";
 import {
@@ -76,13 +76,14 @@ test.describe("demo company", () => {
     await captureVariants(page, "workday");
 
     await getButton(page, "Reorder").click();
-    const plannedJob = getButton(page, /Planned/).first();
-    await plannedJob.scrollIntoViewIfNeeded();
+    const lastJob = getButton(page, /^14 /);
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 2000);
     await captureVariants(page, "workday-reorder");
     await getButton(page, "Reorder").click();
 
-    await startDrag(page, plannedJob);
-    await page.mouse.move(200, 280, { steps: 8 });
+    await startDrag(page, lastJob);
+    await moveDrag(page, getButton(page, /^10 /));
     await expect(page.getByText(/^Drop as stop/)).toBeVisible();
     await captureMoment(page, "workday-drag");
     await page.mouse.up();
@@ -159,4 +160,16 @@ test("new company", async ({ page, server }) => {
   await signIn(page, { email: user.email, password: temporaryPassword });
   await expect(getButton(page, "Add a technician")).toBeVisible();
   await captureVariants(page, "planning-new-company");
+});
+
+test("first sync", async ({ page }) => {
+  const firstPull = new Promise<Route>((resolve) => page.route("**/sync/pull*", resolve));
+  await signIn(page, DEMO_LOGINS.coordinator);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureMoment(page, "planning-loading");
+
+  await page.route("**/sync/pull*", (route) => route.abort());
+  await (await firstPull).abort();
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await captureVariants(page, "planning-error");
 });

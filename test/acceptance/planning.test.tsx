@@ -99,6 +99,16 @@ describe("picker", () => {
     await expectTodayAddresses(["1 Dock Street"]);
   });
 
+  it("counts the jobs of a technician's crew as their load", async () => {
+    await addJob("1 Dock Street");
+    await openPlanning();
+    await openWorkday("North");
+
+    await pressButton("Move the day");
+
+    expect(await screen.findByLabelText("Ana Ruiz · Technician · 1 job")).toBeVisible();
+  });
+
   it("sends an offline assignment when the signal returns", async () => {
     await addUnassignedJob("1 Dock Street");
     await openPlanning();

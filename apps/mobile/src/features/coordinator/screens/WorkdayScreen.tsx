@@ -57,7 +57,7 @@ export function WorkdayScreen({ route, navigation }: ScreenPropsOf<"Workday">): 
         subtitle={formatDate(workday.plannedDate, "weekdayDayMonth")}
       />
       {jobs.length > 0 && (
-        <WorkdayProgress title={t("jobCount", { count: jobs.length })} jobs={jobs} />
+        <WorkdayProgress title={t("workday.remaining", { count: openJobs.length })} jobs={jobs} />
       )}
       {openJobs.length > 0 && (
         <ChipRow>

@@ -13,6 +13,7 @@ import {
   selectJobs,
   selectSiteById,
   selectToday,
+  selectUserById,
   selectUsers,
 } from "../../../store";
 import type { RootState } from "../../../store";
@@ -43,6 +44,15 @@ export const selectWorkdayJobs = createSelector(
   ],
   (jobs) => [...jobs].sort(comparePlannedOrder),
 );
+
+/** The number of jobs in `workday`. A technician's load includes the jobs of their crews. */
+export function selectWorkdayLoad(state: RootState, workday: Workday): number {
+  const crewIds = selectUserById(state, workday.assigneeId)?.crewIds ?? [];
+  const jobsByWorkday = selectJobsByWorkday(state, workday.plannedDate);
+  return [workday, ...crewIds.map((crewId) => ({ ...workday, crewId }))]
+    .map(getWorkdayKey)
+    .reduce((sum, key) => sum + (jobsByWorkday.get(key)?.length ?? 0), 0);
+}
 
 export const selectOverdueJobs = createSelector(
   [selectJobsByDate, selectToday],

@@ -56,7 +56,7 @@ export const JobTile = memo(function JobTile({ job, variant }: JobTileProps): Re
           </Row>
         )}
         {variant === "cell" && (
-          <AppText variant="caption" tone={tone} numberOfLines={2}>
+          <AppText variant="caption" tone={tone} numberOfLines={3}>
             <Icon name={icon} tone={tone} size={12} /> {address}
           </AppText>
         )}

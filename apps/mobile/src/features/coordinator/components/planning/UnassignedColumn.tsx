@@ -33,18 +33,12 @@ export function UnassignedColumn(): ReactElement {
       <View ref={viewRef} collapsable={false} style={styles.body}>
         {entries.length > 0 && (
           <Touchable
+            aria-label={t("autoPlan:title")}
             onPress={() => navigation.navigate("AutoPlan", {})}
             style={[styles.planButton, { backgroundColor: colors.primaryContainer }]}
           >
-            <Icon name="auto-awesome" size={16} tone="primary" />
-            <AppText
-              variant="secondaryStrong"
-              tone="primary"
-              numberOfLines={2}
-              adjustsFontSizeToFit
-              style={styles.planLabel}
-            >
-              {t("autoPlan:title")}
+            <AppText variant="secondaryStrong" tone="primary">
+              {t("autoPlan:title")} <Icon name="auto-awesome" size={13} tone="primary" />
             </AppText>
           </Touchable>
         )}
@@ -73,14 +67,12 @@ const styles = StyleSheet.create({
   column: { width: "37%", maxWidth: 170, gap: spacing.sm },
   body: { flex: 1, gap: spacing.sm },
   planButton: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
+    justifyContent: "center",
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
     borderRadius: radius.tile,
   },
-  planLabel: { flex: 1 },
   list: { paddingHorizontal: 0 },
   empty: { alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xl },
 });

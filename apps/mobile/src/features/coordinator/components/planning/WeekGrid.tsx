@@ -46,6 +46,6 @@ export function WeekGrid({ date, onDateChange }: WeekGridProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flex: 1, gap: spacing.sm },
   strip: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  row: { gap: spacing.sm, padding: spacing.md },
+  row: { gap: spacing.sm, padding: spacing.md, boxShadow: "none" },
   list: { paddingHorizontal: 0 },
 });

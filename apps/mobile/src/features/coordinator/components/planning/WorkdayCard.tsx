@@ -68,7 +68,14 @@ export const WorkdayCard = memo(function WorkdayCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: 10, borderWidth: 2, borderRadius: radius.control },
+  // The list would clip a shadow at its sides.
+  card: {
+    gap: spacing.sm,
+    padding: 10,
+    borderWidth: 2,
+    borderRadius: radius.control,
+    boxShadow: "none",
+  },
   jobs: { gap: 6 },
   showAll: {
     justifyContent: "center",

@@ -5,7 +5,7 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails } from "../../../../shared/format";
 import type { Option } from "../../../../shared/ui";
 import { selectCrews } from "../../../../store";
-import { selectActiveTechnicians, selectWorkdayJobs } from "../../selectors/planning";
+import { selectActiveTechnicians, selectWorkdayLoad } from "../../selectors/planning";
 
 /** `value` is the id of the crew or technician. */
 export interface AssigneeOption extends Option<string> {
@@ -37,9 +37,7 @@ export function useAssigneeOptions(plannedDate?: CalendarDate): AssigneeOption[]
   const jobCounts = useAppSelector(
     (state) =>
       plannedDate &&
-      options.map(
-        ({ assignment }) => selectWorkdayJobs(state, { ...assignment, plannedDate }).length,
-      ),
+      options.map(({ assignment }) => selectWorkdayLoad(state, { ...assignment, plannedDate })),
     shallowEqual,
   );
 

@@ -57,6 +57,7 @@ export const de: typeof en = {
     move_other: "{{count, number}} Aufträge verschieben",
   },
   workday: {
+    remaining: "Noch {{count, number}} offen",
     reorder: "Sortieren",
     reorderHint: "Nutzen Sie die Pfeile, oder halten und ziehen Sie einen Auftrag.",
     moveUp: "{{address}} nach oben",
@@ -76,8 +77,8 @@ export const de: typeof en = {
       "Eine Route hat höchstens {{maximum, number}} Aufträge. Verschieben Sie einige auf einen anderen Tag.",
   },
   search: {
-    title: "Aufträge suchen",
-    placeholder: "Adresse, Zählernummer, Referenz",
+    title: "Suche",
+    placeholder: "Adresse, Zähler, Referenz",
     overdue: "Überfällig",
     contract: "Vertrag",
     crew: "Trupp",

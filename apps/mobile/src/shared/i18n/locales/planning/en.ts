@@ -52,6 +52,7 @@ export const en = {
     move_other: "Move {{count, number}} jobs",
   },
   workday: {
+    remaining: "{{count, number}} still to do",
     reorder: "Reorder",
     reorderHint: "Use the arrows, or hold a job and drag it.",
     moveUp: "Move {{address}} up",

@@ -56,6 +56,7 @@ export const it: typeof en = {
     move_other: "Sposta {{count, number}} interventi",
   },
   workday: {
+    remaining: "{{count, number}} ancora da fare",
     reorder: "Riordina",
     reorderHint: "Usa le frecce, oppure tieni premuto un intervento e trascinalo.",
     moveUp: "Sposta su {{address}}",

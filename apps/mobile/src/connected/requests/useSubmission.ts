@@ -2,10 +2,10 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../../shared/api";
 import type { AppErrorCode } from "../../shared/api";
-import type { CommandRunner } from "./useCommandRunner";
 
 export interface Submission {
-  runCommand: CommandRunner;
+  /** Resolves with whether `command` succeeded. */
+  runCommand: (command: () => Promise<unknown>) => Promise<boolean>;
   /** The last command's failure, until the next command starts. */
   errorCode: AppErrorCode | null;
   errorMessage: string | null;
@@ -15,7 +15,7 @@ export interface Submission {
 export function useSubmission(): Submission {
   const { t } = useTranslation();
   const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
-  const runCommand = useCallback<CommandRunner>(async (command) => {
+  const runCommand = useCallback<Submission["runCommand"]>(async (command) => {
     setErrorCode(null);
     try {
       await command();

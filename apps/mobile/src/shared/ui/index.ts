@@ -42,6 +42,7 @@ export { Screen } from "./layout/Screen";
 export type { ScrollHandle } from "./layout/ScrollBody";
 export { StackHeader } from "./layout/StackHeader";
 export { TabBar } from "./layout/TabBar";
+export { useHasTabBar } from "./layout/useHasTabBar";
 export { useBottomInset } from "./layout/useBottomInset";
 export { useKeyboardVisible } from "./layout/useKeyboardVisible";
 export { AppText } from "./primitives/AppText";

@@ -12,4 +12,16 @@ export const en = {
     revoked: "You were signed out. Sign in again; your unsent work is still on this phone.",
     disabled: "Your account was disabled. Ask your administrator.",
   },
+  launching: "Opening your work",
+  storeUnreadable: {
+    title: "Your saved work could not be opened",
+    message:
+      "Nothing was deleted. Restart the phone or update Meterway, then try again. Do not uninstall the app.",
+  },
+  disabled: {
+    title: "Your account was disabled",
+    message: "Your unsent work is uploaded first, then you are signed out.",
+    remaining_one: "{{count, number}} item left to send",
+    remaining_other: "{{count, number}} items left to send",
+  },
 };

@@ -15,4 +15,16 @@ export const it: typeof en = {
       "La sessione è terminata. Accedi di nuovo; il lavoro non inviato è ancora sul telefono.",
     disabled: "Il tuo account è stato disattivato. Rivolgiti all’amministratore.",
   },
+  launching: "Apertura del lavoro",
+  storeUnreadable: {
+    title: "Impossibile aprire il lavoro salvato",
+    message:
+      "Non è stato cancellato nulla. Riavvia il telefono o aggiorna Meterway, poi riprova. Non disinstallare l’app.",
+  },
+  disabled: {
+    title: "Il tuo account è stato disattivato",
+    message: "Prima viene inviato il lavoro in sospeso, poi la sessione si chiude.",
+    remaining_one: "{{count, number}} elemento da inviare",
+    remaining_other: "{{count, number}} elementi da inviare",
+  },
 };

@@ -1,1 +1,74 @@
-export const en = {};
+export const en = {
+  title: "Users & Crews",
+  people_one: "{{count, number}} person",
+  people_other: "{{count, number}} people",
+  crews_one: "{{count, number}} crew",
+  crews_other: "{{count, number}} crews",
+  segments: {
+    users: "Users",
+    crews: "Crews",
+  },
+  searchUsers: "Search by name or email",
+  noCrew: "No crew",
+  disabled: "Disabled",
+  synced: "synced {{age}}",
+  neverSynced: "never synced",
+  firstUser: {
+    title: "Add your people",
+    message: "Each technician and coordinator gets an account and a temporary password from you.",
+    action: "Add the first user",
+  },
+  firstCrew: {
+    title: "No crews yet",
+    message: "Jobs are planned by crew, and every member sees the crew’s day.",
+    action: "Create the first crew",
+  },
+  user: {
+    new: "New user",
+    name: "Name",
+    email: "Email",
+    role: "Role",
+    roleDescription: {
+      technician: "Sees their own day and closes reports",
+      coordinator: "Plans, reviews and exports",
+      admin: "Coordinates, and manages accounts",
+    },
+    active: "Active",
+    activeOn: "Can sign in and work",
+    activeOff: "Their phone sends its unsent reports, then signs out",
+    create: "Create user",
+    saved: "{{name}} saved",
+    needsConnection: "Creating a user needs a connection, because the server issues the password.",
+  },
+  access: {
+    title: "Access",
+    lastSync: "Last sync",
+    never: "Never",
+    needsConnection: "Needs a connection",
+    reset: "Reset password",
+    resetHint: "For a forgotten password",
+    resetMessage:
+      "{{name}} gets a new temporary password and is signed out on every phone. Unsent work stays on their phone.",
+    resetConfirm: "Issue a new password",
+    revoke: "Sign out everywhere",
+    revokeHint: "For a lost or stolen phone",
+    revokeMessage:
+      "Every phone of {{name}} loses access to the server at once. Unsent work is sent only after they sign in again on that phone.",
+    revokeConfirm: "End all sessions",
+    revoked: "{{name}} was signed out everywhere",
+  },
+  temporaryPassword: {
+    title: "Temporary password",
+    warning:
+      "It is shown only now. Give it to {{name}}; it expires if it is not used within {{dayCount}} days.",
+    copied: "Copied",
+  },
+  crew: {
+    new: "New crew",
+    name: "Crew name",
+    members: "Members · {{memberCount}}",
+    noMembers: "No members yet",
+    noTechnicians: "There are no technicians yet. You can save the crew now and add them later.",
+    saved: "Crew {{name}} saved",
+  },
+};

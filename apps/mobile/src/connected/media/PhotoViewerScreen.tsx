@@ -2,8 +2,8 @@ import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ScreenPropsOf } from "../../shared/navigation";
 import { fixedColors, radius, spacing } from "../../shared/theme";
 import { AppText, IconButton, Row } from "../../shared/ui";
@@ -15,7 +15,7 @@ export function PhotoViewerScreen({
 }: ScreenPropsOf<"PhotoViewer">): ReactElement {
   const { mediaIds, initialIndex } = route.params;
   const { t } = useTranslation(["media", "common"]);
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<string>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);

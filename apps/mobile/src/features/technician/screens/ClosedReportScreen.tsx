@@ -5,6 +5,7 @@ import { useAppSelector } from "../../../connected/runtime";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Banner, Screen, StackHeader, StatusChip } from "../../../shared/ui";
 import {
+  selectIsOffline,
   selectJobById,
   selectJobSyncState,
   selectMediaByReportId,
@@ -21,6 +22,7 @@ export function ClosedReportScreen({ route }: ScreenPropsOf<"ClosedReport">): Re
   const job = useAppSelector((state) => selectJobById(state, report?.jobId));
   const site = useAppSelector((state) => selectSiteById(state, job?.siteId));
   const syncState = useAppSelector((state) => job && selectJobSyncState(state, job.id));
+  const isOffline = useAppSelector(selectIsOffline);
   if (!report || !job) {
     return <MissingRecord entity="report" />;
   }
@@ -36,7 +38,10 @@ export function ClosedReportScreen({ route }: ScreenPropsOf<"ClosedReport">): Re
   return (
     <Screen header={header}>
       {syncState === "pending" && (
-        <Banner icon="cloud-upload" message={t("common:offline.savedLocally")} />
+        <Banner
+          icon="cloud-upload"
+          message={t(isOffline ? "common:offline.savedLocally" : "syncState.pending")}
+        />
       )}
       <ReportDetails report={report} media={media} />
       <Banner tone="neutral" icon="lock-outline" message={t("report.readOnly")} />

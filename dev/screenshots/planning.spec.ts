@@ -76,17 +76,17 @@ test.describe("demo company", () => {
     await captureVariants(page, "workday");
 
     await getButton(page, "Reorder").click();
-    const lastJob = getButton(page, /^14 /);
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 2000);
     await captureVariants(page, "workday-reorder");
     await getButton(page, "Reorder").click();
 
-    await startDrag(page, lastJob);
-    await moveDrag(page, getButton(page, /^10 /));
+    await startDrag(page, getButton(page, /^13 /));
+    await moveDrag(page, getButton(page, /^11 /));
     await expect(page.getByText(/^Drop as stop/)).toBeVisible();
     await captureMoment(page, "workday-drag");
     await page.mouse.up();
+    await expect(getButton(page, /^11 47 Quay Road/)).toBeVisible();
 
     await getButton(page, "Shorten route").click();
     await expect(page.getByText(/^Route shortened by/)).toBeVisible();

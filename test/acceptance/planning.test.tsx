@@ -1,5 +1,5 @@
 import { addCalendarDays, comparePlannedOrder } from "@meterway/domain";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { chooseAssignee, findBoardGroup, openWorkday } from "../support/app/planningActions";
 import { createTestPhone } from "../support/app/testPhone";
 import type { TestPhone } from "../support/app/testPhone";
@@ -154,7 +154,7 @@ describe("workday", () => {
   });
 
   it("moves the whole day to another technician in its order", async () => {
-    const substitute = await company.addUser("technician", "Luca Moretti");
+    const substitute = await act(() => company.addUser("technician", "Luca Moretti"));
     await phone.syncNow();
 
     await pressButton("Move the day");
@@ -243,8 +243,8 @@ describe("automatic plan", () => {
   });
 
   it("is computed again if someone else has assigned one of its jobs", async () => {
-    await company.admin.applyItems(
-      buildJobEdit(jobs[0], { assigneeId: company.technician.user.id }),
+    await act(() =>
+      company.admin.applyItems(buildJobEdit(jobs[0], { assigneeId: company.technician.user.id })),
     );
     await phone.syncNow();
 

@@ -38,7 +38,8 @@ export function UnassignedColumn(): ReactElement {
             style={[styles.planButton, { backgroundColor: colors.primaryContainer }]}
           >
             <AppText variant="secondaryStrong" tone="primary">
-              {t("autoPlan:title")} <Icon name="auto-awesome" size={13} tone="primary" />
+              {t("autoPlan:title")}&nbsp;
+              <Icon name="auto-awesome" size={13} tone="primary" />
             </AppText>
           </Touchable>
         )}

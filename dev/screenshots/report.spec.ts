@@ -1,18 +1,6 @@
 import type { Page } from "@playwright/test";
-import { captureVariants, DEMO_LOGINS, signIn, test } from "./screenshotTest";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
-function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole("textbox", { name, exact: true }).fill(text);
-}
-
-async function captureAtText(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureVariants(page, name);
-}
+import { fillField, pressButton } from "../browser/pageActions";
+import { captureAtText, DEMO_LOGINS, signIn, test } from "./screenshotTest";
 
 async function openReport(page: Page, address: string, url?: string): Promise<void> {
   await signIn(page, DEMO_LOGINS.technician, url);

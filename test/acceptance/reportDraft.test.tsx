@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { selectOutboxItems } from "../../apps/mobile/src/store";
 import {
   applyRemoteItems,
   buildReopenItem,
@@ -6,6 +7,7 @@ import {
   fillMeter,
   openReport,
   setUpReport,
+  syncOnce,
   takePhotos,
 } from "../support/app/reportActions";
 import { fillField, pressButton } from "../support/app/userActions";
@@ -155,5 +157,36 @@ describe("a job that changes under an open draft", () => {
     await closeReport();
 
     expect((await getOfficeView()).job).toMatchObject({ status: "completed", visitNumber: 2 });
+  });
+});
+
+describe("a rejected report", () => {
+  /** Removes the serial in transit, so that the server refuses the report. */
+  async function syncWithoutSerial(phone) {
+    const interceptors = phone.services.transport.http.interceptors.request;
+    const interceptorId = interceptors.use((request) => ({
+      ...request,
+      data: request.data && JSON.parse(JSON.stringify(request.data).replaceAll(TEST_SERIAL, "")),
+    }));
+    await syncOnce(phone);
+    interceptors.eject(interceptorId);
+  }
+
+  it("can be corrected and closed again with its photo", async () => {
+    const { phone, getOfficeView } = await setUpReport(server);
+    await fillMeter();
+    await takePhotos(1);
+    await closeReport();
+    await syncWithoutSerial(phone);
+    const { store, commands } = phone.getWorkspace();
+    await act(() => commands.editRejectedReport(selectOutboxItems(store.getState())[0].id));
+
+    await openReport();
+    await fillField("Total reading", "5043");
+    await closeReport();
+
+    const { reports, media } = await getOfficeView();
+    expect(reports).toMatchObject([{ scannedSerial: TEST_SERIAL, readings: [{ value: 5043 }] }]);
+    expect(media).toHaveLength(1);
   });
 });

@@ -2,17 +2,8 @@ import { NO_ACCESS_REASONS } from "@meterway/domain";
 import type { NoAccessReason } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { IconName } from "../../../../shared/theme";
 import { Card, ChoiceTile, Row } from "../../../../shared/ui";
 import { ContactRow } from "../job/ContactRow";
-
-const REASON_ICONS: Record<NoAccessReason, IconName> = {
-  nobody_home: "person-off",
-  locked: "key",
-  dog: "pets",
-  obstructed: "fence",
-  refused: "front-hand",
-};
 
 interface NoAccessCardProps {
   value: NoAccessReason | null;
@@ -30,7 +21,6 @@ export function NoAccessCard({ value, contactPhone, onChange }: NoAccessCardProp
           <ChoiceTile
             key={reason}
             label={t(`common:noAccessReason.${reason}`)}
-            icon={REASON_ICONS[reason]}
             selected={reason === value}
             onPress={() => onChange(reason)}
           />

@@ -59,6 +59,7 @@ export function SerialCard({
           {...binding}
           hideLabel
           label={title}
+          placeholder={t("serial.placeholder")}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsEditing(true)}

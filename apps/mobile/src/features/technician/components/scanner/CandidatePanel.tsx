@@ -33,7 +33,9 @@ export function CandidatePanel({
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.xl);
   const hasCandidates = [slots.expected, ...slots.others].some(Boolean);
   const scanningTitle = t(hasCandidates ? "panel.confirm" : "panel.searching");
-  const placeholder = t(expectedSerial ? "panel.noOthers" : "panel.empty");
+  const placeholders = expectedSerial
+    ? [t("panel.noOthers")]
+    : [t("panel.empty"), t("panel.noOthers")];
 
   return (
     <View style={[styles.panel, { paddingBottom, backgroundColor: colors.surface }]}>
@@ -52,7 +54,7 @@ export function CandidatePanel({
           <CandidateRow
             key={index}
             candidate={slot?.candidate}
-            placeholder={index === 0 ? placeholder : undefined}
+            placeholder={placeholders[index]}
             onSelect={onSelect}
           />
         ))}

@@ -35,6 +35,7 @@ export const de: typeof en = {
     },
   },
   serial: {
+    placeholder: "Nummer",
     matches: "Stimmt",
     differs: "Weicht ab",
   },
@@ -118,7 +119,7 @@ export const de: typeof en = {
     title: "Notizen",
     placeholder: "Was sollte das Büro wissen?",
     accessHint: "Hinweis für den nächsten Besuch",
-    accessHintPlaceholder: "So kommt man zum Zähler",
+    accessHintPlaceholder: "Weg zum Zähler",
   },
   issues: {
     serial_required: "Scannen oder tippen Sie die Nummer.",

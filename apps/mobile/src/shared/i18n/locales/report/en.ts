@@ -33,6 +33,7 @@ export const en = {
     },
   },
   serial: {
+    placeholder: "Serial number",
     matches: "Matches",
     differs: "Differs",
   },

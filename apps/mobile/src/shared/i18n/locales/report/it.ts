@@ -35,6 +35,7 @@ export const it: typeof en = {
     },
   },
   serial: {
+    placeholder: "Numero",
     matches: "Corrisponde",
     differs: "Diversa",
   },

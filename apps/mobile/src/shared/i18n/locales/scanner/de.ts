@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 export const de: typeof en = {
-  title: "Zählernummer scannen",
+  title: "Nummer scannen",
   instruction: "Auf Nummer oder Barcode richten",
   scanAgain: "Erneut scannen",
   camera: {
@@ -16,7 +16,7 @@ export const de: typeof en = {
     confirm: "Nummer zum Bestätigen antippen",
     paused: "Pausiert, um Akku zu sparen",
     expecting: "Gesucht: {{serial}}",
-    empty: "Nummern erscheinen hier",
+    empty: "Nummer wird gesucht",
     noOthers: "Hier erscheinen weitere",
     resume: "Fortsetzen",
     type: "Eintippen",

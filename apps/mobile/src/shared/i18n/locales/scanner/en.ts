@@ -14,7 +14,7 @@ export const en = {
     confirm: "Tap the serial to confirm",
     paused: "Paused to save battery",
     expecting: "Looking for {{serial}}",
-    empty: "Serials appear here",
+    empty: "Looking for a serial",
     noOthers: "Other serials appear here",
     resume: "Resume",
     type: "Type it instead",

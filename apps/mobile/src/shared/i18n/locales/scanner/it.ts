@@ -16,7 +16,7 @@ export const it: typeof en = {
     confirm: "Tocca la matricola per confermare",
     paused: "In pausa per risparmiare batteria",
     expecting: "Cerco {{serial}}",
-    empty: "Le matricole compaiono qui",
+    empty: "Cerco una matricola",
     noOthers: "Altre matricole compaiono qui",
     resume: "Riprendi",
     type: "Digitala",

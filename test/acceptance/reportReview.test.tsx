@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import supertest from "supertest";
+import { DECISION_COOLDOWN_MS } from "../../apps/mobile/src/features/coordinator/hooks/review/useReviewQueue";
 import { launchMyDay, openJobDetail } from "../support/app/myDayActions";
 import {
   NO_ACCESS_REPORT,
@@ -22,6 +23,18 @@ let company: TestCompany;
 beforeEach(async () => {
   company = await createTestCompany(server);
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Keeps a second tap inside the cooldown, however slowly the machine renders. */
+function extendDecisionCooldown() {
+  const startTimer = setTimeout;
+  jest
+    .spyOn(globalThis, "setTimeout")
+    .mockImplementation((callback, delayMs, ...args) =>
+      startTimer(callback, delayMs === DECISION_COOLDOWN_MS ? 60_000 : delayMs, ...args),
+    );
+}
 
 async function addReportWithPhotos(photoCount: number, uploadCount: number) {
   const photoIds = Array.from({ length: photoCount }, () => randomUUID());
@@ -202,8 +215,10 @@ describe("with three reports", () => {
 
   it("approves only one report on a double tap", async () => {
     const approveButton = await screen.findByRole("button", { name: "Approve" });
+    extendDecisionCooldown();
 
     await fireEventAsync.press(approveButton);
+    await screen.findByText("Report 2 of 3");
     await fireEventAsync.press(screen.getByRole("button", { name: "Approve" }));
 
     expect(screen.getByText("Report 2 of 3")).toBeVisible();

@@ -55,7 +55,7 @@ export function SiteHistoryScreen({
         )}
         ListHeaderComponent={
           <>
-            {errorCode && <HistorySourceBanner errorCode={errorCode} onRetry={retry} />}
+            {errorCode && <HistorySourceBanner onRetry={retry} />}
             <SiteSummaryCard site={site} />
             {consumptionSeries.map((series) => (
               <ConsumptionChart key={`${series.register} ${series.unit}`} series={series} />

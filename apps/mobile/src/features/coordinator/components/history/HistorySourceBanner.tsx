@@ -1,24 +1,25 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { AppErrorCode } from "../../../../shared/api";
+import { useAppSelector } from "../../../../connected/runtime";
 import { Banner } from "../../../../shared/ui";
+import { selectIsOffline } from "../../../../store";
 
 interface HistorySourceBannerProps {
-  errorCode: AppErrorCode;
   onRetry: () => void;
 }
 
 /** Says why the history holds only the stored visits. */
-export function HistorySourceBanner({
-  errorCode,
-  onRetry,
-}: HistorySourceBannerProps): ReactElement {
+export function HistorySourceBanner({ onRetry }: HistorySourceBannerProps): ReactElement {
   const { t } = useTranslation(["review", "common"]);
-  const action = { label: t("common:actions.retry"), onPress: onRetry };
+  const isOffline = useAppSelector(selectIsOffline);
 
-  return errorCode === "network" ? (
-    <Banner tone="info" icon="cloud-off" message={t("history.offline")} action={action} />
+  return isOffline ? (
+    <Banner tone="info" icon="cloud-off" message={t("history.offline")} />
   ) : (
-    <Banner tone="warning" message={t("history.incomplete")} action={action} />
+    <Banner
+      tone="warning"
+      message={t("history.incomplete")}
+      action={{ label: t("common:actions.retry"), onPress: onRetry }}
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { ScreenPropsOf } from "../../../../shared/navigation";
 import { selectJobById } from "../../../../store";
 
 /** Longer than a double tap, whose second tap would otherwise decide the next report. */
-const DECISION_COOLDOWN_MS = 600;
+export const DECISION_COOLDOWN_MS = 600;
 
 export interface ReviewQueue {
   index: number;

@@ -131,7 +131,7 @@ export const en = {
     title: "Site history",
     unknown: "Unknown",
     consumption: "Consumption",
-    chartHint: "Since the reading before",
+    chartHint: "Used since the previous reading",
     period: "{{amount}} up to {{date}}",
     meterReplaced: "Meter replaced",
     visitCount_one: "{{count, number}} visit",

@@ -11,8 +11,11 @@ test("contract list and detail", async ({ page }) => {
 
   await page.getByRole("searchbox").fill("no such street");
   await captureState(page, "jobs match", "contract-no-matches");
-  await clickButton(page, "Show all jobs");
+});
 
+test("closing a contract", async ({ page }) => {
+  await openContracts(page);
+  await clickButton(page, /NG-REPL-4/);
   await clickButton(page, "Contract options");
   await captureState(page, "Edit contract", "contract-menu");
   await clickButton(page, "Close contract");
@@ -27,7 +30,7 @@ test("closed contract", async ({ page, context }) => {
   await clickButton(page, "Back");
   await context.setOffline(true);
   await clickButton(page, /HP-INSP-1/);
-  await captureState(page, "not on this phone", "contract-history-offline");
+  await captureState(page, "need a connection", "contract-history-offline");
 });
 
 test("first contract", async ({ page, server }) => {

@@ -2,7 +2,7 @@ import { MAX_IMPORT_FILE_BYTES } from "@meterway/domain";
 import type { Page } from "@playwright/test";
 import writeExcelFile from "write-excel-file/universal";
 import { captureState, clickButton, openContracts } from "./contractSteps";
-import { test } from "./screenshotTest";
+import { expect, test } from "./screenshotTest";
 
 const ROUTE_ROWS = [
   ["Ordine", "Indirizzo", "Civico", "Matricola", "Ultima lettura"],
@@ -58,7 +58,8 @@ test("import of a workbook", async ({ page }) => {
   await captureState(page, "Choose its column", "import-column");
   await page.getByRole("radio", { name: "Matricola" }).click();
 
-  await page.getByText("You can correct the file").scrollIntoViewIfNeeded();
+  await clickButton(page, "3 Problems");
+  await expect(page.getByText("The address is empty.")).toBeInViewport();
   await captureState(page, "Import 1,200 jobs", "import-faulty-rows");
 
   await clickButton(page, "Import 1,200 jobs");

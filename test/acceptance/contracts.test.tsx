@@ -158,6 +158,6 @@ describe("the job list", () => {
 
     await pressButton(/RW-Q1/);
 
-    expect(await screen.findByText(/Older jobs are not on this phone/)).toBeVisible();
+    expect(await screen.findByText("Older jobs need a connection.")).toBeVisible();
   });
 });

@@ -122,6 +122,19 @@ it("pushes an unsynced approval before exporting", async () => {
   expect(await exportCsv(phone)).toMatchObject([{ Status: "approved" }]);
 });
 
+it("reports a download that fails after the count", async () => {
+  const company = await createTestCompany(server);
+  await addCompletedJob(company);
+  const phone = await launchContractDetail(company);
+  await pressButton("Export");
+  await screen.findByText("1 job with readings and photo links");
+  await phone.setAirplaneMode(true);
+
+  await pressButton("Export CSV");
+
+  expect(await screen.findByText(/The file could not be downloaded/)).toBeVisible();
+});
+
 it("says that exporting needs a connection", async () => {
   const company = await createTestCompany(server);
   await addCompletedJob(company);

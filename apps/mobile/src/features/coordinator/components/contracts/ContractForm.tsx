@@ -42,12 +42,10 @@ export function ContractForm({ contract }: ContractFormProps): ReactElement {
   // The edit is built against the values that the form opened with, so a colleague's change stays.
   const [initialContract] = useState(contract);
 
-  const schema = contractFieldsSchema
-    .omit({ status: true })
-    .refine(isContractPeriodValid, {
-      path: ["endDate"],
-      message: t("common:errors.invalid_date_range"),
-    });
+  const schema = contractFieldsSchema.omit({ status: true }).refine(isContractPeriodValid, {
+    path: ["endDate"],
+    message: t("common:errors.invalid_date_range"),
+  });
   const { control, formState, handleSubmit, setFocus } = useSchemaForm(
     schema,
     initialContract ?? { clientName: "", code: "", startDate: today, endDate: null },

@@ -62,7 +62,6 @@ export function ContractJobList({ contract }: ContractJobListProps): ReactElemen
         history.isLoading || history.errorCode ? null : (
           <EmptyState
             icon="search-off"
-            tone="neutral"
             title={t(history.hasMore ? "jobs.noRecentMatches" : "jobs.noMatches")}
             action={{ label: t("jobs.clearFilter"), onPress: () => setFilter(EMPTY_JOB_FILTER) }}
           />

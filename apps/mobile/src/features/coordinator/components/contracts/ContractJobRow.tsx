@@ -13,15 +13,12 @@ export const ContractJobRow = memo(function ContractJobRow({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
+  const details = joinDetails(t(`jobType.${job.type}`), formatDate(job.plannedDate));
 
   return (
     <ListRow
       title={site.address}
-      subtitle={joinDetails(
-        t(`jobType.${job.type}`),
-        formatDate(job.plannedDate),
-        job.clientReference,
-      )}
+      subtitle={job.clientReference ? `${details}\n${job.clientReference}` : details}
       titleLineCount={2}
       trailing={<StatusChip status={job.status} />}
       onPress={() => navigation.navigate("JobOverview", { jobId: job.id })}

@@ -10,7 +10,6 @@ export function MissingContract(): ReactElement {
     <Screen header={<StackHeader title={t("common:tabs.contracts")} />}>
       <EmptyState
         icon="work-off"
-        tone="neutral"
         title={t("missing.title")}
         action={{
           label: t("missing.showAll"),

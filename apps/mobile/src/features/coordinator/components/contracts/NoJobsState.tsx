@@ -17,7 +17,7 @@ export function NoJobsState({
   const navigation = useAppNavigation();
 
   if (status === "closed") {
-    return <EmptyState icon="inbox" tone="neutral" title={t("noJobs.title")} />;
+    return <EmptyState icon="inbox" title={t("noJobs.title")} />;
   }
   return (
     <EmptyState icon="playlist-add" title={t("noJobs.title")} message={t("noJobs.message")}>

@@ -20,7 +20,7 @@ export function ExportRangeField({
   const { t } = useTranslation(["contracts", "common"]);
   return (
     <>
-      <ChipRow>
+      <ChipRow overflow="scroll">
         {EXPORT_PRESETS.map((preset) => {
           const presetRange = getExportPresetRange(preset, today);
           return (

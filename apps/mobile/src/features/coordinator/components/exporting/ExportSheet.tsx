@@ -43,7 +43,7 @@ export function ExportSheet({ contract, onClose }: ExportSheetProps): ReactEleme
   }));
   const rangeError = findExportRangeError(query);
   const count = useExportCount(contract.id, rangeError ? null : query);
-  const { shareExport, errorCode } = useExportFile(contract, onClose);
+  const { shareExport, failedQuery } = useExportFile(contract, onClose);
 
   function updateQuery(changes: Partial<ExportQuery>): void {
     setQuery({ ...query, ...changes });
@@ -57,8 +57,11 @@ export function ExportSheet({ contract, onClose }: ExportSheetProps): ReactEleme
       onClose={onClose}
       footer={
         <>
-          {!rangeError && <ExportCountBanner count={count} includeAll={query.includeAll} />}
-          {errorCode !== null && <Banner tone="error" message={t("export.failed")} />}
+          {failedQuery === query ? (
+            <Banner tone="error" message={t("export.failed")} />
+          ) : (
+            !rangeError && <ExportCountBanner count={count} includeAll={query.includeAll} />
+          )}
           <Button
             icon="ios-share"
             label={t("export.submit")}

@@ -6,9 +6,10 @@ import { Card, CountTile, EqualColumns } from "../../../../shared/ui";
 
 interface ImportCountsProps {
   result: ImportResult;
+  onShowRowErrors?: () => void;
 }
 
-export function ImportCounts({ result }: ImportCountsProps): ReactElement {
+export function ImportCounts({ result, onShowRowErrors }: ImportCountsProps): ReactElement {
   const { t } = useTranslation("importing");
   const { formatCount } = useFormatters();
   const { createdCount, existingCount, rowErrorCount } = result;
@@ -26,6 +27,7 @@ export function ImportCounts({ result }: ImportCountsProps): ReactElement {
           value={formatCount(rowErrorCount)}
           label={t("counts.faulty", { count: rowErrorCount })}
           tone={rowErrorCount > 0 ? "error" : "neutral"}
+          onPress={rowErrorCount > 0 ? onShowRowErrors : undefined}
         />
       </EqualColumns>
     </Card>

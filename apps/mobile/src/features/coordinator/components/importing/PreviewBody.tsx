@@ -1,5 +1,7 @@
 import { DEFAULT_IMPORT_JOB_TYPE, JOB_TYPES } from "@meterway/domain";
-import type { ImportOptions } from "@meterway/domain";
+import type { ImportOptions, ImportRowError } from "@meterway/domain";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -29,6 +31,7 @@ interface PreviewBodyProps {
 
 export function PreviewBody({ preview, options, onChange }: PreviewBodyProps): ReactElement {
   const { t } = useTranslation(["importing", "common"]);
+  const listRef = useRef<FlashListRef<ImportRowError>>(null);
   const { result, questions } = preview;
   const mapping = options.mapping ?? result.mapping;
   // The questions and column indexes of the previous sheet do not apply to the chosen one.
@@ -45,13 +48,19 @@ export function PreviewBody({ preview, options, onChange }: PreviewBodyProps): R
     </Card>
   );
 
+  function scrollToRowErrors(): void {
+    void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.1, animated: true });
+  }
+
   if (!isSheetLoaded) {
     return <View style={styles.sheetOnly}>{sheetCard}</View>;
   }
   return (
-    <RowErrorList result={result} title={t("faults.previewTitle")}>
+    <RowErrorList ref={listRef} result={result} title={t("faults.previewTitle")}>
+      {isFieldMapped(result.mapping, "address") && (
+        <ImportCounts result={result} onShowRowErrors={scrollToRowErrors} />
+      )}
       {sheetCard}
-      {isFieldMapped(result.mapping, "address") && <ImportCounts result={result} />}
       {questions.map((question) => (
         <QuestionCard
           key={question.option}

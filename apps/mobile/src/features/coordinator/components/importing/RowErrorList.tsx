@@ -1,11 +1,13 @@
 import type { ImportResult, ImportRowError } from "@meterway/domain";
-import type { ReactElement, ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, IconTile, ItemList, ListRow, SectionLabel } from "../../../../shared/ui";
 
 interface RowErrorListProps {
   result: ImportResult;
   title: string;
+  ref?: Ref<FlashListRef<ImportRowError>>;
   /** Scrolls with the list, above its title. */
   children: ReactNode;
 }
@@ -13,6 +15,7 @@ interface RowErrorListProps {
 export function RowErrorList({
   result: { rowErrors, rowErrorCount },
   title,
+  ref,
   children,
 }: RowErrorListProps): ReactElement {
   const { t } = useTranslation("importing");
@@ -24,6 +27,7 @@ export function RowErrorList({
 
   return (
     <ItemList
+      ref={ref}
       data={rowErrors}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       renderItem={({ item }) => (

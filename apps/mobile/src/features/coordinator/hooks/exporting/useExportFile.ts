@@ -1,17 +1,16 @@
 import { buildExportFileName } from "@meterway/domain";
 import type { Contract, ExportQuery } from "@meterway/domain";
+import { useState } from "react";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
-import { useSubmission } from "../../../../connected/requests/useSubmission";
 import { useCommands } from "../../../../connected/runtime";
 import { useServices } from "../../../../platform/ServicesProvider";
 import { ignoreError } from "../../../../shared/api";
-import type { AppErrorCode } from "../../../../shared/api";
 import { useIsMounted } from "../contracts/useIsMounted";
 
 interface ExportFile {
-  shareExport: (query: ExportQuery) => Promise<unknown>;
-  /** The last download's failure. */
-  errorCode: AppErrorCode | null;
+  shareExport: (query: ExportQuery) => Promise<void>;
+  /** The query of the last download, if it failed. */
+  failedQuery: ExportQuery | null;
 }
 
 /** The receiving app may read the file after the share sheet closes, so the next export deletes it. */
@@ -21,8 +20,8 @@ let previousExportUri: string | null = null;
 export function useExportFile(contract: Contract, onDownloaded: () => void): ExportFile {
   const { files, shareSheet } = useServices();
   const { downloadFile } = useCommands();
-  const { runCommand, errorCode } = useSubmission();
-  const runWithToast = useCommandRunner();
+  const [failedQuery, setFailedQuery] = useState<ExportQuery | null>(null);
+  const runCommand = useCommandRunner();
   const isMounted = useIsMounted();
 
   async function downloadAndShare(query: ExportQuery): Promise<void> {
@@ -38,9 +37,15 @@ export function useExportFile(contract: Contract, onDownloaded: () => void): Exp
     previousExportUri = uri;
     if (isMounted()) {
       onDownloaded();
-      await runWithToast(() => shareSheet.shareFile({ uri, name, mime: "text/csv" }));
+      await runCommand(() => shareSheet.shareFile({ uri, name, mime: "text/csv" }));
     }
   }
 
-  return { shareExport: (query) => runCommand(() => downloadAndShare(query)), errorCode };
+  return {
+    shareExport: (query) => {
+      setFailedQuery(null);
+      return downloadAndShare(query).catch(() => setFailedQuery(query));
+    },
+    failedQuery,
+  };
 }

@@ -60,7 +60,7 @@ export const de: typeof en = {
       "Importieren Sie die Liste des Kunden aus einer CSV- oder Excel-Datei oder legen Sie den ersten Auftrag selbst an.",
   },
   jobs: {
-    search: "Adresse, Zähler oder Referenz",
+    search: "Adresse, Zähler, Referenz",
     all: "Alle",
     unassigned_one: "{{count, number}} Auftrag ist nicht zugeteilt",
     unassigned_other: "{{count, number}} Aufträge sind nicht zugeteilt",
@@ -72,13 +72,12 @@ export const de: typeof en = {
     title: "Ältere Aufträge",
     showMore: "Ältere Aufträge anzeigen",
     search: "Ältere Aufträge durchsuchen",
-    offline:
-      "Ältere Aufträge sind nicht auf diesem Telefon. Sie erscheinen, sobald Sie online sind.",
+    offline: "Ältere Aufträge gibt es nur online.",
   },
   editor: {
     clientName: "Name des Kunden",
     code: "Vertragsnummer",
-    codeHint: "Erscheint in Aufträgen und im Namen exportierter Dateien.",
+    codeHint: "Ein kurzes Kennzeichen. Es benennt auch exportierte Dateien.",
     startDate: "Startdatum",
     endDate: "Enddatum",
     endDateHint: "Optional. Mit einem Enddatum sehen Sie, ob die Arbeit im Plan liegt.",

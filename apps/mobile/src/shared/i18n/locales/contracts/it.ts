@@ -60,7 +60,7 @@ export const it: typeof en = {
       "Importa l’elenco del cliente da un file CSV o Excel, oppure aggiungi tu il primo intervento.",
   },
   jobs: {
-    search: "Indirizzo, matricola o riferimento",
+    search: "Indirizzo, matricola, ordine",
     all: "Tutti",
     unassigned_one: "{{count, number}} intervento da assegnare",
     unassigned_other: "{{count, number}} interventi da assegnare",
@@ -72,13 +72,12 @@ export const it: typeof en = {
     title: "Interventi meno recenti",
     showMore: "Mostra i meno recenti",
     search: "Cerca tra i meno recenti",
-    offline:
-      "Gli interventi meno recenti non sono su questo telefono. Compaiono quando sei online.",
+    offline: "Per i meno recenti serve una connessione.",
   },
   editor: {
     clientName: "Nome del cliente",
     code: "Codice del contratto",
-    codeHint: "Compare negli interventi e nel nome dei file esportati.",
+    codeHint: "Un riferimento breve. Dà anche il nome ai file esportati.",
     startDate: "Data di inizio",
     endDate: "Data di fine",
     endDateHint: "Facoltativa. Con una data di fine vedi se il lavoro è nei tempi.",

@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 export const de: typeof en = {
-  title: "Aufträge importieren",
+  title: "Auftragsimport",
   actions: {
     chooseFile: "Datei auswählen",
     chooseAnotherFile: "Andere Datei auswählen",

@@ -1,0 +1,103 @@
+import { screen } from "@testing-library/react-native";
+import {
+  applyRemoteItems,
+  closeReport,
+  fillMeter,
+  setUpReport,
+  setUpVisit,
+  syncOnce,
+  takePhotos,
+} from "../support/app/reportActions";
+import { pressButton, pressControl } from "../support/app/userActions";
+import { buildJobEdit } from "../support/server/testActions";
+import { setUpTestServer } from "../support/server/testServer";
+
+const server = setUpTestServer();
+
+async function setUpQueuedReport() {
+  const visit = await setUpReport(server);
+  await fillMeter();
+  await takePhotos(1);
+  await closeReport();
+  await pressControl("tab", /^Sync/);
+  return visit;
+}
+
+/** The server forgets the assignment, as after a restore, and so refuses the report. */
+async function setUpRefusedReport() {
+  const visit = await setUpReport(server);
+  await fillMeter();
+  await syncOnce(visit.phone);
+  await closeReport();
+  await server.queryRows("DELETE FROM job_assignment_history WHERE job_id = $1", [
+    visit.jobs[0].id,
+  ]);
+  await syncOnce(visit.phone);
+  await pressControl("tab", /^Sync/);
+  return visit;
+}
+
+it("lists a queued report and its photo", async () => {
+  await setUpQueuedReport();
+
+  expect(await screen.findByText(/3 items are saved on this phone/)).toBeVisible();
+  expect(screen.getByText("Photo 1")).toBeVisible();
+});
+
+it("sends the queue on Retry now", async () => {
+  const { services } = await setUpQueuedReport();
+  services.transport.setAirplaneMode(false);
+
+  await pressButton("Retry now");
+
+  expect(await screen.findByText("Nothing is waiting")).toBeVisible();
+});
+
+it("tells the technician what the office changed", async () => {
+  const { company, phone, jobs } = await setUpVisit(server);
+
+  await applyRemoteItems(
+    phone,
+    company.coordinator,
+    buildJobEdit(jobs[0], { instructions: "Ring" }),
+  );
+  await pressControl("tab", /^Sync/);
+
+  expect(await screen.findByText("The instructions were updated.")).toBeVisible();
+});
+
+describe("a refused report", () => {
+  it("shows its reason", async () => {
+    await setUpRefusedReport();
+
+    expect(await screen.findByText("Your account is not allowed to do this.")).toBeVisible();
+  });
+
+  it("returns to the editor with its values on Edit", async () => {
+    await setUpRefusedReport();
+
+    await pressButton("Edit");
+
+    expect(await screen.findByDisplayValue("5042")).toBeVisible();
+  });
+
+  it("reaches the server on Retry once the cause is gone", async () => {
+    const { company, phone, jobs, getOfficeView } = await setUpRefusedReport();
+    const assigneeId = company.technician.user.id;
+    await applyRemoteItems(phone, company.coordinator, buildJobEdit(jobs[0], { assigneeId }));
+
+    await pressButton("Retry");
+
+    expect((await getOfficeView()).reports).toHaveLength(1);
+  });
+
+  it("is discarded after a confirmation that names the loss", async () => {
+    await setUpRefusedReport();
+
+    await pressButton("Discard");
+    await screen.findByText(/Its readings, notes and photos will be lost/);
+    await pressButton("Discard for good");
+
+    expect(await screen.findByText("Nothing is waiting")).toBeVisible();
+  });
+});

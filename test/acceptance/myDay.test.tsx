@@ -1,5 +1,6 @@
 import { addCalendarDays, MIN_FREE_STORAGE_BYTES } from "@meterway/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { selectJobById } from "../../apps/mobile/src/store";
 import * as listRowModule from "../../apps/mobile/src/shared/ui/display/ListRow";
 import {
   launchMyDay,
@@ -13,6 +14,7 @@ import { buildJobEdit } from "../support/server/testActions";
 import { buildReportItem, buildStartItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
+import { waitUntil } from "../support/server/waitUntil";
 
 const server = setUpTestServer();
 let company: TestCompany;
@@ -43,9 +45,12 @@ describe("the list", () => {
       expect(store.getState().status).toMatchObject({ isSocketConnected: true, isSyncing: false }),
     );
 
-    await act(() => company.addJob({ crewId: null, assigneeId: company.technician.user.id }));
+    await act(async () => {
+      const job = await company.addJob({ crewId: null, assigneeId: company.technician.user.id });
+      await waitUntil(() => selectJobById(store.getState(), job.id));
+    });
 
-    expect(await screen.findByLabelText(/18 Alder Street · Reading · Planned/)).toBeVisible();
+    expect(screen.getByLabelText(/18 Alder Street · Reading · Planned/)).toBeVisible();
   });
 
   it("numbers today's jobs in planned order", async () => {

@@ -20,7 +20,8 @@ test("map of jobs", async ({ page }) => {
     .click();
   await captureVariants(page, "map-technician");
 
-  await page.getByRole("button", { name: "Show everything" }).click();
+  await page.getByRole("button", { name: "All crews" }).click();
+  await page.getByRole("radio", { name: "North" }).click();
   await page
     .getByRole("button", { name: /Planned · approximate/ })
     .first()

@@ -1,10 +1,9 @@
 import { addCalendarDays } from "@meterway/domain";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createContract } from "../support/app/contractActions";
 import {
   chooseOption,
   openJobOverview,
-  openNewJobForm,
   searchSites,
   startJobAtNewSite,
   submitNewJob,
@@ -33,9 +32,13 @@ async function launchOverview() {
   await openJobOverview();
 }
 
+function pullRecords() {
+  return act(() => company.coordinator.pullChanges());
+}
+
 async function getSyncedJob(jobId: string) {
   await phone.syncNow();
-  return (await company.getJobView(jobId)).job;
+  return (await act(() => company.getJobView(jobId))).job;
 }
 
 /** Adds an approved job that is too old for the coordinator's phone to hold. */
@@ -78,7 +81,7 @@ describe("a new job", () => {
     await phone.setAirplaneMode(false);
     await phone.syncNow();
 
-    expect(await company.coordinator.pullChanges()).toMatchObject({
+    expect(await pullRecords()).toMatchObject({
       jobs: [{ status: "unassigned", contractId: company.contract.id }],
       sites: [{ address: "7 Dock Street", lat: 45.47, precision: "approximate", lastReading: 120 }],
     });
@@ -88,33 +91,33 @@ describe("a new job", () => {
     const { siteId } = await company.addJob();
     await phone.launchSignedIn(company.coordinator);
 
-    await openNewJobForm();
+    await pressButton("New job");
     await searchSites("alder 18");
     await pressButton(/21WM408817/);
     await submitNewJob();
     await phone.syncNow();
 
-    expect((await company.coordinator.pullChanges()).jobs).toMatchObject([{ siteId }, { siteId }]);
+    expect((await pullRecords()).jobs).toMatchObject([{ siteId }, { siteId }]);
   });
 
   it("reuses a site that only the server holds", async () => {
     const { siteId } = await addHistoricJob();
     await phone.launchSignedIn(company.coordinator);
 
-    await openNewJobForm();
+    await pressButton("New job");
     await searchSites("alder 18");
     await pressButton(/21WM408817/);
     await screen.findByLabelText("Site: 18 Alder Street");
     await submitNewJob();
     await phone.syncNow();
 
-    expect((await company.coordinator.pullChanges()).jobs).toMatchObject([{ siteId }]);
+    expect((await pullRecords()).jobs).toMatchObject([{ siteId }]);
   });
 
   it("asks for a site", async () => {
     await phone.launchSignedIn(company.coordinator);
 
-    await openNewJobForm();
+    await pressButton("New job");
     await pressButton("Create job");
 
     expect(await screen.findByText("Choose a site or add a new one.")).toBeVisible();
@@ -163,7 +166,7 @@ describe("an edit", () => {
     const job = await company.addJob();
     await launchOverview();
     await pressButton("Edit");
-    await company.admin.applyItems(buildJobEdit(job, payload));
+    await act(() => company.admin.applyItems(buildJobEdit(job, payload)));
     await phone.syncNow();
     return job;
   }
@@ -200,7 +203,7 @@ describe("an edit", () => {
     await saveInstructions("Invoiced");
     await phone.syncNow();
 
-    const { body } = await company.coordinator.sendRequest("get", `/jobs/${id}`);
+    const { body } = await act(async () => company.coordinator.sendRequest("get", `/jobs/${id}`));
     expect(body.jobs).toMatchObject([{ status: "approved", instructions: "Invoiced" }]);
   });
 });
@@ -251,7 +254,7 @@ describe("the overview", () => {
     const job = await company.addJob();
     await launchOverview();
 
-    await company.admin.applyItems({ entity: "job", entityId: job.id, op: "delete" });
+    await act(() => company.admin.applyItems({ entity: "job", entityId: job.id, op: "delete" }));
     await phone.syncNow();
 
     expect(await screen.findByText(/deleted/)).toBeVisible();

@@ -65,6 +65,18 @@ it("summarizes a tapped pin", async () => {
   expect(screen.getByText("Reading · North · approximate")).toBeVisible();
 });
 
+it("shows a change that was made while the map was hidden", async () => {
+  await launchMap();
+  await pressButton(/^18 Alder Street/);
+  await pressButton("Open job");
+
+  await pressButton("Unassign");
+  await screen.findByRole("button", { name: "Assign" });
+  await pressButton("Back");
+
+  expect(await screen.findByLabelText("18 Alder Street · Unassigned · approximate")).toBeVisible();
+});
+
 it("filters by date", async () => {
   await company.addJob({ site: DOCK_STREET, plannedDate: addCalendarDays(company.getToday(), 1) });
   await launchMap();
@@ -135,6 +147,16 @@ it("shows a position as soon as it is shared", async () => {
   await act(sharePosition);
 
   expect(await screen.findByRole("button", { name: "Ana Ruiz · just now" })).toBeVisible();
+});
+
+it("zooms in on a tapped technician", async () => {
+  await company.addJob({ site: DOCK_STREET });
+  await sharePosition();
+  await launchMap();
+
+  await pressButton(/^Ana Ruiz/);
+
+  expect(listPinAddresses()).toEqual(["18 Alder Street"]);
 });
 
 it("removes a position when the shift ends", async () => {

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { openJobOverview } from "../support/app/jobActions";
 import { createTestPhone } from "../support/app/testPhone";
 import { fillField, pressButton } from "../support/app/userActions";
@@ -21,7 +21,7 @@ async function launchSiteEditor(site = {}) {
     await pressButton("Save");
     await screen.findByText("Site saved");
     await phone.syncNow();
-    return (await company.getJobView(job.id)).site;
+    return (await act(() => company.getJobView(job.id))).site;
   };
 }
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { fillField, pressButton, pressControl } from "./userActions";
 
 /** Opens the select field or chip `controlName` and chooses an option. */
@@ -20,15 +20,9 @@ export async function searchSites(query: string) {
   await fillField("Address, serial or supply point", query);
 }
 
-/** Leads from Planning to the job form. An empty Planning has two "New job" buttons. */
-export async function openNewJobForm() {
-  const [button] = await screen.findAllByRole("button", { name: "New job" });
-  await fireEventAsync.press(button);
-}
-
 /** Leads from Planning to the job form, filled with a new site at `address`. */
 export async function startJobAtNewSite(address: string) {
-  await openNewJobForm();
+  await pressButton("New job");
   await searchSites(address);
   await pressButton("New site");
 }

@@ -7,7 +7,7 @@ import type { MapPin } from "./mapFilters";
 
 export const MAX_MARKER_COUNT = 200;
 /** With this few jobs in view, only those at one point are clustered, so that statuses show. */
-export const MAX_UNCLUSTERED_PIN_COUNT = 80;
+export const MAX_UNCLUSTERED_PIN_COUNT = 30;
 /** Pins that still overlap at this level, about 10 m apart, count as one point. */
 const MAX_ZOOM_LEVEL = 19;
 /** With the map's tile size as `extent`, `radius` is in points. Small nodes index faster. */

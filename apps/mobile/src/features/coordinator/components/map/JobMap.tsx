@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useServices } from "../../../../platform/ServicesProvider";
+import type { MapMarker } from "../../../../shared/map/MapMarker";
 import { createRegionAround } from "../../../../shared/map/region";
 import type { MapRegion } from "../../../../shared/map/region";
 import { Banner, Card } from "../../../../shared/ui";
@@ -57,9 +58,21 @@ export function JobMap({
     mapRef.current?.animateToRegion(fullRegion);
   }
 
+  /** Zooms in, because the marker often covers the cluster of the technician's own jobs. */
   function showTechnician({ user, position }: MapTechnician): void {
     setSelectedId(user.id);
     mapRef.current?.animateToRegion(createRegionAround(position));
+  }
+
+  function handleMarkerPress({ kind, id }: MapMarker): void {
+    const technician = technicians.find(({ user }) => user.id === id);
+    if (technician) {
+      showTechnician(technician);
+    } else if (kind === "cluster") {
+      openCluster(id);
+    } else {
+      setSelectedId(id);
+    }
   }
 
   // New filters move the map. A sync or a new position does not.
@@ -74,7 +87,7 @@ export function JobMap({
         initialRegion={fullRegion}
         markers={markers}
         onRegionChange={setRegion}
-        onMarkerPress={({ kind, id }) => (kind === "cluster" ? openCluster(id) : setSelectedId(id))}
+        onMarkerPress={handleMarkerPress}
         onPress={() => setSelectedId(null)}
         style={styles.map}
       />

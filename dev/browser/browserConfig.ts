@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
-import { BROWSER_OUTPUT_DIRECTORY } from "./previewExport";
+import { OUTPUT_DIRECTORY } from "../launcher/paths";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const CHROMIUM_ARGUMENTS = [
@@ -37,8 +37,7 @@ function getLateMorningTimeZone(): string {
 /** The settings that the browser tests and the screenshots share. */
 export const browserConfig = defineConfig({
   globalSetup: require.resolve("./previewExport"),
-  outputDir: path.join(BROWSER_OUTPUT_DIRECTORY, "results"),
-  // Every test starts its own server on the same port.
+  outputDir: path.join(OUTPUT_DIRECTORY, "browser-results"),
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },

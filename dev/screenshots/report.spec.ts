@@ -10,7 +10,7 @@ async function openReport(page: Page, address: string, url?: string): Promise<vo
 }
 
 test("routine reading", async ({ page }) => {
-  await openReport(page, "18 Alder Street", "/?barcode=21WM408817");
+  await openReport(page, "18 Alder Street");
   await pressButton(page, "Scan");
   await captureAtText(page, "Tap the serial to confirm", "scanner");
 
@@ -33,7 +33,7 @@ test("routine reading", async ({ page }) => {
 });
 
 test("serial mismatch", async ({ page }) => {
-  await openReport(page, "18 Alder Street", "/?serial=21WM4O8817&barcode=21WM4O8817");
+  await openReport(page, "18 Alder Street", "/?serial=21WM4O8817");
   await pressButton(page, "Scan");
   await pressButton(page, /Check/);
   await captureAtText(page, "The camera read", "scanner-look-alike");
@@ -84,7 +84,7 @@ test("denied permissions and low storage", async ({ page }) => {
 });
 
 test("meter finder", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.technician, "/?barcode=21WM408817");
+  await signIn(page, DEMO_LOGINS.technician);
   await pressButton(page, "Scan meter");
   await captureAtText(page, "On your list", "meter-finder");
 

@@ -8,6 +8,7 @@ import { createServerTransport } from "../../../apps/mobile/src/platform/transpo
 import { SwitchableTransport } from "../../standins/core/SwitchableTransport";
 import { DrawnMapView } from "../../standins/map/DrawnMapView";
 import type { Meter } from "../../standins/meterFaceplate";
+import { SERVER_URL_KEY } from "../automation";
 import type { DeviceConditions } from "../conditions";
 import { announcedLinks, createFileInputPicker, downloadShareSheet } from "./browserDialogs";
 import {
@@ -38,7 +39,8 @@ export async function createPreviewServices({
   const freeByteCount = MIN_FREE_STORAGE_BYTES * (conditions.isStorageLow ? 0.6 : 100);
   const files = await loadBrowserFileStore(freeByteCount);
   const imageEditor = createBrowserImageEditor(files);
-  const transport = new SwitchableTransport(createServerTransport(getServerUrl()));
+  const serverUrl = localStorage.getItem(SERVER_URL_KEY) ?? getServerUrl();
+  const transport = new SwitchableTransport(createServerTransport(serverUrl));
   transport.setAirplaneMode(conditions.isOffline);
 
   return {

@@ -21,13 +21,13 @@ interface FaceplateSource extends CameraSource {
   imageUrl: string;
 }
 
-/** A camera that points at a drawn meter, and a recognizer that knows the text of each capture. */
+/** A camera that points at a drawn meter, and a recognizer that knows the text of the latest capture. */
 export function createFaceplateCamera(
   conditions: DeviceConditions,
   imageEditor: ImageEditor,
   getMeter: () => Meter,
 ): Pick<Services, "camera" | "textRecognizer"> {
-  const linesByUri = new Map<string, string[]>();
+  let capturedLines: string[] = [];
   const getPermission = (): Promise<CameraPermission> =>
     Promise.resolve(conditions.isCameraDenied ? "denied" : "granted");
 
@@ -43,7 +43,7 @@ export function createFaceplateCamera(
           resizeTo: { width: 2000 },
           quality: 0.9,
         });
-        linesByUri.set(uri, getFaceplateLines(meter));
+        capturedLines = getFaceplateLines(meter);
         return uri;
       },
     };
@@ -66,7 +66,7 @@ export function createFaceplateCamera(
 
   return {
     camera: { getPermission, requestPermission: getPermission, Preview: FaceplatePreview },
-    textRecognizer: { recognizeLines: (uri) => Promise.resolve(linesByUri.get(uri) ?? []) },
+    textRecognizer: { recognizeLines: () => Promise.resolve(capturedLines) },
   };
 }
 

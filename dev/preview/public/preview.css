@@ -1,3 +1,14 @@
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
 /* react-native-safe-area-context reads the insets from the padding of this probe element. */
 body > div[style*="safe-area-inset-top"] {
   padding: 44px 0 16px !important;

@@ -1,0 +1,4 @@
+import { defineConfig } from "@playwright/test";
+import { browserConfig } from "../browser/browserConfig";
+
+export default defineConfig(browserConfig, { testDir: "." });

@@ -24,7 +24,7 @@ test("users and crews", async ({ page }) => {
 
   await page.getByRole("radio", { name: "Crews" }).click();
   await captureAtText(page, "Users & Crews", "team-crews");
-  await pressButton(page, /^North.*people/);
+  await pressButton(page, /^North/);
   await captureAtText(page, "Crew name", "team-crew");
   await fillField(page, "Crew name", "North-east");
   await pressButton(page, "Back");

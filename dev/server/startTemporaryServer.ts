@@ -14,13 +14,12 @@ export interface TemporaryServer extends RunningServer {
 /** Starts the real server on loopback, with a database and a media directory that `stop` deletes. */
 export async function startTemporaryServer(
   dependencies: Partial<ServerDependencies> = {},
-  port = 0,
 ): Promise<TemporaryServer> {
   const database = await createTemporaryDatabase();
   const config: ServerConfig = {
     databaseUrl: database.url,
     host: "127.0.0.1",
-    port,
+    port: 0,
     publicUrl: "",
     tokenSecret: randomBytes(32).toString("hex"),
     mediaDirectory: await mkdtemp(path.join(tmpdir(), "meterway-media-")),

@@ -55,8 +55,8 @@ it("names an email that is already in use", async () => {
 it("shows each user's last sync", async () => {
   await openTeam();
 
-  expect(await screen.findByText(/^North · synced/)).toBeVisible();
-  expect(screen.getByText(/never synced$/)).toBeVisible();
+  expect(await screen.findByText(/^North · Synced/)).toBeVisible();
+  expect(screen.getByText("Never synced")).toBeVisible();
 });
 
 it("creates a crew offline", async () => {

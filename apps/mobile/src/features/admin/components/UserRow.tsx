@@ -31,7 +31,7 @@ export function UserRow({ user, lastSyncAt }: UserRowProps): ReactElement {
     <ListRow
       title={user.displayName}
       subtitle={joinDetails(
-        user.role === "technician" ? crewNames : user.email,
+        user.role === "technician" ? crewNames : lastSyncAt === undefined && user.email,
         lastSyncAt && t("synced", { age: formatAge(lastSyncAt, getTimestamp()) }),
         lastSyncAt === null && t("neverSynced"),
       )}

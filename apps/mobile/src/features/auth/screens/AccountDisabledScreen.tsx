@@ -19,7 +19,9 @@ export function AccountDisabledScreen(): ReactElement {
         title={t("disabled.title")}
         message={t("disabled.message")}
       />
-      {errorCode && <Banner tone="warning" message={t(`common:errors.${errorCode}`)} />}
+      {errorCode && errorCode !== "account_disabled" && (
+        <Banner tone="warning" message={t(`common:errors.${errorCode}`)} />
+      )}
       <Banner icon="cloud-upload" message={t("disabled.remaining", { count })} />
     </Screen>
   );

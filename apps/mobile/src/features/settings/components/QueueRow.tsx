@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAppSelector } from "../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../shared/format";
 import { spacing } from "../../../shared/theme";
 import { AppText, Chip, ListRow } from "../../../shared/ui";
+import { selectIsOffline } from "../../../store";
 import type { RetryState } from "../../../store";
 
 const STATE_TONES = {
@@ -25,11 +27,11 @@ interface QueueRowProps {
   rejectionActions: ReactNode;
 }
 
-function getQueueState({ isRejected, lastError }: RetryState): keyof typeof STATE_TONES {
+function getQueueState(isRejected: boolean, hasFailed: boolean): keyof typeof STATE_TONES {
   if (isRejected) {
     return "rejected";
   }
-  return lastError ? "failed" : "queued";
+  return hasFailed ? "failed" : "queued";
 }
 
 /** An outbox item or a file, with its state and its last error. */
@@ -45,13 +47,19 @@ export function QueueRow({
   const { t } = useTranslation(["sync", "common"]);
   const { formatTime } = useFormatters();
   const { attempts, isRejected, lastError, nextAttemptAtMs } = retryState;
-  const queueState = isSending ? "sending" : getQueueState(retryState);
-  const reason = lastError && t(`common:errors.${lastError.code}`);
+  const isOffline = useAppSelector(selectIsOffline);
+  // Waiting for a signal is not a failure.
+  const hasFailed = lastError !== null && !(isOffline && lastError.code === "network");
+  const queueState = isSending ? "sending" : getQueueState(isRejected, hasFailed);
+  const reason = hasFailed ? t(`common:errors.${lastError.code}`) : null;
 
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(subject, attempts > 0 ? t("attempts", { count: attempts }) : detail)}
+      subtitle={joinDetails(
+        subject,
+        hasFailed && attempts > 0 ? t("attempts", { count: attempts }) : detail,
+      )}
       leading={leading}
       trailing={<Chip label={t(`state.${queueState}`)} tone={STATE_TONES[queueState]} />}
       footer={

@@ -14,7 +14,7 @@ export const de: typeof en = {
   noCrew: "Kein Trupp",
   disabled: "Deaktiviert",
   synced: "Abgleich {{age}}",
-  neverSynced: "noch kein Abgleich",
+  neverSynced: "Noch kein Abgleich",
   firstUser: {
     title: "Legen Sie Ihr Team an",
     message:

@@ -11,8 +11,8 @@ export const en = {
   searchUsers: "Search by name or email",
   noCrew: "No crew",
   disabled: "Disabled",
-  synced: "synced {{age}}",
-  neverSynced: "never synced",
+  synced: "Synced {{age}}",
+  neverSynced: "Never synced",
   firstUser: {
     title: "Add your people",
     message: "Each technician and coordinator gets an account and a temporary password from you.",

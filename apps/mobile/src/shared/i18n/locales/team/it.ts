@@ -13,8 +13,8 @@ export const it: typeof en = {
   searchUsers: "Cerca per nome o email",
   noCrew: "Nessuna squadra",
   disabled: "Disattivato",
-  synced: "sincronizzato {{age}}",
-  neverSynced: "mai sincronizzato",
+  synced: "Sincronizzato {{age}}",
+  neverSynced: "Mai sincronizzato",
   firstUser: {
     title: "Aggiungi le persone",
     message: "Ogni tecnico e coordinatore riceve da te un account e una password temporanea.",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addCalendarDays } from "@meterway/domain";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   createContract,
   launchContractDetail,
@@ -129,7 +129,7 @@ describe("the job list", () => {
     const phone = await launchContractDetail(company);
 
     await applyFilter();
-    await company.addJob({ crewId: null, site: { address: "7 Dock Street" } });
+    await act(() => company.addJob({ crewId: null, site: { address: "7 Dock Street" } }));
     await phone.syncNow();
 
     expect(await screen.findByText("7 Dock Street")).toBeVisible();

@@ -1,5 +1,5 @@
 import { MAX_IMPORT_FILE_BYTES } from "@meterway/domain";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   createContract,
   launchContractDetail,
@@ -16,7 +16,7 @@ async function previewFile(content: string | Uint8Array) {
   const company = await createTestCompany(server);
   const phone = await launchContractDetail(company);
   await pickImportFile(phone, content);
-  return { phone, pullRecords: () => company.coordinator.pullChanges() };
+  return { phone, pullRecords: () => act(() => company.coordinator.pullChanges()) };
 }
 
 async function confirmImport(jobCountText = "1 job") {

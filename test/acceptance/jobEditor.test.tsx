@@ -1,6 +1,6 @@
 import { addCalendarDays } from "@meterway/domain";
 import { act, screen } from "@testing-library/react-native";
-import { createContract } from "../support/app/contractActions";
+import { submitNewContract } from "../support/app/contractActions";
 import {
   chooseOption,
   openJobOverview,
@@ -145,8 +145,7 @@ describe("a new job", () => {
 
     await pressControl("tab", "Map");
     await pressButton("New job");
-    await createContract("Northgate Gas", "NG-4");
-    await pressButton("Back");
+    await submitNewContract("Northgate Gas", "NG-4");
 
     expect(await screen.findByLabelText("Contract: Northgate Gas · NG-4")).toBeVisible();
   });

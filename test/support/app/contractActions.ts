@@ -18,12 +18,16 @@ export async function launchContractDetail(company: TestCompany) {
   return phone;
 }
 
-/** Leads from the Contracts tab to the new contract's detail. */
-export async function createContract(clientName: string, code: string) {
+export async function submitNewContract(clientName: string, code: string) {
   await pressButton("New contract");
   await fillField("Client name", clientName);
   await fillField("Contract code", code);
   await pressButton("Create contract");
+}
+
+/** Leads from the Contracts tab to the new contract's detail. */
+export async function createContract(clientName: string, code: string) {
+  await submitNewContract(clientName, code);
   await screen.findByRole("button", { name: "Contract options" });
 }
 

@@ -57,7 +57,8 @@ export type OfficeRoutes = {
   ReportReview: { jobId: string; jobIds?: string[]; reportId?: string };
   ConflictLog: undefined;
   ContractDetail: { contractId: string };
-  ContractEditor: { contractId?: string };
+  /** A new contract opens its detail, unless `returnsToCaller` is set. */
+  ContractEditor: { contractId?: string; returnsToCaller?: boolean };
   JobImport: { contractId: string };
 };
 

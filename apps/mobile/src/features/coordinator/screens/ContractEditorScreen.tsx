@@ -6,11 +6,11 @@ import { ContractForm } from "../components/contracts/ContractForm";
 import { MissingContract } from "../components/contracts/MissingContract";
 
 export function ContractEditorScreen({ route }: ScreenPropsOf<"ContractEditor">): ReactElement {
-  const { contractId } = route.params;
+  const { contractId, returnsToCaller = false } = route.params;
   const contract = useAppSelector((state) => selectContractById(state, contractId));
   return contractId !== undefined && !contract ? (
     <MissingContract />
   ) : (
-    <ContractForm contract={contract} />
+    <ContractForm contract={contract} returnsToCaller={returnsToCaller} />
   );
 }

@@ -31,9 +31,10 @@ import type { ContractDetails } from "../../hooks/contracts/useContractCommands"
 interface ContractFormProps {
   /** Undefined creates a contract. */
   contract: Contract | undefined;
+  returnsToCaller: boolean;
 }
 
-export function ContractForm({ contract }: ContractFormProps): ReactElement {
+export function ContractForm({ contract, returnsToCaller }: ContractFormProps): ReactElement {
   const { t } = useTranslation(["contracts", "common"]);
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
@@ -57,9 +58,13 @@ export function ContractForm({ contract }: ContractFormProps): ReactElement {
       await updateContract(initialContract, details);
       allowLeaving();
       navigation.goBack();
+      return;
+    }
+    const contractId = await createContract(details);
+    allowLeaving();
+    if (returnsToCaller) {
+      navigation.goBack();
     } else {
-      const contractId = await createContract(details);
-      allowLeaving();
       navigation.replace("ContractDetail", { contractId });
     }
   }

@@ -42,7 +42,7 @@ export function JobForm({ records, defaults }: JobFormProps): ReactElement {
             message={t("editor.noContract")}
             action={{
               label: t("editor.newContract"),
-              onPress: () => navigation.navigate("ContractEditor", {}),
+              onPress: () => navigation.navigate("ContractEditor", { returnsToCaller: true }),
             }}
           />
         )}

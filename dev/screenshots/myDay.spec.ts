@@ -39,6 +39,7 @@ test("my day", async ({ page, context }) => {
 
   await context.setOffline(true);
   await pressButton(page, "Start");
+  await pressButton(page, "Back");
   await captureWhenShown(page, "1 unsynced", "my-day-offline");
   await scrollDown(page, 900);
   await captureWhenShown(page, "33 Quay Road", "my-day-rows");

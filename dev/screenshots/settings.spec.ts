@@ -14,7 +14,6 @@ async function closeNextStopOffline(page: Page): Promise<void> {
   await page.getByText("Synced", { exact: true }).waitFor();
   await page.context().setOffline(true);
   await pressButton(page, "Start");
-  await pressButton(page, "Report");
   await fillField(page, "Serial", "21WM408817");
   await fillField(page, "Total reading", "5042");
   await pressButton(page, "Add photo");

@@ -143,6 +143,7 @@ describe("Start", () => {
     await phone.setAirplaneMode(true);
 
     await pressButton("Start");
+    await pressButton("Back");
 
     expect(await screen.findByLabelText(/In progress · Waiting to sync/)).toBeVisible();
   });
@@ -157,7 +158,7 @@ describe("Start", () => {
 
     await pressButton("Start");
 
-    expect(await screen.findByRole("button", { name: "Report" })).toBeEnabled();
+    expect(await screen.findByText("Draft saved")).toBeVisible();
     expect(requestSpy).toHaveBeenCalledTimes(1);
   });
 });

@@ -23,7 +23,6 @@ describe("closing", () => {
     services.camera.linesInView = [TEST_SERIAL];
 
     await pressButton("Start");
-    await pressButton("Report");
     await pressButton("Scan");
     await pressButton(`${TEST_SERIAL} · Expected`);
     await fillField("Total reading", "5042");

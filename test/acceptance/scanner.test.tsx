@@ -14,6 +14,10 @@ const server = setUpTestServer();
 
 const NEIGHBOUR_JOB = { site: { address: "20 Alder Street", meterSerial: "46260789" } };
 
+function spyOnPresses() {
+  return jest.spyOn(fireEventAsync, "press").mockClear();
+}
+
 async function setUpScanner(cameraState = {}) {
   const visit = await setUpReport(server);
   Object.assign(visit.services.camera, cameraState);
@@ -146,11 +150,25 @@ describe("camera", () => {
   });
 });
 
+it("takes four taps from the next stop's Start to a closed reading", async () => {
+  const { services } = await setUpVisit(server);
+  services.camera.linesInView = [TEST_SERIAL];
+  const press = spyOnPresses();
+
+  await pressButton("Start");
+  await pressButton("Scan");
+  await pressButton(`${TEST_SERIAL} · Expected`);
+  await fillField(getFocusedFieldLabel(), "5042");
+  await closeReport();
+
+  expect(press).toHaveBeenCalledTimes(4);
+});
+
 describe("finding the job by its meter", () => {
   it("takes three taps from My Day to a closed reading", async () => {
     const { services, jobs, getOfficeView } = await setUpVisit(server, {}, NEIGHBOUR_JOB);
     services.camera.linesInView = ["Nr. 46260789"];
-    const press = jest.spyOn(fireEventAsync, "press");
+    const press = spyOnPresses();
 
     await pressButton("Scan meter");
     await pressButton("46260789 · On your list");

@@ -67,7 +67,10 @@ export function StopCard({ stop, eyebrow, ownPosition, children }: StopCardProps
       </Touchable>
       <EqualColumns>
         <NavigateButton site={site} />
-        <PrimaryJobButton job={job} />
+        <PrimaryJobButton
+          job={job}
+          onStarted={() => navigation.navigate("ReportEditor", { jobId: job.id })}
+        />
       </EqualColumns>
       {children}
     </Card>

@@ -9,16 +9,17 @@ import { StartButton } from "./StartButton";
 
 interface PrimaryJobButtonProps {
   job: Job;
+  onStarted?: () => void;
 }
 
 /** The job's next step: Start, then Report, then View report. */
-export function PrimaryJobButton({ job }: PrimaryJobButtonProps): ReactElement {
+export function PrimaryJobButton({ job, onStarted }: PrimaryJobButtonProps): ReactElement {
   const { t } = useTranslation("myDay");
   const navigation = useAppNavigation();
   const { reportId } = job;
 
   if (canStartJob(job.status)) {
-    return <StartButton job={job} />;
+    return <StartButton job={job} onStarted={onStarted} />;
   }
   if (reportId === null) {
     return <ReportButton jobId={job.id} />;

@@ -10,9 +10,10 @@ import { Button } from "../../../../shared/ui";
 
 interface StartButtonProps {
   job: Job;
+  onStarted?: () => void;
 }
 
-export function StartButton({ job }: StartButtonProps): ReactElement {
+export function StartButton({ job, onStarted }: StartButtonProps): ReactElement {
   const { t } = useTranslation("myDay");
   const { location, haptics } = useServices();
   const { submitMutations } = useCommands();
@@ -29,6 +30,7 @@ export function StartButton({ job }: StartButtonProps): ReactElement {
     haptics.playFeedback("tick");
     // Not awaited: the job starts whatever the answer is.
     requestPermissionOnce().catch(ignoreError);
+    onStarted?.();
   }
 
   return (

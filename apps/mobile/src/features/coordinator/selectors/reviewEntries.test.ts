@@ -55,6 +55,19 @@ it("clears photos_missing when the photo arrives", async () => {
   expect(listTagCounts()).toEqual([]);
 });
 
+it("flags a report whose visit has a second report", async () => {
+  const { listReports, pullPages } = await setUpReports([earlierReport, laterReport]);
+  await pullPages({ reports: [buildReport({ jobId: laterReport.jobId })] });
+  expect(listReports({ tag: "flagged" })).toEqual([laterReport]);
+});
+
+it("does not flag a report for the report of an earlier visit", async () => {
+  const report = buildReport({ visitNumber: 2 });
+  const { listReports, pullPages } = await setUpReports([report]);
+  await pullPages({ reports: [buildReport({ jobId: report.jobId, visitNumber: 1 })] });
+  expect(listReports({ tag: "flagged" })).toEqual([]);
+});
+
 it("counts failed jobs by their cause", async () => {
   const reports = [
     buildReport({ outcome: "not_accessible", noAccessReason: "dog" }),

@@ -5,14 +5,20 @@ import {
   OUTCOMES,
   REPORT_FLAGS,
 } from "@meterway/domain";
-import type { Job, Report, ReportFlag, Site } from "@meterway/domain";
+import type { Job, Report, Site } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import { createSearchMatcher } from "../../../shared/format/text";
 import { selectJobs, selectReportsById, selectSitesById, selectUsers } from "../../../store";
 import type { RootState } from "../../../store";
 
 export const REVIEW_STATUSES = ["completed", "failed", "approved"] as const;
-const REVIEW_TAGS = [...NO_ACCESS_REASONS, ...OUTCOMES, "flagged", ...REPORT_FLAGS] as const;
+const REVIEW_TAGS = [
+  ...NO_ACCESS_REASONS,
+  ...OUTCOMES,
+  "flagged",
+  ...REPORT_FLAGS,
+  "second_report",
+] as const;
 
 export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
 /** A value by which the list can be filtered: a flag, any flag, or the cause of a failure. */
@@ -38,12 +44,22 @@ export interface TagCount {
   entryCount: number;
 }
 
-function listTags(report: Report, flags: ReportFlag[]): ReviewTag[] {
+function listTags(report: Report, flags: ReviewTag[]): ReviewTag[] {
   const flagTags: ReviewTag[] = flags.length > 0 ? ["flagged", ...flags] : [];
   return report.outcome === "done"
     ? flagTags
     : [report.noAccessReason ?? report.outcome, ...flagTags];
 }
+
+/** The ids of the reports whose visit has another report, such as a crew mate's. */
+export const selectDuplicatedReportIds = createSelector([selectReportsById], (reports) => {
+  const reportIdsByVisit = new Map<string, string[]>();
+  for (const { id, jobId, visitNumber } of reports.values()) {
+    const visitKey = `${jobId}/${visitNumber}`;
+    reportIdsByVisit.set(visitKey, [...(reportIdsByVisit.get(visitKey) ?? []), id]);
+  }
+  return new Set([...reportIdsByVisit.values()].filter((ids) => ids.length > 1).flat());
+});
 
 export const selectClosedJobsByStatus = createSelector(
   [selectJobs],
@@ -60,16 +76,19 @@ const selectReviewEntries = createSelector(
     selectClosedJobsByStatus,
     selectSitesById,
     selectReportsById,
+    selectDuplicatedReportIds,
     (state: RootState) => state.tables.media,
     (_state: RootState, { status }: ReviewFilter) => status,
   ],
-  (jobsByStatus, sites, reports, receivedMedia, status) => {
+  (jobsByStatus, sites, reports, duplicatedReportIds, receivedMedia, status) => {
     const entries: ReviewEntry[] = [];
     for (const job of jobsByStatus[status]) {
       const report = reports.get(job.reportId ?? "");
       const site = sites.get(job.siteId);
       if (report && site) {
-        const tags = listTags(report, listReportFlags(report, receivedMedia));
+        const flags = listReportFlags(report, receivedMedia);
+        const isDuplicated = duplicatedReportIds.has(report.id);
+        const tags = listTags(report, isDuplicated ? [...flags, "second_report"] : flags);
         entries.push({ job, site, report, tags, closedAtMs: Date.parse(report.closedAt) });
       }
     }

@@ -3,9 +3,11 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ReportDetails } from "../../../../connected/report/ReportDetails";
-import { EmptyState, Screen, SectionLabel } from "../../../../shared/ui";
+import { useAppSelector } from "../../../../connected/runtime";
+import { Banner, EmptyState, Screen, SectionLabel } from "../../../../shared/ui";
 import type { ReviewQueue } from "../../hooks/review/useReviewQueue";
 import type { LoadedJobRecords } from "../../hooks/useJobRecords";
+import { selectDuplicatedReportIds } from "../../selectors/reviewEntries";
 import { VisitRow } from "../history/VisitRow";
 import { DecisionActions } from "./DecisionActions";
 import { JobConflicts } from "./JobConflicts";
@@ -27,6 +29,7 @@ export function ReportReview({
 }: ReportReviewProps): ReactElement {
   const { t } = useTranslation("review");
   const [selectedReportId, setSelectedReportId] = useState(initialReportId);
+  const duplicatedReportIds = useAppSelector(selectDuplicatedReportIds);
   const { job, reports, listMedia } = records;
   const report =
     reports.find(({ id }) => id === selectedReportId) ??
@@ -68,6 +71,9 @@ export function ReportReview({
         report={report}
         onShowCurrentReport={() => setSelectedReportId(undefined)}
       />
+      {canDecide && duplicatedReportIds.has(report.id) && (
+        <Banner tone="warning" icon="content-copy" message={t("flags.secondReport")} />
+      )}
       <ReportDetails report={report} media={listMedia(report)} />
       {otherReports.length > 0 && <SectionLabel>{t("visits.otherReports")}</SectionLabel>}
       {otherReports.map((otherReport) => (

@@ -9,6 +9,7 @@ import { useUserName } from "../../../../connected/report/useUserName";
 import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { AppText, Chip, ListRow, Row } from "../../../../shared/ui";
+import { selectDuplicatedReportIds } from "../../selectors/reviewEntries";
 import { FlagChips } from "./FlagChips";
 import { ReportThumbnail } from "./ReportThumbnail";
 
@@ -28,10 +29,11 @@ export const ReviewRow = memo(function ReviewRow({
   onPress,
   onLongPress,
 }: ReviewRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "review"]);
   const { formatInstantDate, formatReading } = useFormatters();
   const authorName = useUserName(report.authorId);
   const flags = useAppSelector(({ tables }) => listReportFlags(report, tables.media), shallowEqual);
+  const isDuplicated = useAppSelector((state) => selectDuplicatedReportIds(state).has(report.id));
   const [reading] = report.readings;
   const hasFailed = report.outcome !== "done";
   const isReplacement = report.installedMeter !== null;
@@ -48,11 +50,14 @@ export const ReviewRow = memo(function ReviewRow({
         )
       }
       footer={
-        (hasFailed || isReplacement || flags.length > 0) && (
+        (hasFailed || isReplacement || isDuplicated || flags.length > 0) && (
           <Row wrap gap={6}>
             {hasFailed && <Chip label={formatOutcome(report, t)} tone="error" />}
             {isReplacement && <Chip label={t("jobType.replacement")} icon="swap-horiz" />}
             <FlagChips flags={flags} />
+            {isDuplicated && (
+              <Chip label={t("review:visits.secondReport")} tone="warning" icon="content-copy" />
+            )}
           </Row>
         )
       }

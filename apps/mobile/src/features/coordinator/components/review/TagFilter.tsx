@@ -23,6 +23,7 @@ export function TagFilter({ filter, onSelectTag }: TagFilterProps): ReactElement
     ...t("common:outcome", { returnObjects: true }),
     ...t("common:reviewFlag", { returnObjects: true }),
     flagged: t("list.flagged"),
+    second_report: t("visits.secondReport"),
   };
 
   return (

@@ -9,6 +9,8 @@ export const de: typeof en = {
     no_position: "Ohne Standort abgeschlossen.",
     far_from_meter: "{{distance}} vom Zähler entfernt abgeschlossen.",
     wrong_clock: "Die Uhr des Telefons ging falsch. Angezeigt wird die Eingangszeit des Berichts.",
+    secondReport:
+      "Zu diesem Besuch gibt es einen zweiten Bericht. Vergleichen Sie ihn unten, bevor Sie entscheiden.",
     missingPhotos_one: "{{count}} Foto ist noch nicht eingegangen.",
     missingPhotos_other: "{{count}} Fotos sind noch nicht eingegangen.",
     missingAttachments_one: "{{count}} Anhang ist noch nicht eingegangen.",

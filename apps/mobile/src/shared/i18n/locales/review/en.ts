@@ -6,6 +6,7 @@ export const en = {
     no_position: "Closed without a position.",
     far_from_meter: "Closed {{distance}} from the meter.",
     wrong_clock: "The phone’s clock was wrong. The time shown is when the report arrived.",
+    secondReport: "This visit has a second report. Compare it below before you decide.",
     missingPhotos_one: "{{count}} photo has not arrived yet.",
     missingPhotos_other: "{{count}} photos have not arrived yet.",
     missingAttachments_one: "{{count}} attachment has not arrived yet.",

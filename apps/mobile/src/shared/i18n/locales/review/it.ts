@@ -9,6 +9,8 @@ export const it: typeof en = {
     far_from_meter: "Chiuso a {{distance}} dal contatore.",
     wrong_clock:
       "L’orologio del telefono era sbagliato. L’ora indicata è quella di arrivo del rapportino.",
+    secondReport:
+      "Questa visita ha un secondo rapportino. Confrontalo qui sotto prima di decidere.",
     missingPhotos_one: "{{count}} foto non è ancora arrivata.",
     missingPhotos_other: "{{count}} foto non sono ancora arrivate.",
     missingAttachments_one: "{{count}} allegato non è ancora arrivato.",

@@ -5,6 +5,7 @@ import type { Action } from "../controls/Button";
 import { PillTarget } from "../controls/PillTarget";
 import { AppText } from "../primitives/AppText";
 import { Icon } from "../primitives/Icon";
+import { useAnnouncement } from "./announcements";
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   warning: "warning-amber",
@@ -30,6 +31,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { tones } = useAppTheme();
+  useAnnouncement(tone === "error" ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}>
       <Icon name={icon} tone={tone} />

@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { radius, sizes, spacing, typography, useAppTheme } from "../../theme";
 import { AppText } from "../primitives/AppText";
+import { announceOnIos } from "./announcements";
 import { ToastContext, type ToastAction, type Toaster } from "./useToast";
 
 const DURATION_MS = 4000;
@@ -27,10 +28,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
     () => ({
       showToast: (message, action) => {
         setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
-        // iOS has no live regions.
-        if (Platform.OS === "ios") {
-          AccessibilityInfo.announceForAccessibility(message);
-        }
+        announceOnIos(message);
       },
     }),
     [],
@@ -42,8 +40,9 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   return (
     <ToastContext value={toaster}>
       {children}
-      {toast && (
-        <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      {/* It stays mounted, because it avoids only a keyboard that opens after it has mounted. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        {toast && (
           <View style={styles.layer}>
             <Snackbar
               key={toast.id}
@@ -65,8 +64,8 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
               </AppText>
             </Snackbar>
           </View>
-        </KeyboardAvoidingView>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }

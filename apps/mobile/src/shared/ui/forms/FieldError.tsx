@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
+import { useAnnouncement } from "../feedback/announcements";
 import { AppText } from "../primitives/AppText";
 import { Icon } from "../primitives/Icon";
 import { Row } from "../primitives/Row";
@@ -10,6 +11,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement {
+  useAnnouncement(message);
   return (
     <Row gap={spacing.xs} align="flex-start" style={styles.row}>
       <Icon name="error-outline" size={16} tone="error" />

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   StyleSheet,
@@ -11,8 +11,10 @@ import {
 import { spacing, typography, useAppTheme, type IconName } from "../../theme";
 import type { Action } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
+import { ScrollContext } from "../layout/ScrollBody";
 import { Icon } from "../primitives/Icon";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { useAutoFocus } from "./useAutoFocus";
 import { FIELD_PADDING, useFieldBoxStyle } from "./useFieldBoxStyle";
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
@@ -40,6 +42,7 @@ export function TextField({
   action,
   textVariant = "input",
   boxStyle,
+  autoFocus = false,
   secureTextEntry,
   textAlign,
   onFocus,
@@ -49,6 +52,8 @@ export function TextField({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const inputRef = useRef<TextInput>(null);
+  const scrollHandle = useContext(ScrollContext);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const baseBoxStyle = useFieldBoxStyle({ isFocused, hasError: Boolean(error) });
@@ -81,11 +86,15 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
+          autoFocus={hasNativeAutoFocus}
+          // iOS adds this button to the number pads, which have no return key.
+          inputAccessoryViewButtonLabel={t("actions.done")}
           secureTextEntry={secureTextEntry && !isRevealed}
           autoCapitalize={secureTextEntry ? "none" : undefined}
           autoCorrect={secureTextEntry ? false : undefined}
           onFocus={(event) => {
             setIsFocused(true);
+            scrollHandle?.setFocusedInput(inputRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {

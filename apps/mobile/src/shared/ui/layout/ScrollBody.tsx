@@ -6,12 +6,22 @@ import {
   type ReactElement,
   type Ref,
 } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type TextInput,
+} from "react-native";
 import { spacing } from "../../theme";
+import { computeRevealOffset } from "./revealOffset";
 
 export interface ScrollHandle {
   /** Scrolls until `view`, a descendant, is at the top. */
   scrollToView: (view: View | null) => void;
+  /** Keeps `input` in view when the keyboard shrinks the body. */
+  setFocusedInput: (input: TextInput | null) => void;
 }
 
 export const ScrollContext = createContext<ScrollHandle | null>(null);
@@ -29,6 +39,8 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const focusedInputRef = useRef<TextInput>(null);
+  const scrollOffsetRef = useRef(0);
   const handle = useMemo<ScrollHandle>(
     () => ({
       scrollToView: (view) => {
@@ -38,16 +50,37 @@ export function ScrollBody({
           });
         }
       },
+      setFocusedInput: (input) => {
+        focusedInputRef.current = input;
+      },
     }),
     [],
   );
   useImperativeHandle(ref, () => handle, [handle]);
+
+  // iOS scrolls to an input when it is focused, which is before the body has shrunk.
+  function revealFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
+    const viewportHeight = nativeEvent.layout.height;
+    if (contentRef.current && focusedInputRef.current?.isFocused()) {
+      focusedInputRef.current.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const offset = computeRevealOffset({ top, height }, viewportHeight);
+        if (offset > scrollOffsetRef.current) {
+          scrollViewRef.current?.scrollTo({ y: offset });
+        }
+      });
+    }
+  }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={revealFocusedInput}
       {...scrollProps}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentContainerStyle]}>

@@ -15,6 +15,8 @@ interface AppTextProps extends TextProps {
   /** A theme colour. Overrides `tone`. */
   color?: string;
   align?: "left" | "center" | "right";
+  /** `Text`, unlike `View`, does not map this to `accessibilityLiveRegion` itself. */
+  "aria-live"?: "polite";
 }
 
 export function AppText({
@@ -22,6 +24,7 @@ export function AppText({
   tone = DEFAULT_TONES[variant],
   color,
   align,
+  "aria-live": liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -30,6 +33,7 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      accessibilityLiveRegion={liveRegion}
       style={[typography[variant], { color: color ?? toneColor, textAlign: align }, style]}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { Animated, Easing, type ViewProps } from "react-native";
-import { useAppTheme } from "../../theme";
+import { useReducedMotion } from "react-native-reanimated";
 
 const ENTRY_OFFSET = 160;
 const SLIDE_DURATION_MS = 220;
@@ -22,7 +22,7 @@ function slideToOrigin(translateY: Animated.Value, animationScale: number): void
 
 /** Slides a sheet in on mount, and calls `onClose` when it is dragged down. */
 export function useSheetMotion(onClose: () => void): SheetMotion {
-  const animationScale = useAppTheme().animation.scale;
+  const animationScale = useReducedMotion() ? 0 : 1;
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET * animationScale));
   const dragStartY = useRef(0);
 

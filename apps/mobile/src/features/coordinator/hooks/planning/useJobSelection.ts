@@ -1,6 +1,7 @@
 import { canMoveJob } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
 import { useCallback, useMemo, useState } from "react";
+import { useBackButton } from "../../../../shared/navigation";
 
 export interface JobSelection {
   /** The listed jobs that are not closed. */
@@ -30,11 +31,14 @@ export function useJobSelection(listedJobs: readonly Job[]): JobSelection {
     });
   }, []);
 
+  const clearSelection = (): void => setSelectedIds(new Set());
+  useBackButton(selectedJobs.length > 0, clearSelection);
+
   return {
     selectableJobs,
     selectedJobs,
     selectedIds,
     toggleJobs,
-    clearSelection: () => setSelectedIds(new Set()),
+    clearSelection,
   };
 }

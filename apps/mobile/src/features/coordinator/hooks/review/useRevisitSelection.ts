@@ -1,6 +1,7 @@
 import type { Job } from "@meterway/domain";
 import { useCallback, useState } from "react";
 import { useAppSelector } from "../../../../connected/runtime";
+import { useBackButton } from "../../../../shared/navigation";
 import { selectClosedJobsByStatus } from "../../selectors/reviewEntries";
 
 export interface RevisitSelection {
@@ -26,6 +27,8 @@ export function useRevisitSelection(): RevisitSelection {
       return nextIds;
     });
   }, []);
+
+  useBackButton(jobIds !== null, () => setJobIds(null));
 
   return { jobIds, jobs, setJobIds, toggleJob };
 }

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { canRequestPermission } from "../canRequestPermission";
 import type { LocationFix, LocationPermission, LocationProvider } from "./LocationProvider";
 
 const LOCATION_TASK_NAME = "meterway-location";
@@ -36,7 +37,10 @@ export function defineLocationTask(reportFixes: (fixes: LocationFix[]) => Promis
 }
 
 export const nativeLocationProvider: LocationProvider = {
-  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  async getPermission() {
+    const response = await Location.getForegroundPermissionsAsync();
+    return canRequestPermission(response) ? "undetermined" : toPermission(response);
+  },
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
 
   async watchPosition(onFix, options) {

@@ -18,17 +18,20 @@ export function useClosingFix(hasWorkBegun: boolean): ClosingFix {
   const permission = usePermission(location, { canRequest: hasWorkBegun });
   const isInForeground = useIsInForeground();
   const latestFixRef = useRef<LocationFix>(null);
+  const hasWatchedRef = useRef(false);
   const canWatch = isInForeground && (permission === "granted" || permission === "reduced");
 
   useEffect(() => {
     if (!canWatch) {
       return;
     }
-    const subscription = location
-      .watchPosition((fix) => {
-        latestFixRef.current = fix;
-      })
-      .catch(() => null);
+    // Android's location dialog sends the app to the background, so each refusal starts a new watch.
+    const isSilent = hasWatchedRef.current;
+    hasWatchedRef.current = true;
+    const storeFix = (fix: LocationFix): void => {
+      latestFixRef.current = fix;
+    };
+    const subscription = location.watchPosition(storeFix, { isSilent }).catch(() => null);
     return () => void subscription.then((stopWatching) => stopWatching?.());
   }, [canWatch, location]);
 

@@ -8,7 +8,7 @@ interface PermissionSource<Permission> {
 
 /**
  * Returns null until the permission is known, and reads it again when the user returns from the
- * system settings. With `canRequest`, it asks a user who has never been asked.
+ * system settings. With `canRequest`, it requests an undetermined permission.
  */
 export function usePermission<Permission extends string>(
   source: PermissionSource<Permission>,
@@ -19,6 +19,11 @@ export function usePermission<Permission extends string>(
 
   useEffect(() => {
     const handleFailure = (): void => setPermission("denied");
+    // A first refusal on Android reads as undetermined, because the system would ask once more.
+    const handleReread = (current: Permission): void =>
+      setPermission((previous) =>
+        previous === "denied" && current === "undetermined" ? previous : current,
+      );
     source
       .getPermission()
       .then((current) =>
@@ -27,7 +32,7 @@ export function usePermission<Permission extends string>(
       .then(setPermission, handleFailure);
     return lifecycle.subscribe((isInForeground) => {
       if (isInForeground) {
-        source.getPermission().then(setPermission, handleFailure);
+        source.getPermission().then(handleReread, handleFailure);
       }
     });
   }, [source, canRequest, lifecycle]);

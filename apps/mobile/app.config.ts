@@ -17,6 +17,8 @@ const config: ExpoConfig = {
   scheme: "meterway",
   version,
   platforms: ["android", "ios"],
+  // iPads still rotate, and so do tablets with Android 16 or later.
+  orientation: "portrait",
   icon: "./assets/icon.png",
   primaryColor: BRAND_COLOR,
   userInterfaceStyle: "automatic",

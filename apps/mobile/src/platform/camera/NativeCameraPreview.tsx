@@ -55,6 +55,7 @@ export function NativeCameraPreview({
       style={style}
       facing="back"
       animateShutter={false}
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       zoom={zoom}
       barcodeScannerSettings={BARCODE_SETTINGS}

@@ -18,6 +18,8 @@ export interface MapViewProps {
   /** Every marker is a native view: cluster or cap them at a few hundred. */
   markers: readonly MapMarker[];
   accuracyCircle?: { center: Coordinates; radiusM: number };
+  /** The height that other views cover. The Google logo, which must stay visible, moves above it. */
+  bottomInset?: number;
   /** False for a mini map, which ignores all touches. The default is true. */
   isInteractive?: boolean;
   /** Reports the visible region when a movement ends. */

@@ -21,6 +21,7 @@ export function NativeMapView({
   initialRegion,
   markers,
   accuracyCircle,
+  bottomInset = 0,
   isInteractive = true,
   onRegionChange,
   onMarkerPress,
@@ -61,6 +62,8 @@ export function NativeMapView({
         provider={PROVIDER_GOOGLE}
         customMapStyle={theme.dark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
         initialRegion={toNativeRegion(initialRegion)}
+        // Android crashes if the padding changes before the map is ready.
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}

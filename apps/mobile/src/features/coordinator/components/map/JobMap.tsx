@@ -1,3 +1,4 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +8,7 @@ import { useServices } from "../../../../platform/ServicesProvider";
 import type { MapMarker } from "../../../../shared/map/MapMarker";
 import { createRegionAround } from "../../../../shared/map/region";
 import type { MapRegion } from "../../../../shared/map/region";
+import { sizes } from "../../../../shared/theme";
 import { Banner, Card } from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
 import { useClusteredPins } from "../../hooks/map/useClusteredPins";
@@ -43,6 +45,7 @@ export function JobMap({
 }: JobMapProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { map } = useServices();
+  const tabBarHeight = useBottomTabBarHeight();
   const isOffline = useAppSelector(selectIsOffline);
   const emptyContent = useEmptyMapContent(onClearFilters);
   const { mapRef, visiblePins, listedPins, setRegion, openCluster, closeList } = useClusteredPins(
@@ -86,6 +89,7 @@ export function JobMap({
         accessibilityLabel={t("mapLabel")}
         initialRegion={fullRegion}
         markers={markers}
+        bottomInset={tabBarHeight + sizes.touchTarget}
         onRegionChange={setRegion}
         onMarkerPress={handleMarkerPress}
         onPress={() => setSelectedId(null)}

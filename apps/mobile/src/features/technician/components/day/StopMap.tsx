@@ -77,6 +77,7 @@ export function StopMap({ pins, fullRegion }: StopMapProps): ReactElement {
         ref={mapRef}
         initialRegion={fullRegion}
         markers={markers}
+        bottomInset={bottomInset}
         onRegionChange={(region) => {
           regionRef.current = region;
         }}

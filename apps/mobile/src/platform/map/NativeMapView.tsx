@@ -11,6 +11,7 @@ import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from "./googleMapStyles";
 import type { MapViewProps } from "./MapProvider";
 import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from "./nativeGeometry";
 import { NativeMapMarker } from "./NativeMapMarker";
+import { useAppendOnlyOrder } from "./useAppendOnlyOrder";
 
 const ANIMATION_DURATION_MS = 350;
 
@@ -29,6 +30,7 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const theme = useTheme();
+  const orderedMarkers = useAppendOnlyOrder(markers);
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   const [isReady, setIsReady] = useState(false);
   const [targetRegion, setTargetRegion] = useState<Region | null>(null);
@@ -84,7 +86,7 @@ export function NativeMapView({
           />
         )}
         {/* Android stops redrawing a marker's bitmap, so a new appearance needs a new key. */}
-        {markers.map((marker) => (
+        {orderedMarkers.map((marker) => (
           <NativeMapMarker key={getAppearanceKey(marker)} marker={marker} onPress={onMarkerPress} />
         ))}
       </MapView>

@@ -142,6 +142,16 @@ describe("the job list", () => {
     expect(await screen.findByText("2 Mill Lane")).toBeVisible();
   });
 
+  it("deletes an older job that the phone did not hold", async () => {
+    await launchContractDetail(await createCompanyWithHistory(["2 Mill Lane"]));
+
+    await pressButton(/2 Mill Lane/);
+    await pressButton("Delete");
+    await pressButton("Delete job");
+
+    expect(await screen.findByText("Job deleted")).toBeOnTheScreen();
+  });
+
   it("searches every page of the older jobs", async () => {
     const addresses = [...Array(210).fill("2 Mill Lane"), "8 Weir Walk"];
     await launchContractDetail(await createCompanyWithHistory(addresses));

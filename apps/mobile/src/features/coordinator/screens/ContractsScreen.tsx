@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector, useCommands } from "../../../connected/runtime";
+import { FirstSyncGate } from "../../../connected/status/FirstSyncGate";
 import { useAppNavigation } from "../../../shared/navigation";
 import { spacing } from "../../../shared/theme";
-import { ItemList, Screen, SectionLabel, usePressGuard } from "../../../shared/ui";
+import { EmptyState, ItemList, Screen, SectionLabel, usePressGuard } from "../../../shared/ui";
 import { ContractCard } from "../components/contracts/ContractCard";
 import { ContractsHeader } from "../components/contracts/ContractsHeader";
-import { NoContractsState } from "../components/contracts/NoContractsState";
 import { selectContractsOpenFirst } from "../selectors/contractSummaries";
 
 export function ContractsScreen(): ReactElement {
@@ -40,7 +40,16 @@ export function ContractsScreen(): ReactElement {
         ListHeaderComponent={
           <ContractsHeader openContractCount={openContractCount} onCreate={openEditor} />
         }
-        ListEmptyComponent={<NoContractsState onCreate={openEditor} />}
+        ListEmptyComponent={
+          <FirstSyncGate>
+            <EmptyState
+              icon="work-outline"
+              title={t("list.emptyTitle")}
+              message={t("list.emptyMessage")}
+              action={{ label: t("list.createFirst"), icon: "add", onPress: openEditor }}
+            />
+          </FirstSyncGate>
+        }
       />
     </Screen>
   );

@@ -6,13 +6,13 @@ import { Button, EqualColumns, Screen, StackHeader, StatusChip } from "../../../
 import { DeleteJobButton } from "../components/jobs/DeleteJobButton";
 import { JobFactsCard } from "../components/jobs/JobFactsCard";
 import { JobNotices } from "../components/jobs/JobNotices";
+import { JobRecordsFallback } from "../components/jobs/JobRecordsFallback";
 import { NextActionButton } from "../components/jobs/NextActionButton";
 import { ReportRow } from "../components/jobs/ReportRow";
-import { JobRecordsFallback } from "../components/review/JobRecordsFallback";
 import { SiteFactsCard } from "../components/sites/SiteFactsCard";
 import { SiteMapCard } from "../components/sites/SiteMapCard";
 import { useJobChanges } from "../hooks/assignment/useJobChanges";
-import { useJobRecords } from "../hooks/useJobRecords";
+import { useJobRecords } from "../hooks/jobs/useJobRecords";
 
 export function JobOverviewScreen({
   navigation,

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Screen, StackHeader, StatusChip } from "../../../shared/ui";
-import { JobRecordsFallback } from "../components/review/JobRecordsFallback";
+import { JobRecordsFallback } from "../components/jobs/JobRecordsFallback";
 import { QueueStepper } from "../components/review/QueueStepper";
 import { ReportReview } from "../components/review/ReportReview";
+import { useJobRecords } from "../hooks/jobs/useJobRecords";
 import { useReviewQueue } from "../hooks/review/useReviewQueue";
-import { useJobRecords } from "../hooks/useJobRecords";
 
 export function ReportReviewScreen(props: ScreenPropsOf<"ReportReview">): ReactElement {
   const { t } = useTranslation("review");

@@ -2,6 +2,7 @@ import { useCallback, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector, useAppStore, useCommands } from "../../../connected/runtime";
+import { FirstSyncGate } from "../../../connected/status/FirstSyncGate";
 import { useAppNavigation } from "../../../shared/navigation";
 import { ItemList, Screen, SearchField, usePressGuard } from "../../../shared/ui";
 import { BulkRevisitActions } from "../components/review/BulkRevisitActions";
@@ -80,10 +81,12 @@ export function ReviewListScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={
-          <ReviewEmptyState
-            filter={filter}
-            onClearFilter={() => setFilter({ ...filter, tag: null, query: "" })}
-          />
+          <FirstSyncGate>
+            <ReviewEmptyState
+              filter={filter}
+              onClearFilter={() => setFilter({ ...filter, tag: null, query: "" })}
+            />
+          </FirstSyncGate>
         }
       />
     </Screen>

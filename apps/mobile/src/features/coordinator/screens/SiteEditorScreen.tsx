@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RequestFailureState } from "../../../connected/requests/RequestFailureState";
 import type { ScreenPropsOf } from "../../../shared/navigation";
-import { ErrorState, Screen, SkeletonRows, StackHeader } from "../../../shared/ui";
+import { Screen, SkeletonRows, StackHeader } from "../../../shared/ui";
 import { SiteForm } from "../components/sites/SiteForm";
 import { useSite } from "../hooks/sites/useSite";
 
 export function SiteEditorScreen({ route }: ScreenPropsOf<"SiteEditor">): ReactElement {
-  const { t } = useTranslation(["jobs", "common"]);
+  const { t } = useTranslation("jobs");
   const { data: site, isLoading, errorCode = "not_found", retry } = useSite(route.params.siteId);
 
   if (site) {
@@ -14,11 +15,7 @@ export function SiteEditorScreen({ route }: ScreenPropsOf<"SiteEditor">): ReactE
   }
   return (
     <Screen header={<StackHeader title={t("site.edit")} />}>
-      {isLoading ? (
-        <SkeletonRows />
-      ) : (
-        <ErrorState message={t(`common:errors.${errorCode}`)} onRetry={retry} />
-      )}
+      {isLoading ? <SkeletonRows /> : <RequestFailureState errorCode={errorCode} onRetry={retry} />}
     </Screen>
   );
 }

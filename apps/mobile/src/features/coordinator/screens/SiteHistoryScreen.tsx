@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RequestFailureState } from "../../../connected/requests/RequestFailureState";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import {
   EmptyState,
-  ErrorState,
   ItemList,
   Screen,
   SectionLabel,
@@ -20,7 +20,7 @@ export function SiteHistoryScreen({
   navigation,
   route,
 }: ScreenPropsOf<"SiteHistory">): ReactElement {
-  const { t } = useTranslation(["review", "common"]);
+  const { t } = useTranslation("review");
   const { site, visits, consumptionSeries, isLoading, errorCode, retry } = useSiteHistory(
     route.params.siteId,
   );
@@ -32,7 +32,7 @@ export function SiteHistoryScreen({
     return (
       <Screen header={header}>
         {errorCode ? (
-          <ErrorState message={t(`common:errors.${errorCode}`)} onRetry={retry} />
+          <RequestFailureState errorCode={errorCode} onRetry={retry} />
         ) : (
           <SkeletonRows />
         )}

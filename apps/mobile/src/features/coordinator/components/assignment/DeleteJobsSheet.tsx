@@ -1,6 +1,6 @@
 import { canDeleteJob } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, ConfirmSheet } from "../../../../shared/ui";
 import { useJobChanges } from "../../hooks/assignment/useJobChanges";
@@ -11,6 +11,7 @@ interface DeleteJobsSheetProps {
   jobs: readonly Job[];
   onDeleted?: () => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Asks for confirmation, then deletes those of `jobs` whose status allows it. */
@@ -19,6 +20,7 @@ export function DeleteJobsSheet({
   jobs,
   onDeleted,
   onClose,
+  children,
 }: DeleteJobsSheetProps): ReactElement {
   const { t } = useTranslation("planning");
   const { deleteJobs } = useJobChanges();
@@ -42,6 +44,7 @@ export function DeleteJobsSheet({
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
+      {children}
       {skippedCount > 0 && (
         <Banner tone="warning" message={t("deletion.skipped", { count: skippedCount })} />
       )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RequestFailureBanner } from "../../../../connected/requests/RequestFailureBanner";
 import { Button, SkeletonRows } from "../../../../shared/ui";
 import type { ContractHistory } from "../../hooks/contracts/useContractHistory";
-import { RequestFailureBanner } from "./RequestFailureBanner";
 
 interface HistoryFooterProps {
   history: ContractHistory;

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RequestFailureBanner } from "../../../../connected/requests/RequestFailureBanner";
 import { Banner } from "../../../../shared/ui";
 import type { ExportCount } from "../../hooks/exporting/useExportCount";
-import { RequestFailureBanner } from "../contracts/RequestFailureBanner";
 
 interface ExportCountBannerProps {
   count: ExportCount;

@@ -2,6 +2,7 @@ import { IMPORT_FIELDS, MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from "@met
 import type { Contract } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RequestFailureBanner } from "../../../../connected/requests/RequestFailureBanner";
 import { useAppSelector, useCommands } from "../../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import {
@@ -18,7 +19,6 @@ import {
 } from "../../../../shared/ui";
 import type { PressHandler } from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
-import { RequestFailureBanner } from "../contracts/RequestFailureBanner";
 
 interface ImportIntroProps {
   contract: Contract;

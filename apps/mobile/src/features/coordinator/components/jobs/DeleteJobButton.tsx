@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { Button, ConfirmSheet, ListRow } from "../../../../shared/ui";
-import { useJobChanges } from "../../hooks/assignment/useJobChanges";
+import { Button, ListRow } from "../../../../shared/ui";
+import { DeleteJobsSheet } from "../assignment/DeleteJobsSheet";
 
 interface DeleteJobButtonProps {
   job: Job;
@@ -13,46 +13,35 @@ interface DeleteJobButtonProps {
 }
 
 export function DeleteJobButton({ job, address }: DeleteJobButtonProps): ReactElement {
-  const { t } = useTranslation(["jobs", "planning", "common"]);
+  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const { deleteJobs } = useJobChanges();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteJob(): Promise<void> {
-    setIsConfirming(false);
-    if (await deleteJobs([job])) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <>
       <Button
         variant="dangerTonal"
         icon="delete-outline"
-        label={t("common:actions.delete")}
+        label={t("actions.delete")}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <DeleteJobsSheet
         visible={isConfirming}
-        variant="destructive"
-        title={t("deletion.title")}
-        message={t("planning:deletion.message", { count: 1 })}
-        confirmLabel={t("deletion.confirm")}
-        onConfirm={deleteJob}
+        jobs={[job]}
+        onDeleted={() => navigation.goBack()}
         onClose={() => setIsConfirming(false)}
       >
         <ListRow
           variant="inset"
           title={address}
           subtitle={joinDetails(
-            t(`common:jobType.${job.type}`),
+            t(`jobType.${job.type}`),
             job.clientReference,
             formatDate(job.plannedDate),
           )}
         />
-      </ConfirmSheet>
+      </DeleteJobsSheet>
     </>
   );
 }

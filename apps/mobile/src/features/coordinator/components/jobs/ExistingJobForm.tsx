@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen, StackHeader } from "../../../../shared/ui";
-import { useJobRecords } from "../../hooks/useJobRecords";
-import { JobRecordsFallback } from "../review/JobRecordsFallback";
+import { useJobRecords } from "../../hooks/jobs/useJobRecords";
 import { JobForm } from "./JobForm";
+import { JobRecordsFallback } from "./JobRecordsFallback";
 
 interface ExistingJobFormProps {
   jobId: string;

@@ -7,7 +7,7 @@ import { useAppNavigation } from "../../../../shared/navigation";
 import { Banner } from "../../../../shared/ui";
 import { useJobForm } from "../../hooks/jobs/useJobForm";
 import type { NewJobDefaults } from "../../hooks/jobs/useJobForm";
-import type { LoadedJobRecords } from "../../hooks/useJobRecords";
+import type { LoadedJobRecords } from "../../hooks/jobs/useJobRecords";
 import { selectOpenContracts } from "../../selectors/planning";
 import { EditorFrame } from "./EditorFrame";
 import { JobSiteFields } from "./JobSiteFields";

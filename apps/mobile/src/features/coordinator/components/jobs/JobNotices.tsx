@@ -31,7 +31,7 @@ export function JobNotices({ job }: JobNoticesProps): ReactElement {
         />
       )}
       {syncState === "pending" && isOffline && (
-        <Banner tone="neutral" icon="cloud-off" message={t("common:offline.savedLocally")} />
+        <Banner tone="info" icon="cloud-off" message={t("common:offline.savedLocally")} />
       )}
       {job.reopenNote !== null && (
         <Banner

@@ -3,17 +3,11 @@ import { useMemo } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
+import { FirstSyncGate } from "../../../../connected/status/FirstSyncGate";
 import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
 import { useServices } from "../../../../platform/ServicesProvider";
-import {
-  Banner,
-  EmptyState,
-  HeaderCard,
-  Screen,
-  SectionLabel,
-  SkeletonRows,
-} from "../../../../shared/ui";
-import { selectHasCompletedFirstPull, selectIsOffline, selectIsSyncing } from "../../../../store";
+import { Banner, EmptyState, HeaderCard, Screen, SectionLabel } from "../../../../shared/ui";
+import { selectIsOffline } from "../../../../store";
 import { useEmptyMapContent } from "../../hooks/map/useEmptyMapContent";
 import type { MapContentProps } from "./JobMap";
 import { MapFilterChips } from "./MapFilterChips";
@@ -32,9 +26,6 @@ export function MapListFallback({
   const { map } = useServices();
   const tabBarHeight = useBottomTabBarHeight();
   const isOffline = useAppSelector(selectIsOffline);
-  const isLoading = useAppSelector(
-    (state) => !selectHasCompletedFirstPull(state) && selectIsSyncing(state),
-  );
   const emptyContent = useEmptyMapContent(onClearFilters);
   const entries = useMemo(() => [...pins, ...unmappedEntries], [pins, unmappedEntries]);
   const hasJobs = entries.length > 0;
@@ -59,7 +50,7 @@ export function MapListFallback({
         rowVariant="surface"
         ListHeaderComponent={
           <>
-            {isOffline && <Banner tone="neutral" icon="cloud-off" message={t("offline")} />}
+            {isOffline && <Banner tone="info" icon="cloud-off" message={t("offline")} />}
             {hasJobs && (
               <Banner
                 tone="info"
@@ -86,7 +77,9 @@ export function MapListFallback({
           </>
         }
         ListEmptyComponent={
-          isLoading ? <SkeletonRows /> : <EmptyState icon="map" {...emptyContent} />
+          <FirstSyncGate>
+            <EmptyState icon="map" {...emptyContent} />
+          </FirstSyncGate>
         }
       />
     </Screen>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import { useServices } from "../../../../platform/ServicesProvider";
 import { Button, EqualColumns, useToast } from "../../../../shared/ui";
-import type { LoadedJobRecords } from "../../hooks/useJobRecords";
+import type { LoadedJobRecords } from "../../hooks/jobs/useJobRecords";
 import { ReopenSheet } from "./ReopenSheet";
 
 interface DecisionActionsProps {

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppSelector, useCommands } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { EmptyState, ErrorState, SkeletonRows } from "../../../../shared/ui";
-import { selectHasCompletedFirstPull, selectSyncErrorCode } from "../../../../store";
+import { EmptyState } from "../../../../shared/ui";
 import type { ReviewFilter } from "../../selectors/reviewEntries";
 
 interface ReviewEmptyStateProps {
@@ -12,24 +10,13 @@ interface ReviewEmptyStateProps {
 }
 
 export function ReviewEmptyState({ filter, onClearFilter }: ReviewEmptyStateProps): ReactElement {
-  const { t } = useTranslation(["review", "common"]);
+  const { t } = useTranslation("review");
   const navigation = useAppNavigation();
-  const { syncNow } = useCommands();
-  const hasPulled = useAppSelector(selectHasCompletedFirstPull);
-  const errorCode = useAppSelector(selectSyncErrorCode);
 
-  if (!hasPulled) {
-    return errorCode ? (
-      <ErrorState message={t(`common:errors.${errorCode}`)} onRetry={syncNow} />
-    ) : (
-      <SkeletonRows />
-    );
-  }
   if (filter.tag !== null || filter.query !== "") {
     return (
       <EmptyState
         icon="search-off"
-        tone="neutral"
         title={t("list.noMatches")}
         action={{ label: t("list.clearFilter"), onPress: onClearFilter }}
       />

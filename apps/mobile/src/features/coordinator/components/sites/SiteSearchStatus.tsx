@@ -16,7 +16,7 @@ export function SiteSearchStatus({ search, hasQuery }: SiteSearchStatusProps): R
     case "searching":
       return <SkeletonRows rowCount={1} />;
     case "offline":
-      return <Banner tone="neutral" icon="cloud-off" message={t("picker.offline")} />;
+      return <Banner tone="info" icon="cloud-off" message={t("picker.offline")} />;
     case "failed":
       return (
         <Banner

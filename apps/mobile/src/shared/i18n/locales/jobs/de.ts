@@ -30,9 +30,10 @@ export const de: typeof en = {
     syncFailed: "Eine Änderung an diesem Auftrag wurde nicht gesendet.",
     showSync: "Grund ansehen",
   },
-  deletion: {
-    title: "Diesen Auftrag löschen?",
-    confirm: "Auftrag löschen",
+  unavailable: {
+    notStoredTitle: "Dieser Auftrag ist nicht auf diesem Telefon",
+    deletedTitle: "Diesen Auftrag gibt es nicht mehr",
+    deletedMessage: "Er wurde gelöscht. Gehen Sie zurück und wählen Sie einen anderen.",
   },
   editor: {
     newTitle: "Neuer Auftrag",

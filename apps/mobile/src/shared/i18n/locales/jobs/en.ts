@@ -28,9 +28,10 @@ export const en = {
     syncFailed: "A change to this job was not sent.",
     showSync: "See why",
   },
-  deletion: {
-    title: "Delete this job?",
-    confirm: "Delete job",
+  unavailable: {
+    notStoredTitle: "This job is not on this phone",
+    deletedTitle: "This job no longer exists",
+    deletedMessage: "It was deleted. Go back to choose another.",
   },
   editor: {
     newTitle: "New job",

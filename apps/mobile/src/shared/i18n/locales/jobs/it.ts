@@ -30,9 +30,10 @@ export const it: typeof en = {
     syncFailed: "Una modifica a questo intervento non è stata inviata.",
     showSync: "Vedi perché",
   },
-  deletion: {
-    title: "Eliminare questo intervento?",
-    confirm: "Elimina intervento",
+  unavailable: {
+    notStoredTitle: "Questo intervento non è su questo telefono",
+    deletedTitle: "Questo intervento non esiste più",
+    deletedMessage: "È stato eliminato. Torna indietro per sceglierne un altro.",
   },
   editor: {
     newTitle: "Nuovo intervento",

@@ -108,12 +108,12 @@ export const de: typeof en = {
     noAssignees: "Es gibt noch keine Trupps oder Techniker. Ein Admin legt sie unter Team an.",
   },
   deletion: {
-    title_one: "{{count, number}} Auftrag löschen?",
+    title_one: "Diesen Auftrag löschen?",
     title_other: "{{count, number}} Aufträge löschen?",
     message_one:
-      "Der Auftrag verschwindet samt Anweisungen und Kundenreferenz aus dem Vertrag und dem Tagesplan. Der Standort bleibt. Das lässt sich nicht rückgängig machen.",
+      "Der Auftrag verschwindet samt Anweisungen und Kundenreferenz aus dem Vertrag und dem Tagesplan. Die Messstelle bleibt. Das lässt sich nicht rückgängig machen.",
     message_other:
-      "Die Aufträge verschwinden samt Anweisungen und Kundenreferenzen aus dem Vertrag und den Tagesplänen. Die Standorte bleiben. Das lässt sich nicht rückgängig machen.",
+      "Die Aufträge verschwinden samt Anweisungen und Kundenreferenzen aus dem Vertrag und den Tagesplänen. Die Messstellen bleiben. Das lässt sich nicht rückgängig machen.",
     skipped_one: "{{count, number}} Auftrag bleibt, weil er schon begonnen wurde.",
     skipped_other: "{{count, number}} Aufträge bleiben, weil sie schon begonnen wurden.",
     confirm_one: "Auftrag löschen",

@@ -102,7 +102,7 @@ export const en = {
     noAssignees: "There are no crews or technicians yet. An admin adds them in Team.",
   },
   deletion: {
-    title_one: "Delete {{count, number}} job?",
+    title_one: "Delete this job?",
     title_other: "Delete {{count, number}} jobs?",
     message_one:
       "The job leaves its contract and the technician’s day, with its instructions and client reference. The site stays. This cannot be undone.",

@@ -107,7 +107,7 @@ export const it: typeof en = {
     noAssignees: "Non ci sono ancora squadre o tecnici. Li aggiunge un amministratore in Team.",
   },
   deletion: {
-    title_one: "Eliminare {{count, number}} intervento?",
+    title_one: "Eliminare questo intervento?",
     title_other: "Eliminare {{count, number}} interventi?",
     message_one:
       "L’intervento esce dal contratto e dalla giornata del tecnico, con istruzioni e riferimento cliente. Il sito resta. Non si può annullare.",

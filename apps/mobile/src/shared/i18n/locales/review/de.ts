@@ -6,7 +6,7 @@ export const de: typeof en = {
       "Die Zählernummer ist nicht die hinterlegte. Es könnte ein anderer Zähler sein.",
     lower_reading: "Niedriger als der letzte Zählerstand. Der Techniker hat ihn bestätigt.",
     high_reading: "Weit höher als der letzte Zählerstand. Der Techniker hat ihn bestätigt.",
-    no_position: "Ohne Standort abgeschlossen.",
+    no_position: "Ohne Position abgeschlossen.",
     far_from_meter: "{{distance}} vom Zähler entfernt abgeschlossen.",
     wrong_clock: "Die Uhr des Telefons ging falsch. Angezeigt wird die Eingangszeit des Berichts.",
     secondReport:
@@ -35,11 +35,6 @@ export const de: typeof en = {
     notes: "Notizen",
     accessHint: "Hinweis für den nächsten Besuch",
     attachments: "Anhänge",
-  },
-  unavailable: {
-    offlineTitle: "Dieser Auftrag ist nicht auf diesem Telefon",
-    deletedTitle: "Diesen Auftrag gibt es nicht mehr",
-    deletedMessage: "Er wurde gelöscht. Gehen Sie zurück und wählen Sie einen anderen.",
   },
   list: {
     eyebrow: "Berichte",

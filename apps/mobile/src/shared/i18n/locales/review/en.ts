@@ -32,11 +32,6 @@ export const en = {
     accessHint: "Hint for the next visit",
     attachments: "Attachments",
   },
-  unavailable: {
-    offlineTitle: "This job is not on this phone",
-    deletedTitle: "This job no longer exists",
-    deletedMessage: "It was deleted. Go back to choose another.",
-  },
   list: {
     eyebrow: "Closed reports",
     status: {

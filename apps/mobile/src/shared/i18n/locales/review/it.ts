@@ -36,11 +36,6 @@ export const it: typeof en = {
     accessHint: "Indicazione per la prossima visita",
     attachments: "Allegati",
   },
-  unavailable: {
-    offlineTitle: "Questo intervento non è su questo telefono",
-    deletedTitle: "Questo intervento non esiste più",
-    deletedMessage: "È stato eliminato. Torna indietro per sceglierne un altro.",
-  },
   list: {
     eyebrow: "Rapportini chiusi",
     status: {

@@ -1,18 +1,19 @@
-import { jobRecordsSchema } from "@meterway/domain";
+import { canMoveJob, jobRecordsSchema } from "@meterway/domain";
 import type { Job, JobRecords, Mutation, Report, Site } from "@meterway/domain";
-import { useMemo } from "react";
-import { useOnlineQuery } from "../../../connected/requests/useOnlineQuery";
-import type { OnlineQuery } from "../../../connected/requests/useOnlineQuery";
-import { useAppSelector, useCommands } from "../../../connected/runtime";
-import type { ApiRequest, AppErrorCode } from "../../../shared/api";
+import { useEffect, useMemo } from "react";
+import { useOnlineQuery } from "../../../../connected/requests/useOnlineQuery";
+import type { OnlineQuery } from "../../../../connected/requests/useOnlineQuery";
+import { useAppSelector, useCommands } from "../../../../connected/runtime";
+import type { ApiRequest } from "../../../../shared/api";
+import { ignoreError } from "../../../../shared/api";
 import {
   listJobReports,
   listReportMedia,
   selectRecord,
   selectReportsByJobId,
   selectSiteById,
-} from "../../../store";
-import type { ReportMedia } from "../../../store";
+} from "../../../../store";
+import type { ReportMedia } from "../../../../store";
 
 export interface LoadedJobRecords {
   status: "ready";
@@ -25,23 +26,8 @@ export interface LoadedJobRecords {
   submitMutations: (mutations: Mutation[]) => Promise<void>;
 }
 
-export interface UnavailableJobRecords {
-  status: "loading" | "offline" | "not_found" | "error";
-  errorCode: AppErrorCode | undefined;
-  retry: () => void;
-}
-
-function getUnavailableStatus({
-  isLoading,
-  errorCode,
-}: OnlineQuery<JobRecords>): UnavailableJobRecords["status"] {
-  if (isLoading) {
-    return "loading";
-  }
-  if (errorCode === undefined || errorCode === "not_found") {
-    return "not_found";
-  }
-  return errorCode === "network" ? "offline" : "error";
+export interface UnavailableJobRecords extends Omit<OnlineQuery<JobRecords>, "data"> {
+  status: "unavailable";
 }
 
 /** A job with its records: from the store, or from the server if it is outside the sync scope. */
@@ -62,8 +48,15 @@ export function useJobRecords(jobId: string): LoadedJobRecords | UnavailableJobR
   const storedMedia = useAppSelector((state) => state.tables.media);
   const site = storedSite ?? fetchedRecords?.sites[0];
 
+  // Planning's actions edit the store, so an open job of a closed contract is stored as it arrives.
+  useEffect(() => {
+    if (fetchedRecords?.jobs.some(canMoveJob)) {
+      commands.cacheRecords(fetchedRecords).catch(ignoreError);
+    }
+  }, [commands, fetchedRecords]);
+
   if (job?.deletedAt !== null || !site) {
-    return { status: getUnavailableStatus(query), errorCode: query.errorCode, retry: query.retry };
+    return { ...query, status: "unavailable" };
   }
   return {
     status: "ready",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { AppErrorCode } from "../../../../shared/api";
-import { Banner } from "../../../../shared/ui";
+import type { AppErrorCode } from "../../shared/api";
+import { Banner } from "../../shared/ui";
 
 interface RequestFailureBannerProps {
   errorCode: AppErrorCode;

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from "@meterway/domain";
+
 /** Returns the first letters of the first and last word of `name`. */
 export function formatInitials(name: string): string {
   const letters = name
@@ -11,14 +13,6 @@ export function formatInitials(name: string): string {
 /** Joins the non-empty parts of a subtitle: "Reading · 240 m away". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
-}
-
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .replace(/ß/g, "ss");
 }
 
 /** Returns a predicate for text that contains every word of `query`, ignoring case and accents. */

@@ -28,6 +28,11 @@ export async function loadBrowserFileStore(freeByteCount: number): Promise<Brows
     return uri;
   }
 
+  function releaseBlob(uri: string): void {
+    blobsByUri.delete(uri);
+    URL.revokeObjectURL(uri);
+  }
+
   function readBlob(uri: string): Blob {
     const blob = blobsByUri.get(uri);
     if (!blob) {
@@ -50,8 +55,7 @@ export async function loadBrowserFileStore(freeByteCount: number): Promise<Brows
       const blob = readBlob(temporaryUri);
       await database.setItem(path, await encodeDataUrl(blob));
       urisByPath.set(path, addTemporaryFile(blob));
-      blobsByUri.delete(temporaryUri);
-      URL.revokeObjectURL(temporaryUri);
+      releaseBlob(temporaryUri);
     },
     copyToCache: (uri) => Promise.resolve(addTemporaryFile(readBlob(uri))),
     listDocuments: (directoryPath) =>
@@ -61,8 +65,7 @@ export async function loadBrowserFileStore(freeByteCount: number): Promise<Brows
     resolveUri: (path) => urisByPath.get(path) ?? `missing:${path}`,
     getByteCount: (uri) => Promise.resolve(blobsByUri.get(uri)?.size ?? null),
     async deleteFile(uri) {
-      blobsByUri.delete(uri);
-      URL.revokeObjectURL(uri);
+      releaseBlob(uri);
       const path = [...urisByPath.keys()].find((candidate) => urisByPath.get(candidate) === uri);
       if (path) {
         urisByPath.delete(path);
@@ -80,6 +83,11 @@ export async function loadBrowserFileStore(freeByteCount: number): Promise<Brows
         throw new Error(`Download failed with status ${response.status}`);
       }
       return addTemporaryFile(await response.blob());
+    },
+    clearCache() {
+      const documentUris = new Set(urisByPath.values());
+      [...blobsByUri.keys()].filter((uri) => !documentUris.has(uri)).forEach(releaseBlob);
+      return Promise.resolve();
     },
   };
 }

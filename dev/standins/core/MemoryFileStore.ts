@@ -6,6 +6,7 @@ import type {
 } from "../../../apps/mobile/src/platform/files/FileStore";
 import { runAsync } from "./runAsync";
 
+const CACHE_URI = "file:///cache/";
 const DOCUMENTS_URI = "file:///documents/";
 
 /** Files in memory, with their real bytes. */
@@ -23,7 +24,7 @@ export class MemoryFileStore implements FileStore {
   /** Creates a file as the camera or the document picker would. */
   createTemporaryFile(bytes: Uint8Array, name = "photo.jpg", mime = "image/jpeg"): LocalFile {
     this.temporaryFileCount += 1;
-    const uri = `file:///cache/${this.temporaryFileCount}/${encodeURIComponent(name)}`;
+    const uri = `${CACHE_URI}${this.temporaryFileCount}/${encodeURIComponent(name)}`;
     this.bytesByUri.set(uri, bytes);
     return { uri, name, mime };
   }
@@ -87,5 +88,10 @@ export class MemoryFileStore implements FileStore {
       responseType: "arraybuffer",
     });
     return this.createTemporaryFile(new Uint8Array(data), fileName).uri;
+  }
+
+  async clearCache(): Promise<void> {
+    const cachedUris = [...this.bytesByUri.keys()].filter((uri) => uri.startsWith(CACHE_URI));
+    await Promise.all(cachedUris.map((uri) => this.deleteFile(uri)));
   }
 }

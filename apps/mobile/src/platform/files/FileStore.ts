@@ -28,4 +28,6 @@ export interface FileStore {
   appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
   /** Returns the URI of the temporary copy. Rejects on a status other than 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
+  /** Deletes the results of `copyToCache` and `downloadFile`, and the cached photos. */
+  clearCache(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import type { FileStore } from "./FileStore";
 import { sanitizeFileName } from "./sanitizeFileName";
 
@@ -62,5 +63,13 @@ export const nativeFileStore: FileStore = {
   async downloadFile({ url, headers, fileName }) {
     const destination = createCacheDestination(fileName);
     return (await File.downloadFileAsync(url, destination, { headers, idempotent: true })).uri;
+  },
+
+  async clearCache() {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
+    }
+    await Image.clearDiskCache();
   },
 };

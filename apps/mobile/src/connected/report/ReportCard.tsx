@@ -1,7 +1,7 @@
 import type { Report } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Card, Divider, LabelledValue } from "../../shared/ui";
+import { AppText, Card, OptionalDetail } from "../../shared/ui";
 import { AuthorRow } from "./AuthorRow";
 import { ReadingRows } from "./ReadingRows";
 import { SerialRow } from "./SerialRow";
@@ -33,18 +33,8 @@ export function ReportCard({ report }: ReportCardProps): ReactElement {
         </>
       )}
       <AuthorRow report={report} />
-      {notes !== "" && (
-        <>
-          <Divider />
-          <LabelledValue label={t("report.notes")} value={notes} />
-        </>
-      )}
-      {accessHint !== null && (
-        <>
-          <Divider />
-          <LabelledValue label={t("report.accessHint")} value={accessHint} />
-        </>
-      )}
+      <OptionalDetail label={t("report.notes")} value={notes} />
+      <OptionalDetail label={t("report.accessHint")} value={accessHint} />
     </Card>
   );
 }

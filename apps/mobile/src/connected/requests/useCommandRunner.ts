@@ -8,7 +8,7 @@ import { useToast } from "../../shared/ui";
 type ErrorHandlers = Partial<Record<AppErrorCode, (message: string) => void>>;
 
 /** Resolves with whether `command` succeeded. A failure that has no handler is shown as a toast. */
-export type CommandRunner = (
+type CommandRunner = (
   command: () => Promise<unknown>,
   errorHandlers?: ErrorHandlers,
 ) => Promise<boolean>;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../../shared/api";
 import type { AppErrorCode } from "../../shared/api";
 
-export interface Submission {
+interface Submission {
   /** Resolves with whether `command` succeeded. */
   runCommand: (command: () => Promise<unknown>) => Promise<boolean>;
   /** The last command's failure, until the next command starts. */

@@ -12,8 +12,8 @@ import {
 } from "../../../shared/ui";
 import { ConsumptionChart } from "../components/history/ConsumptionChart";
 import { HistorySourceBanner } from "../components/history/HistorySourceBanner";
-import { SiteSummaryCard } from "../components/history/SiteSummaryCard";
 import { VisitRow } from "../components/history/VisitRow";
+import { SiteSummaryCard } from "../components/sites/SiteSummaryCard";
 import { useSiteHistory } from "../hooks/history/useSiteHistory";
 
 export function SiteHistoryScreen({

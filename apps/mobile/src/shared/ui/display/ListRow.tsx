@@ -10,6 +10,7 @@ import { DISABLED_OPACITY, radius, sizes, spacing, useAppTheme } from "../../the
 import { Icon } from "../primitives/Icon";
 import { Row } from "../primitives/Row";
 import { Touchable } from "../primitives/Touchable";
+import { SelectionMark } from "./SelectionMark";
 import { TitleBlock, type TitleBlockProps } from "./TitleBlock";
 
 /** `trailing` wraps below the title when it would leave the title less than this width. */
@@ -82,13 +83,7 @@ export function ListRow({
           ) : null}
         </Row>
         {chevron && <Icon name="chevron-right" tone="neutral" />}
-        {isSelectable && (
-          <Icon
-            name={selected ? "check-circle" : "radio-button-unchecked"}
-            size={24}
-            color={selected ? colors.primary : colors.onSurfaceVariant}
-          />
-        )}
+        {isSelectable && <SelectionMark isSelected={selected} />}
       </Row>
       {footer}
     </>

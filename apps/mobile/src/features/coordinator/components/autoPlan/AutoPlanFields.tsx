@@ -2,7 +2,7 @@ import { listWeekDates, MAX_ROUTE_JOB_COUNT } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
-import { useFormatters } from "../../../../shared/format";
+import { joinDetails, useFormatters } from "../../../../shared/format";
 import {
   Card,
   DateField,
@@ -30,8 +30,7 @@ export function AutoPlanFields({ control }: AutoPlanFieldsProps): ReactElement {
     { value: null, label: t("form.allContracts") },
     ...contracts.map(({ id, clientName, code }) => ({
       value: id,
-      label: clientName,
-      description: code,
+      label: joinDetails(clientName, code),
     })),
   ];
   const crewOptions = crews.map(({ id, name }) => ({ value: id, label: name }));
@@ -50,7 +49,7 @@ export function AutoPlanFields({ control }: AutoPlanFieldsProps): ReactElement {
             <SelectField
               {...binding}
               label={t("form.contract")}
-              icon="work-outline"
+              icon="work"
               options={contractOptions}
             />
           )}

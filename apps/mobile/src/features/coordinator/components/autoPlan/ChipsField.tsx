@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { ChipRow, FieldFrame, FilterChip } from "../../../../shared/ui";
 import type { FieldHandle } from "../../../../shared/ui";
+import { toggleValues } from "../../hooks/toggleValues";
 
 interface ChipsFieldProps<Value> {
   label: string;
@@ -23,12 +24,8 @@ export function ChipsField<Value extends string | number>({
 }: ChipsFieldProps<Value>): ReactElement {
   const areAllSelected = options.every((option) => value.includes(option.value));
 
-  function toggleValue(toggledValue: Value): void {
-    onChange(
-      value.includes(toggledValue)
-        ? value.filter((other) => other !== toggledValue)
-        : [...value, toggledValue],
-    );
+  function toggleOptions(optionValues: Value[]): void {
+    onChange([...toggleValues(value, optionValues)]);
   }
 
   return (
@@ -38,7 +35,7 @@ export function ChipsField<Value extends string | number>({
           <FilterChip
             label={allLabel}
             selected={areAllSelected}
-            onPress={() => onChange(areAllSelected ? [] : options.map((option) => option.value))}
+            onPress={() => toggleOptions(options.map((option) => option.value))}
           />
         ) : null}
         {options.map((option) => (
@@ -46,7 +43,7 @@ export function ChipsField<Value extends string | number>({
             key={option.value}
             label={option.label}
             selected={value.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => toggleOptions([option.value])}
           />
         ))}
       </ChipRow>

@@ -8,10 +8,10 @@ import { useContractProgress } from "../../hooks/contracts/useContractProgress";
 
 interface CloseContractSheetProps {
   contract: Contract;
-  onDismiss: () => void;
+  onClose: () => void;
 }
 
-export function CloseContractSheet({ contract, onDismiss }: CloseContractSheetProps): ReactElement {
+export function CloseContractSheet({ contract, onClose }: CloseContractSheetProps): ReactElement {
   const { t } = useTranslation("contracts");
   const { updateContract } = useContractCommands();
   const { runCommand, errorMessage } = useSubmission();
@@ -19,7 +19,7 @@ export function CloseContractSheet({ contract, onDismiss }: CloseContractSheetPr
 
   async function closeContract(): Promise<void> {
     if (await runCommand(() => updateContract(contract, { status: "closed" }))) {
-      onDismiss();
+      onClose();
     }
   }
 
@@ -32,7 +32,7 @@ export function CloseContractSheet({ contract, onDismiss }: CloseContractSheetPr
       variant={remainingJobCount > 0 ? "cautious" : "default"}
       cancelLabel={t("closing.keepOpen")}
       onConfirm={closeContract}
-      onClose={onDismiss}
+      onClose={onClose}
     >
       {remainingJobCount > 0 && (
         <Banner

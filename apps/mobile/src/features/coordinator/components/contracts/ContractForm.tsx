@@ -12,21 +12,17 @@ import { useSubmission } from "../../../../connected/requests/useSubmission";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
 import {
-  Banner,
-  Button,
   Card,
   DateField,
-  DiscardSheet,
   FormField,
   FormTextField,
-  Screen,
-  StackHeader,
   useDiscardGuard,
   useSchemaForm,
 } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
 import { useContractCommands } from "../../hooks/contracts/useContractCommands";
 import type { ContractDetails } from "../../hooks/contracts/useContractCommands";
+import { EditorFrame } from "../EditorFrame";
 
 interface ContractFormProps {
   /** Undefined creates a contract. */
@@ -69,18 +65,13 @@ export function ContractForm({ contract, returnsToCaller }: ContractFormProps): 
     }
   }
 
+  const submitForm = handleSubmit((details) => runCommand(() => saveContract(details)));
+
   return (
-    <Screen
-      header={<StackHeader title={t(contract ? "actions.edit" : "actions.create")} />}
-      actionBar={
-        <>
-          {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
-          <Button
-            label={t(contract ? "common:actions.save" : "editor.create")}
-            onPress={handleSubmit((details) => runCommand(() => saveContract(details)))}
-          />
-        </>
-      }
+    <EditorFrame
+      title={t(contract ? "actions.edit" : "actions.create")}
+      submitLabel={t(contract ? "common:actions.save" : "editor.create")}
+      editor={{ errorMessage, discardSheetProps, submitForm }}
     >
       <Card>
         <FormTextField
@@ -129,7 +120,6 @@ export function ContractForm({ contract, returnsToCaller }: ContractFormProps): 
           )}
         />
       </Card>
-      <DiscardSheet {...discardSheetProps} />
-    </Screen>
+    </EditorFrame>
   );
 }

@@ -1,26 +1,23 @@
 import { memo } from "react";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { joinDetails, useFormatters } from "../../../../shared/format";
+import { useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { ListRow, StatusChip } from "../../../../shared/ui";
 import type { ContractJobEntry } from "../../selectors/contractJobs";
+import { JobRow } from "../jobs/JobRow";
 
 export const ContractJobRow = memo(function ContractJobRow({
   job,
   site,
 }: ContractJobEntry): ReactElement {
-  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const details = joinDetails(t(`jobType.${job.type}`), formatDate(job.plannedDate));
+  const date = formatDate(job.plannedDate);
 
   return (
-    <ListRow
-      title={site.address}
-      subtitle={job.clientReference ? `${details}\n${job.clientReference}` : details}
-      titleLineCount={2}
-      trailing={<StatusChip status={job.status} />}
+    <JobRow
+      job={job}
+      site={site}
+      details={job.clientReference ? `${date}\n${job.clientReference}` : date}
       onPress={() => navigation.navigate("JobOverview", { jobId: job.id })}
     />
   );

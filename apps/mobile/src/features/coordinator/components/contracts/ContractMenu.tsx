@@ -48,7 +48,7 @@ export function ContractMenu({ contract, onReopen }: ContractMenuProps): ReactEl
         onClose={() => setOpenSheet(null)}
       />
       {openSheet === "close" && (
-        <CloseContractSheet contract={contract} onDismiss={() => setOpenSheet(null)} />
+        <CloseContractSheet contract={contract} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

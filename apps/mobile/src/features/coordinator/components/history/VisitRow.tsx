@@ -5,7 +5,7 @@ import { formatOutcome } from "../../../../connected/report/formatOutcome";
 import { useUserName } from "../../../../connected/report/useUserName";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { AppText, Chip, ListRow, Row, StatusChip } from "../../../../shared/ui";
-import { formatReadings } from "../../hooks/review/formatReadings";
+import { formatReadings } from "../../hooks/sites/formatReadings";
 import { FlagChips } from "../review/FlagChips";
 
 interface VisitRowProps {

@@ -7,6 +7,7 @@ import { joinDetails } from "../../../../shared/format";
 import { spacing } from "../../../../shared/theme";
 import { Banner, Button, ListRow, Sheet } from "../../../../shared/ui";
 import { useColumnName } from "../../hooks/importing/useColumnName";
+import { toggleValues } from "../../hooks/toggleValues";
 import type { ColumnSheetProps } from "./ColumnSheet";
 
 /** Picks several columns of a field, in the order in which they are tapped. */
@@ -23,11 +24,7 @@ export function MultiColumnSheet({
   const sampleText = joinDetails(...selectedIndexes.map((index) => columns[index]?.sampleValue));
 
   function toggleColumn(columnIndex: number): void {
-    setSelectedIndexes((indexes) =>
-      indexes.includes(columnIndex)
-        ? indexes.filter((index) => index !== columnIndex)
-        : [...indexes, columnIndex],
-    );
+    setSelectedIndexes((indexes) => [...toggleValues(indexes, [columnIndex])]);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { DEFAULT_IMPORT_JOB_TYPE, JOB_TYPES } from "@meterway/domain";
+import { DEFAULT_IMPORT_JOB_TYPE } from "@meterway/domain";
 import type { ImportOptions, ImportRowError } from "@meterway/domain";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
@@ -14,6 +14,7 @@ import {
   isFieldMapped,
 } from "../../hooks/importing/importChoices";
 import type { ImportPreview } from "../../hooks/importing/importChoices";
+import { useJobTypeOptions } from "../../hooks/jobs/useJobTypeOptions";
 import { ImportCounts } from "./ImportCounts";
 import { MappingCard } from "./MappingCard";
 import { PreviewRow } from "./PreviewRow";
@@ -30,7 +31,8 @@ interface PreviewBodyProps {
 }
 
 export function PreviewBody({ preview, options, onChange }: PreviewBodyProps): ReactElement {
-  const { t } = useTranslation(["importing", "common"]);
+  const { t } = useTranslation("importing");
+  const typeOptions = useJobTypeOptions();
   const listRef = useRef<FlashListRef<ImportRowError>>(null);
   const { result, questions } = preview;
   const mapping = options.mapping ?? result.mapping;
@@ -83,7 +85,7 @@ export function PreviewBody({ preview, options, onChange }: PreviewBodyProps): R
               label={t(
                 isFieldMapped(mapping, "type") ? "preview.emptyCellJobType" : "preview.jobType",
               )}
-              options={JOB_TYPES.map((value) => ({ value, label: t(`common:jobType.${value}`) }))}
+              options={typeOptions}
               value={options.defaultJobType ?? DEFAULT_IMPORT_JOB_TYPE}
               onChange={(defaultJobType) => onChange({ ...options, defaultJobType })}
             />

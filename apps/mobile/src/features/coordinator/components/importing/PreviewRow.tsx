@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { spacing } from "../../../../shared/theme";
 import { AppText, ListRow, Row } from "../../../../shared/ui";
-import { formatReadings } from "../../hooks/review/formatReadings";
+import { formatReadings } from "../../hooks/sites/formatReadings";
 
 interface PreviewRowProps {
   row: ImportRow;

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { Card, Divider, IconTile, LabelledValue, ListRow } from "../../../../shared/ui";
+import { Card, IconTile, ListRow, OptionalDetail } from "../../../../shared/ui";
 import { selectContractById } from "../../../../store";
 import { useAssigneeName } from "../../hooks/assignment/useAssigneeName";
 
@@ -44,18 +44,8 @@ export function JobFactsCard({ job }: JobFactsCardProps): ReactElement {
           onPress={() => navigation.navigate("ContractDetail", { contractId: contract.id })}
         />
       )}
-      {job.clientReference !== null && (
-        <>
-          <Divider />
-          <LabelledValue label={t("fields.clientReference")} value={job.clientReference} />
-        </>
-      )}
-      {job.instructions !== "" && (
-        <>
-          <Divider />
-          <LabelledValue label={t("fields.instructions")} value={job.instructions} />
-        </>
-      )}
+      <OptionalDetail label={t("fields.clientReference")} value={job.clientReference} />
+      <OptionalDetail label={t("fields.instructions")} value={job.instructions} />
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { useJobForm } from "../../hooks/jobs/useJobForm";
 import type { NewJobDefaults } from "../../hooks/jobs/useJobForm";
 import type { LoadedJobRecords } from "../../hooks/jobs/useJobRecords";
 import { selectOpenContracts } from "../../selectors/planning";
-import { EditorFrame } from "./EditorFrame";
+import { EditorFrame } from "../EditorFrame";
 import { JobSiteFields } from "./JobSiteFields";
 import { ScheduleFieldsCard } from "./ScheduleFieldsCard";
 import { WorkFieldsCard } from "./WorkFieldsCard";

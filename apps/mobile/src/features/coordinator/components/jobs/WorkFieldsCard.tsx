@@ -1,4 +1,4 @@
-import { JOB_TYPES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@meterway/domain";
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,7 @@ import { joinDetails } from "../../../../shared/format";
 import { Card, FormField, FormTextField, SelectField } from "../../../../shared/ui";
 import { selectContracts } from "../../../../store";
 import type { JobFormValues } from "../../hooks/jobs/jobFormSchema";
+import { useJobTypeOptions } from "../../hooks/jobs/useJobTypeOptions";
 
 interface WorkFieldsCardProps {
   /** Remains an option when it is closed. */
@@ -14,12 +15,12 @@ interface WorkFieldsCardProps {
 }
 
 export function WorkFieldsCard({ currentContractId }: WorkFieldsCardProps): ReactElement {
-  const { t } = useTranslation(["jobs", "common"]);
+  const { t } = useTranslation("jobs");
   const { control } = useFormContext<JobFormValues>();
   const contractOptions = useAppSelector(selectContracts)
     .filter(({ id, status }) => status === "open" || id === currentContractId)
     .map(({ id, clientName, code }) => ({ value: id, label: joinDetails(clientName, code) }));
-  const typeOptions = JOB_TYPES.map((value) => ({ value, label: t(`common:jobType.${value}`) }));
+  const typeOptions = useJobTypeOptions();
 
   return (
     <Card title={t("editor.work")}>

@@ -1,11 +1,17 @@
+import { hasAssignment, hasCoordinates } from "@meterway/domain";
 import { memo } from "react";
 import type { ReactElement } from "react";
-import { ListRow, StatusChip } from "../../../../shared/ui";
-import { useEntryDetails } from "../../hooks/map/useEntryDetails";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
+import { joinDetails, useFormatters } from "../../../../shared/format";
+import { selectToday } from "../../../../store";
+import { useAssigneeName } from "../../hooks/assignment/useAssigneeName";
 import type { MapEntry } from "../../selectors/mapFilters";
+import { JobRow } from "../jobs/JobRow";
+import type { JobRowProps } from "../jobs/JobRow";
 
 export interface MapJobRowProps extends MapEntry {
-  variant: "surface" | "inset" | "plain";
+  variant: JobRowProps["variant"];
   onOpen?: (jobId: string) => void;
 }
 
@@ -15,14 +21,22 @@ export const MapJobRow = memo(function MapJobRow({
   variant,
   onOpen,
 }: MapJobRowProps): ReactElement {
-  const details = useEntryDetails({ job, site });
+  const { t } = useTranslation("map");
+  const { formatDate } = useFormatters();
+  const getAssigneeName = useAssigneeName();
+  const today = useAppSelector(selectToday);
+  const details = joinDetails(
+    hasAssignment(job) && getAssigneeName(job),
+    job.plannedDate !== today && formatDate(job.plannedDate, "weekdayDayMonthShort"),
+    t(`precision.${hasCoordinates(site) ? site.precision : "none"}`),
+  );
+
   return (
-    <ListRow
+    <JobRow
+      job={job}
+      site={site}
+      details={details}
       variant={variant}
-      title={site.address}
-      titleLineCount={3}
-      subtitle={details}
-      trailing={<StatusChip status={job.status} />}
       onPress={onOpen && (() => onOpen(job.id))}
     />
   );

@@ -4,9 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DISABLED_OPACITY, radius, sizes, spacing } from "../../../../shared/theme";
-import { AppText, Touchable } from "../../../../shared/ui";
+import { AppText, SelectionMark, Touchable } from "../../../../shared/ui";
 import type { JobSelection } from "../../hooks/planning/useJobSelection";
-import { SelectionMark } from "./SelectionMark";
 
 interface GroupCheckboxProps {
   label: string;

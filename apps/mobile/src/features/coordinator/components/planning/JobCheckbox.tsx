@@ -4,10 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { radius, sizes } from "../../../../shared/theme";
-import { Touchable } from "../../../../shared/ui";
+import { SelectionMark, Touchable } from "../../../../shared/ui";
 import { useJobAddress } from "../../hooks/planning/useJobAddress";
 import type { JobSelection } from "../../hooks/planning/useJobSelection";
-import { SelectionMark } from "./SelectionMark";
 
 export interface JobCheckboxProps {
   job: Job;

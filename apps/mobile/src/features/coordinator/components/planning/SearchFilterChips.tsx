@@ -1,10 +1,10 @@
-import { JOB_TYPES } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { ChipRow, FilterChip } from "../../../../shared/ui";
 import { selectContracts } from "../../../../store";
 import { useAssigneeOptions } from "../../hooks/assignment/useAssigneeOptions";
+import { useJobTypeOptions } from "../../hooks/jobs/useJobTypeOptions";
 import type { SearchFilters } from "../../selectors/planningSearch";
 import { OptionFilterChip } from "./OptionFilterChip";
 
@@ -17,6 +17,7 @@ export function SearchFilterChips({ filters, onChange }: SearchFilterChipsProps)
   const { t } = useTranslation(["planning", "common"]);
   const contracts = useAppSelector(selectContracts);
   const assigneeOptions = useAssigneeOptions();
+  const typeOptions = useJobTypeOptions();
 
   function toggleCategory(category: SearchFilters["category"]): void {
     onChange({ category: filters.category === category ? null : category });
@@ -52,7 +53,7 @@ export function SearchFilterChips({ filters, onChange }: SearchFilterChipsProps)
       />
       <OptionFilterChip
         label={t("search.type")}
-        options={JOB_TYPES.map((type) => ({ value: type, label: t(`common:jobType.${type}`) }))}
+        options={typeOptions}
         value={filters.type}
         onChange={(type) => onChange({ type })}
       />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSiteForm } from "../../hooks/sites/useSiteForm";
-import { EditorFrame } from "../jobs/EditorFrame";
+import { EditorFrame } from "../EditorFrame";
 import { SiteFieldCards } from "./SiteFieldCards";
 
 interface SiteFormProps {

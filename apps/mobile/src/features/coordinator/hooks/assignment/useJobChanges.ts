@@ -15,7 +15,7 @@ import { useAssigneeName } from "./useAssigneeName";
 import { useUndoableSubmit } from "./useUndoableSubmit";
 
 /** Each function reports its result in a toast, and resolves with false if saving failed. */
-export interface JobChanges {
+interface JobChanges {
   assignJobs: (jobs: readonly Job[], workday: Workday) => Promise<boolean>;
   rescheduleJobs: (jobs: readonly Job[], plannedDate: CalendarDate) => Promise<boolean>;
   unassignJobs: (jobs: readonly Job[]) => Promise<boolean>;

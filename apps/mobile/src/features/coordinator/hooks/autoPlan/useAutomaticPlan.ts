@@ -6,7 +6,7 @@ import { useAppStore } from "../../../../connected/runtime";
 import { selectIsPlanOutdated, selectPlanRequest } from "../../selectors/planningAutomatic";
 import type { PlanOptions } from "../../selectors/planningAutomatic";
 import { useUndoableSubmit } from "../assignment/useUndoableSubmit";
-import { waitForPaint } from "../planning/waitForPaint";
+import { waitForPaint } from "../waitForPaint";
 
 interface AutomaticPlanState {
   /** Null while it is being computed. */

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import { useCommands } from "../../../../connected/runtime";
 import { useServices } from "../../../../platform/ServicesProvider";
-import { useIsMounted } from "../contracts/useIsMounted";
+import { useIsMounted } from "../useIsMounted";
 
 interface ExportFile {
   shareExport: (query: ExportQuery) => Promise<void>;

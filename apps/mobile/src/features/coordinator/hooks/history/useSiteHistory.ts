@@ -1,13 +1,12 @@
-import { buildConsumptionSeries, jobRecordsSchema } from "@meterway/domain";
+import { buildConsumptionSeries } from "@meterway/domain";
 import type { ConsumptionSeries, Job, JobRecords, Report, Site } from "@meterway/domain";
 import { useMemo } from "react";
-import { useOnlineQuery } from "../../../../connected/requests/useOnlineQuery";
 import type { OnlineQuery } from "../../../../connected/requests/useOnlineQuery";
 import { useAppSelector } from "../../../../connected/runtime";
-import type { ApiRequest } from "../../../../shared/api";
 import { selectJobs, selectReports, selectSiteById } from "../../../../store";
+import { useSiteRecords } from "../sites/useSiteRecords";
 
-export interface SiteVisit {
+interface SiteVisit {
   job: Job;
   report: Report;
 }
@@ -42,11 +41,7 @@ function listVisits(jobs: Job[], reports: Report[]): SiteVisit[] {
 }
 
 export function useSiteHistory(siteId: string): SiteHistory {
-  const request = useMemo<ApiRequest<JobRecords>>(
-    () => ({ method: "GET", path: `/sites/${siteId}/history`, schema: jobRecordsSchema }),
-    [siteId],
-  );
-  const { data: fetchedRecords, ...query } = useOnlineQuery(request);
+  const { data: fetchedRecords, ...query } = useSiteRecords(siteId);
   const storedSite = useAppSelector((state) => selectSiteById(state, siteId));
   const storedJobs = useAppSelector(selectJobs);
   const storedReports = useAppSelector(selectReports);

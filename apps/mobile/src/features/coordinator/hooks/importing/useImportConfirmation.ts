@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommands } from "../../../../connected/runtime";
 import { useToast } from "../../../../shared/ui";
-import { useIsMounted } from "../contracts/useIsMounted";
+import { useIsMounted } from "../useIsMounted";
 import { getConfirmedOptions } from "./importChoices";
 import type { ImportPreview } from "./importChoices";
 import type { ImportSender } from "./useImportRequest";

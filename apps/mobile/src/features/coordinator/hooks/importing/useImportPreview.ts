@@ -4,7 +4,7 @@ import { buildPreview } from "./importChoices";
 import type { ImportPreview } from "./importChoices";
 import type { ImportSender } from "./useImportRequest";
 
-export type PreviewRequestState =
+type PreviewRequestState =
   | { status: "loading"; uploadFraction: number }
   | { status: "failed"; error: unknown }
   | { status: "ready" };

@@ -10,11 +10,11 @@ import type { OfficeRoutes } from "../../../../shared/navigation";
 import { useSchemaForm } from "../../../../shared/ui";
 import { selectJobs, selectToday } from "../../../../store";
 import { selectOpenContracts } from "../../selectors/planning";
+import { useEditorExit } from "../useEditorExit";
+import type { EditorState } from "../useEditorExit";
 import { buildCreationMutations, buildUpdateMutations } from "./jobFormMutations";
 import { createJobFormSchema, toJobFormValues } from "./jobFormSchema";
 import type { JobFormOutput, JobFormValues } from "./jobFormSchema";
-import { useEditorExit } from "./useEditorExit";
-import type { EditorState } from "./useEditorExit";
 import type { LoadedJobRecords } from "./useJobRecords";
 
 export type NewJobDefaults = Omit<OfficeRoutes["JobEditor"], "jobId">;

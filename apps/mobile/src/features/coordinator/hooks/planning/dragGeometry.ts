@@ -8,7 +8,7 @@ export interface Rectangle extends Point {
   height: number;
 }
 
-export interface HitArea {
+interface HitArea {
   bounds: Rectangle;
   /** The list that clips `bounds`, whose rows are also laid out beyond its edges. */
   viewport: Rectangle | null;

@@ -2,6 +2,7 @@ import { canMoveJob } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
 import { useCallback, useMemo, useState } from "react";
 import { useBackButton } from "../../../../shared/navigation";
+import { toggleValues } from "../toggleValues";
 
 export interface JobSelection {
   /** The listed jobs that are not closed. */
@@ -23,12 +24,8 @@ export function useJobSelection(listedJobs: readonly Job[]): JobSelection {
   );
 
   const toggleJobs = useCallback((jobs: readonly Job[]) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      const areAllSelected = jobs.every((job) => ids.has(job.id));
-      jobs.forEach((job) => (areAllSelected ? ids.delete(job.id) : ids.add(job.id)));
-      return ids;
-    });
+    const jobIds = jobs.map((job) => job.id);
+    setSelectedIds((previousIds) => toggleValues(previousIds, jobIds));
   }, []);
 
   const clearSelection = (): void => setSelectedIds(new Set());

@@ -8,7 +8,7 @@ import { useFormatters } from "../../../../shared/format";
 import { useToast } from "../../../../shared/ui";
 import { selectPlanningJobs, selectWorkdayJobs } from "../../selectors/planning";
 import { useUndoableSubmit } from "../assignment/useUndoableSubmit";
-import { waitForPaint } from "./waitForPaint";
+import { waitForPaint } from "../waitForPaint";
 
 interface WorkdayOrder {
   moveJob: (job: Job, targetIndex: number) => Promise<void>;

@@ -14,12 +14,12 @@ import { z } from "zod";
 import type { Formatters } from "../../../../shared/format";
 import { joinDetails } from "../../../../shared/format/text";
 import type { en } from "../../../../shared/i18n/locales/review";
-import { formatReadings } from "./formatReadings";
+import { formatReadings } from "../sites/formatReadings";
 
 /** About one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
 
-export interface ValueContext {
+interface ValueContext {
   t: TFunction<["review", "common"]>;
   formatters: Formatters;
   users: ReadonlyMap<string, User>;

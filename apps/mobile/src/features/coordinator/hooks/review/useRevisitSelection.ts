@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useBackButton } from "../../../../shared/navigation";
 import { selectClosedJobsByStatus } from "../../selectors/reviewEntries";
+import { toggleValues } from "../toggleValues";
 
 export interface RevisitSelection {
   /** Null outside selection mode. */
@@ -19,13 +20,7 @@ export function useRevisitSelection(): RevisitSelection {
   const jobs = failedJobs.filter(({ id }) => jobIds?.has(id));
 
   const toggleJob = useCallback((jobId: string) => {
-    setJobIds((previousIds) => {
-      const nextIds = new Set(previousIds);
-      if (!nextIds.delete(jobId)) {
-        nextIds.add(jobId);
-      }
-      return nextIds;
-    });
+    setJobIds((previousIds) => toggleValues(previousIds ?? [], [jobId]));
   }, []);
 
   useBackButton(jobIds !== null, () => setJobIds(null));

@@ -10,7 +10,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import { formatCoordinates, parseCoordinates } from "./coordinateText";
 
-export type ReadingValues = Record<keyof Reading, string>;
+type ReadingValues = Record<keyof Reading, string>;
 
 export interface SiteValues {
   address: string;

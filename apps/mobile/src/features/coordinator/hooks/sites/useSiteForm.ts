@@ -9,8 +9,8 @@ import { useAppStore, useCommands } from "../../../../connected/runtime";
 import { useFormatters } from "../../../../shared/format";
 import { useSchemaForm } from "../../../../shared/ui";
 import { selectSiteById } from "../../../../store";
-import { useEditorExit } from "../jobs/useEditorExit";
-import type { EditorState } from "../jobs/useEditorExit";
+import { useEditorExit } from "../useEditorExit";
+import type { EditorState } from "../useEditorExit";
 import { createSiteSchema, toSiteValues } from "./siteFormSchema";
 import type { SiteFormValues } from "./siteFormSchema";
 

@@ -131,7 +131,6 @@ export const de: typeof en = {
   },
   history: {
     title: "Verlauf der Messstelle",
-    unknown: "Unbekannt",
     consumption: "Verbrauch",
     chartHint: "Seit der vorigen Ablesung",
     period: "{{amount}} bis {{date}}",

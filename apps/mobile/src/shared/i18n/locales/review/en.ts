@@ -125,7 +125,6 @@ export const en = {
   },
   history: {
     title: "Site history",
-    unknown: "Unknown",
     consumption: "Consumption",
     chartHint: "Used since the previous reading",
     period: "{{amount}} up to {{date}}",

@@ -131,7 +131,6 @@ export const it: typeof en = {
   },
   history: {
     title: "Storico del sito",
-    unknown: "Non nota",
     consumption: "Consumo",
     chartHint: "Dalla lettura precedente",
     period: "{{amount}} fino al {{date}}",

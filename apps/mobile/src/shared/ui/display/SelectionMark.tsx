@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useAppTheme } from "../../../../shared/theme";
-import { Icon } from "../../../../shared/ui";
+import { useAppTheme } from "../../theme";
+import { Icon } from "../primitives/Icon";
 
 interface SelectionMarkProps {
   isSelected: boolean;
@@ -8,9 +8,10 @@ interface SelectionMarkProps {
 
 export function SelectionMark({ isSelected }: SelectionMarkProps): ReactElement {
   const { colors } = useAppTheme();
+
   return isSelected ? (
-    <Icon name="check-box" size={24} color={colors.primary} />
+    <Icon name="check-circle" size={24} color={colors.primary} />
   ) : (
-    <Icon name="check-box-outline-blank" size={24} tone="neutral" />
+    <Icon name="radio-button-unchecked" size={24} tone="neutral" />
   );
 }

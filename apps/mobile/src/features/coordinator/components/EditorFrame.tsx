@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { Banner, Button, DiscardSheet, Screen, StackHeader } from "../../../../shared/ui";
-import type { EditorState } from "../../hooks/jobs/useEditorExit";
+import { Banner, Button, DiscardSheet, Screen, StackHeader } from "../../../shared/ui";
+import type { EditorState } from "../hooks/useEditorExit";
 
 interface EditorFrameProps {
   title: string;
@@ -10,7 +10,7 @@ interface EditorFrameProps {
   children: ReactNode;
 }
 
-/** The screen around the job form and the site form. */
+/** The screen around the job, site and contract forms. */
 export function EditorFrame({
   title,
   subtitle,

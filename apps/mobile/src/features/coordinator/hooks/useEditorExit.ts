@@ -2,9 +2,9 @@ import { mergeFields } from "@meterway/domain";
 import type { Mutation } from "@meterway/domain";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppNavigation } from "../../../../shared/navigation";
-import { useDiscardGuard, useToast } from "../../../../shared/ui";
-import type { DiscardSheet } from "../../../../shared/ui";
+import { useAppNavigation } from "../../../shared/navigation";
+import { useDiscardGuard, useToast } from "../../../shared/ui";
+import type { DiscardSheet } from "../../../shared/ui";
 
 export interface EditorState {
   errorMessage: string | null;

@@ -26,12 +26,12 @@ export const de: typeof en = {
   progress: {
     title: "Die Tage werden geplant",
     message:
-      "Nahe Aufträge werden gruppiert und die Routen sortiert. Das kann einige Sekunden dauern.",
+      "Benachbarte Aufträge werden gruppiert und die Routen sortiert. Das kann einige Sekunden dauern.",
   },
   preview: {
     title: "Vorschau des Plans",
     subtitle: "Nichts ändert sich, bis Sie ihn übernehmen.",
-    planned: "Im Plan",
+    planned: "Eingeplant",
     days_one: "Tag",
     days_other: "Tage",
     leftOver: "Übrig",

@@ -19,7 +19,7 @@ export const de: typeof en = {
     doneToday: "Heute erledigt",
     toReview: "Zu prüfen",
     failedToday: "Heute erfolglos",
-    ends: "endet am {{date}}",
+    ends: "bis {{date}}",
     ended: "endete am {{date}}",
     closedContracts: "Geschlossene Verträge",
     emptyTitle: "Noch keine Verträge",
@@ -77,7 +77,7 @@ export const de: typeof en = {
   editor: {
     clientName: "Name des Kunden",
     code: "Vertragsnummer",
-    codeHint: "Ein kurzes Kennzeichen. Es benennt auch exportierte Dateien.",
+    codeHint: "Ein Kürzel. Es steht auch im Namen exportierter Dateien.",
     startDate: "Startdatum",
     endDate: "Enddatum",
     endDateHint: "Optional. Mit einem Enddatum sehen Sie, ob die Arbeit im Plan liegt.",

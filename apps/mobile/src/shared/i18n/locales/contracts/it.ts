@@ -60,7 +60,7 @@ export const it: typeof en = {
       "Importa l’elenco del cliente da un file CSV o Excel, oppure aggiungi tu il primo intervento.",
   },
   jobs: {
-    search: "Indirizzo, matricola, ordine",
+    search: "Indirizzo, matricola, riferimento",
     all: "Tutti",
     unassigned_one: "{{count, number}} intervento da assegnare",
     unassigned_other: "{{count, number}} interventi da assegnare",

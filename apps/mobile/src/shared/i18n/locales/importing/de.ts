@@ -48,7 +48,7 @@ export const de: typeof en = {
   },
   counts: {
     created: "Neu",
-    existing: "Schon da",
+    existing: "Vorhanden",
     faulty_one: "Problem",
     faulty_other: "Probleme",
   },

@@ -19,13 +19,13 @@ export const de: typeof en = {
     crew: "Trupp oder Techniker",
     status: "Status",
     allCrews: "Alle Trupps",
-    anyStatus: "Jeder Status",
+    anyStatus: "Alle Status",
   },
   dates: {
     today: "Heute",
     tomorrow: "Morgen",
     week: "Diese Woche",
-    all: "Jedes Datum",
+    all: "Alle Tage",
     calendar: "Anderer Tag",
   },
   unmapped: {

@@ -19,14 +19,14 @@ export const it: typeof en = {
     crew: "Squadra o tecnico",
     status: "Stato",
     allCrews: "Tutte le squadre",
-    anyStatus: "Ogni stato",
+    anyStatus: "Tutti gli stati",
   },
   dates: {
     today: "Oggi",
     tomorrow: "Domani",
     week: "Questa settimana",
-    all: "Ogni data",
-    calendar: "Un altro giorno",
+    all: "Tutte le date",
+    calendar: "Altro giorno",
   },
   unmapped: {
     title: "{{jobCount, number}} fuori mappa",

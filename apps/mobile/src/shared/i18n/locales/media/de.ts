@@ -9,7 +9,7 @@ export const de: typeof en = {
     unavailable: "Dieses Foto ist noch nicht verfügbar.",
   },
   attachment: {
-    opening: "Wird geöffnet…",
+    opening: "Wird geöffnet …",
     remove: "{{name}} entfernen",
     missingTitle: "Anhang noch nicht eingegangen",
     missingMessage: "Er ist noch auf dem Telefon des Technikers.",

@@ -26,22 +26,22 @@ export const de: typeof en = {
     askAdmin:
       "Bitten Sie einen Admin, Techniker und Trupps anzulegen, damit Sie Aufträge zuteilen können.",
     people: {
-      title: "Ihre Techniker",
+      title: "Techniker erfassen",
       message: "Jeder erhält ein Konto für sein Telefon.",
       action: "Techniker hinzufügen",
     },
     crew: {
-      title: "Ein Trupp",
+      title: "Trupp bilden",
       message: "Alle Mitglieder sehen die Aufträge des Trupps.",
       action: "Trupp anlegen",
     },
     contract: {
-      title: "Ein Vertrag",
+      title: "Vertrag erfassen",
       message: "Er enthält die Aufträge für einen Kunden.",
       action: "Vertrag anlegen",
     },
     jobs: {
-      title: "Die Aufträge",
+      title: "Aufträge hinzufügen",
       message:
         "Importieren Sie die Liste des Kunden aus CSV oder Excel, oder legen Sie Aufträge einzeln an.",
       action: "Aufträge importieren",
@@ -58,7 +58,7 @@ export const de: typeof en = {
   },
   workday: {
     remaining: "Noch {{count, number}} offen",
-    reorder: "Sortieren",
+    reorder: "Reihenfolge",
     reorderHint: "Nutzen Sie die Pfeile, oder halten und ziehen Sie einen Auftrag.",
     moveUp: "{{address}} nach oben",
     moveDown: "{{address}} nach unten",

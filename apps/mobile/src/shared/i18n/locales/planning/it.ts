@@ -13,7 +13,7 @@ export const it: typeof en = {
     allAssigned: "È tutto assegnato",
     crews: "Squadre",
     noCrews: "Ancora nessuna squadra",
-    progress: "{{closedCount, number}} di {{totalCount, number}}",
+    progress: "{{closedCount, number}} su {{totalCount, number}}",
     showAll_one: "Mostra la giornata",
     showAll_other: "Mostra tutti ({{count, number}})",
     dropToAssign: "Rilascia per assegnare",
@@ -77,7 +77,7 @@ export const it: typeof en = {
   },
   search: {
     title: "Cerca interventi",
-    placeholder: "Indirizzo, matricola o riferimento",
+    placeholder: "Indirizzo, matricola, riferimento",
     overdue: "In ritardo",
     contract: "Contratto",
     crew: "Squadra",
@@ -98,7 +98,7 @@ export const it: typeof en = {
   assign: {
     title_one: "Assegna l’intervento",
     title_other: "Assegna {{count, number}} interventi",
-    subtitle: "Scegli il giorno, poi chi ci va.",
+    subtitle: "Scegli il giorno, poi a chi assegnare.",
     date: "Data",
     otherDate: "Altro giorno",
     keepAssignment: "Mantieni squadra o tecnico",

@@ -97,7 +97,7 @@ export const it: typeof en = {
     note: "Nota per il tecnico",
     notePlaceholder: "Che cosa va controllato o rifatto?",
     date: "Data",
-    confirm: "Riapri l’intervento",
+    confirm: "Riapri intervento",
     saved: "Riaperto per {{date}}",
   },
   revisit: {
@@ -127,7 +127,7 @@ export const it: typeof en = {
   },
   links: {
     historyHint: "Visite e consumi",
-    openJob: "Apri l’intervento",
+    openJob: "Apri intervento",
   },
   history: {
     title: "Storico del sito",

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../connected/runtime";
 import { SettingsScreen } from "../../features/settings/screens/SettingsScreen";
 import { SyncStatusScreen } from "../../features/settings/screens/SyncStatusScreen";
+import { ScanMeterButton } from "../../features/technician/components/day/ScanMeterButton";
 import { MyDayScreen } from "../../features/technician/screens/MyDayScreen";
 import type { TechnicianTabRoutes } from "../../shared/navigation";
+import { TabBar } from "../../shared/ui";
 import { selectRejectedCount } from "../../store";
 import { buildTabOptions, TAB_NAVIGATOR_PROPS } from "./tabs";
 
@@ -20,7 +22,10 @@ export function TechnicianTabNavigator(): ReactElement {
   };
 
   return (
-    <Tab.Navigator {...TAB_NAVIGATOR_PROPS}>
+    <Tab.Navigator
+      {...TAB_NAVIGATOR_PROPS}
+      tabBar={(props) => <TabBar {...props} action={<ScanMeterButton />} />}
+    >
       <Tab.Screen
         name="MyDayTab"
         component={MyDayScreen}

@@ -1,4 +1,3 @@
-import { isJobClosed } from "@meterway/domain";
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +8,6 @@ import { DayHeader } from "../components/day/DayHeader";
 import { DayList } from "../components/day/DayList";
 import { DayStatus } from "../components/day/DayStatus";
 import { DayToolbar } from "../components/day/DayToolbar";
-import { ScanMeterButton } from "../components/day/ScanMeterButton";
 import type { DayFilter } from "../selectors/dayEntries";
 import { selectDaySections } from "../selectors/daySections";
 
@@ -19,8 +17,6 @@ export function MyDayScreen(): ReactElement {
   const [chosenFilter, setChosenFilter] = useState<DayFilter>("all");
   const hasJobs = Object.values(sections).some((stops) => stops.length > 0);
   const hasJobsToday = sections.today.length > 0;
-  const hasDueJobs =
-    sections.yesterday.length > 0 || sections.today.some(({ job }) => !isJobClosed(job.status));
   const filter = hasJobsToday ? chosenFilter : "all";
 
   const header = (
@@ -45,7 +41,6 @@ export function MyDayScreen(): ReactElement {
   return (
     <Screen body="fixed">
       <DayList filter={filter} header={header} emptyState={emptyState} />
-      {hasDueJobs && <ScanMeterButton />}
     </Screen>
   );
 }

@@ -7,6 +7,11 @@ import { radius, sizes, spacing, useAppTheme } from "../../theme";
 import { TabBarItem } from "./TabBarItem";
 import { useKeyboardVisible } from "./useKeyboardVisible";
 
+interface TabBarProps extends BottomTabBarProps {
+  /** A button beside the tabs. */
+  action?: ReactElement;
+}
+
 /**
  * Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads `title`, `tabBarIcon`, `tabBarBadge`
  * and the selected tab's `tabBarStyle`.
@@ -16,7 +21,8 @@ export function TabBar({
   descriptors,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement | null {
+  action,
+}: TabBarProps): ReactElement | null {
   const { colors, shadows } = useAppTheme();
   const isKeyboardVisible = useKeyboardVisible();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -59,15 +65,22 @@ export function TabBar({
           );
         })}
       </View>
+      {action}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center", paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  bar: {
+  container: {
     flexDirection: "row",
-    width: "100%",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  bar: {
+    flex: 1,
+    flexDirection: "row",
     maxWidth: sizes.maxSheetWidth,
     padding: 6,
     borderRadius: radius.bar,

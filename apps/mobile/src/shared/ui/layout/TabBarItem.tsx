@@ -1,9 +1,10 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, spacing, useAppTheme } from "../../theme";
+import { radius, sizes, spacing, useAppTheme } from "../../theme";
 import { AppText } from "../primitives/AppText";
 import { Touchable } from "../primitives/Touchable";
+import { TabBarLabel } from "./TabBarLabel";
 
 const MAX_BADGE_COUNT = 99;
 
@@ -35,15 +36,7 @@ export function TabBarItem({
       style={[styles.item, selected && { backgroundColor: colors.primaryContainer }]}
     >
       {renderIcon?.({ focused: selected, color, size: 23 })}
-      <AppText
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
-      >
-        {label}
-      </AppText>
+      <TabBarLabel color={color}>{label}</TabBarLabel>
       {badge ? (
         <View style={[styles.badge, { backgroundColor: colors.primary }]}>
           <AppText variant="caption" color={colors.onPrimary} allowFontScaling={false}>
@@ -56,12 +49,16 @@ export function TabBarItem({
 }
 
 const styles = StyleSheet.create({
+  // The width follows the label, so that long labels keep a gap.
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xxs,
+    minWidth: sizes.touchTarget,
     minHeight: 53,
+    paddingHorizontal: spacing.xs,
     borderRadius: 20,
   },
   badge: {

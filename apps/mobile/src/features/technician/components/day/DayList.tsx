@@ -1,10 +1,8 @@
 import { useMemo, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import { useAppSelector, useCommands } from "../../../../connected/runtime";
-import { sizes, spacing } from "../../../../shared/theme";
 import { ItemList, SectionLabel } from "../../../../shared/ui";
 import { buildDayEntries } from "../../selectors/dayEntries";
 import type { DayFilter } from "../../selectors/dayEntries";
@@ -57,12 +55,6 @@ export function DayList({
       ListEmptyComponent={emptyState}
       refreshing={isRefreshing}
       onRefresh={() => void refreshJobs()}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The last row scrolls clear of the floating scan button.
-  content: { paddingBottom: sizes.control + spacing.xxl },
-});

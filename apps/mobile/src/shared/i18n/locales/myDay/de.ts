@@ -10,6 +10,7 @@ export const de: typeof en = {
     viewReport: "Zum Bericht",
     openDraft: "Entwurf öffnen",
     meterIsHere: "Zähler ist hier",
+    scan: "Scannen",
     scanMeter: "Zähler scannen",
     call: "Anrufen",
     seeWhy: "Grund ansehen",
@@ -24,7 +25,7 @@ export const de: typeof en = {
   },
   empty: {
     title: "Für heute sind keine Aufträge geplant",
-    message: "Neue Aufträge erscheinen hier, sobald das Büro sie Ihnen zuweist.",
+    message: "Neue Aufträge erscheinen hier, sobald das Büro sie Ihnen zuteilt.",
     offlineMessage:
       "Sie sind offline. Neue Aufträge erscheinen hier, sobald wieder Empfang besteht.",
   },
@@ -40,9 +41,9 @@ export const de: typeof en = {
     draft: "Entwurf",
   },
   syncState: {
-    synced: "Synchronisiert",
-    pending: "Wartet auf Versand",
-    failed: "Nicht angenommen",
+    synced: "Abgeglichen",
+    pending: "Noch nicht gesendet",
+    failed: "Abgelehnt",
   },
   filters: {
     all: "Alle {{jobCount}}",
@@ -51,7 +52,7 @@ export const de: typeof en = {
   },
   noFilterMatch: {
     open: "Nichts mehr zu tun",
-    closed: "Noch kein Auftrag beendet",
+    closed: "Noch kein Auftrag abgeschlossen",
     showAll: "Alle Aufträge anzeigen",
   },
   search: {
@@ -98,11 +99,11 @@ export const de: typeof en = {
     contact: "Kontakt vor Ort",
     lastVisit: "Letzter Besuch",
     lastVisitApproved: "Letzter Besuch, freigegeben",
-    closedAt: "Beendet am {{time}}",
+    closedAt: "Abgeschlossen am {{time}}",
     reopenNote: "Vom Büro wieder geöffnet",
     draft: "Ihr Bericht ist noch nicht abgeschlossen.",
-    draftOfClosedJob: "Der Auftrag ist beendet, aber Sie haben noch einen offenen Bericht.",
-    rejected: "Ein Teil Ihrer Angaben wurde nicht angenommen.",
+    draftOfClosedJob: "Der Auftrag ist abgeschlossen, aber Sie haben noch einen offenen Bericht.",
+    rejected: "Ein Teil Ihrer Angaben wurde abgelehnt.",
     removedTitle: "Das Büro hat diesen Auftrag zurückgezogen",
     expiredTitle: "Der Tag dieses Auftrags ist vorbei",
     removedMessage:
@@ -140,7 +141,7 @@ export const de: typeof en = {
     timeout: {
       title: "Keine Position gefunden",
       message:
-        "Es wurde nichts geändert. Prüfen Sie, ob der Standort eingeschaltet ist, gehen Sie näher ins Freie und versuchen Sie es erneut.",
+        "Es wurde nichts geändert. Prüfen Sie, ob der Standort eingeschaltet ist, gehen Sie ins Freie und versuchen Sie es erneut.",
     },
     denied: {
       title: "Standort erforderlich",

@@ -8,6 +8,7 @@ export const en = {
     viewReport: "View report",
     openDraft: "Open draft",
     meterIsHere: "Meter is here",
+    scan: "Scan",
     scanMeter: "Scan meter",
     call: "Call",
     seeWhy: "See why",
@@ -39,7 +40,7 @@ export const en = {
   syncState: {
     synced: "Synced",
     pending: "Waiting to sync",
-    failed: "Not accepted",
+    failed: "Refused",
   },
   filters: {
     all: "All {{jobCount}}",
@@ -98,7 +99,7 @@ export const en = {
     reopenNote: "Reopened by the office",
     draft: "You have an unfinished report.",
     draftOfClosedJob: "This job is closed, but you still have an unfinished report.",
-    rejected: "Some of your work on this job was not accepted.",
+    rejected: "Some of your work on this job was refused.",
     removedTitle: "The office took this job off your day",
     expiredTitle: "This job’s day has passed",
     removedMessage:

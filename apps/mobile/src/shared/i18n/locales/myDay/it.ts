@@ -10,6 +10,7 @@ export const it: typeof en = {
     viewReport: "Vedi rapportino",
     openDraft: "Apri bozza",
     meterIsHere: "Il contatore è qui",
+    scan: "Scansiona",
     scanMeter: "Scansiona contatore",
     call: "Chiama",
     seeWhy: "Vedi perché",
@@ -19,7 +20,7 @@ export const it: typeof en = {
     title: "In turno",
     sharing: "Posizione condivisa dalle {{time}}",
     notSharing: "La tua posizione non è condivisa",
-    locationNeeded: "Consenti la localizzazione.",
+    locationNeeded: "Serve l’accesso alla posizione.",
     notification: "La tua posizione è condivisa con l’ufficio fino alla fine del turno.",
   },
   empty: {
@@ -41,7 +42,7 @@ export const it: typeof en = {
   syncState: {
     synced: "Sincronizzato",
     pending: "In attesa di invio",
-    failed: "Non accettato",
+    failed: "Rifiutato",
   },
   filters: {
     all: "Tutti {{jobCount}}",
@@ -100,7 +101,7 @@ export const it: typeof en = {
     reopenNote: "Riaperto dall’ufficio",
     draft: "Hai un rapportino da finire.",
     draftOfClosedJob: "L’intervento è chiuso, ma hai ancora un rapportino da finire.",
-    rejected: "Parte del tuo lavoro su questo intervento non è stata accettata.",
+    rejected: "Parte del tuo lavoro su questo intervento è stata rifiutata.",
     removedTitle: "L’ufficio ti ha tolto questo intervento",
     expiredTitle: "Il giorno di questo intervento è passato",
     removedMessage:

@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../connected/runtime";
 import { useServices } from "../../../platform/ServicesProvider";
 import { fitRegion } from "../../../shared/map/region";
-import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Chip, EmptyState, Screen, StackHeader } from "../../../shared/ui";
 import { selectIsOffline } from "../../../store";
 import { StopMap } from "../components/day/StopMap";
 import { selectDayPins } from "../selectors/dayPins";
 import { selectDayProgress } from "../selectors/stops";
+import { useMyDayAction } from "../hooks/useMyDayAction";
 
-export function DayMapScreen({ navigation }: ScreenPropsOf<"DayMap">): ReactElement {
+export function DayMapScreen(): ReactElement {
   const { t } = useTranslation(["myDay", "common"]);
   const { map } = useServices();
+  const myDayAction = useMyDayAction();
   const pins = useAppSelector(selectDayPins);
   const { closedCount, totalCount } = useAppSelector(selectDayProgress);
   const isOffline = useAppSelector(selectIsOffline);
@@ -39,7 +40,7 @@ export function DayMapScreen({ navigation }: ScreenPropsOf<"DayMap">): ReactElem
         icon="map"
         title={t(`map.${cause}.title`)}
         message={t(`map.${cause}.message`)}
-        action={{ label: t("actions.backToMyDay"), onPress: () => navigation.goBack() }}
+        action={myDayAction}
       />
     </Screen>
   );

@@ -7,13 +7,12 @@ import { selectRecord, selectSiteById } from "../../../store";
 import { MissingRecord } from "../components/job/MissingRecord";
 import { ReportForm } from "../components/report/ReportForm";
 import { useInitialDraft } from "../hooks/report/useInitialDraft";
+import { useMyDayAction } from "../hooks/useMyDayAction";
 
-export function ReportEditorScreen({
-  route,
-  navigation,
-}: ScreenPropsOf<"ReportEditor">): ReactElement {
+export function ReportEditorScreen({ route }: ScreenPropsOf<"ReportEditor">): ReactElement {
   const { jobId, scan } = route.params;
-  const { t } = useTranslation(["report", "myDay"]);
+  const { t } = useTranslation("report");
+  const myDayAction = useMyDayAction();
   // This includes a deleted job, whose draft can still be closed.
   const job = useAppSelector((state) => selectRecord(state, "job", jobId));
   const site = useAppSelector((state) => selectSiteById(state, job?.siteId));
@@ -27,15 +26,12 @@ export function ReportEditorScreen({
   }
 
   return (
-    <Screen header={<StackHeader title={t("title")} subtitle={site?.address} />}>
+    <Screen header={<StackHeader title={t("title")} subtitle={site.address} />}>
       <EmptyState
         icon="task-alt"
         title={t("alreadyClosed.title")}
         message={t("alreadyClosed.message")}
-        action={{
-          label: t("myDay:actions.backToMyDay"),
-          onPress: () => navigation.popTo("TechnicianHome", { screen: "MyDayTab" }),
-        }}
+        action={myDayAction}
       />
     </Screen>
   );

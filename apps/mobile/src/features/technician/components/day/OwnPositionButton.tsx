@@ -7,24 +7,23 @@ import { acquireFreshFix } from "../../../../platform/location/acquireFreshFix";
 import { useServices } from "../../../../platform/ServicesProvider";
 import { IconButton, usePressGuard, useToast } from "../../../../shared/ui";
 import { ROUGH_FIX_OPTIONS } from "../../hooks/day/useOwnPosition";
+import { useOpenSettingsAction } from "../../hooks/useOpenSettingsAction";
 
 interface OwnPositionButtonProps {
   onLocate: (position: Coordinates) => void;
 }
 
 export function OwnPositionButton({ onLocate }: OwnPositionButtonProps): ReactElement {
-  const { t } = useTranslation(["myDay", "common"]);
+  const { t } = useTranslation("myDay");
   const services = useServices();
   const { setLatestFix } = useCommands();
   const runCommand = useCommandRunner();
   const { showToast } = useToast();
+  const openSettingsAction = useOpenSettingsAction();
 
   async function locateUser(): Promise<void> {
     if ((await services.location.requestPermission()) === "denied") {
-      showToast(t("map.locationNeeded"), {
-        label: t("common:actions.openSettings"),
-        onPress: () => void runCommand(() => services.links.openSettings()),
-      });
+      showToast(t("map.locationNeeded"), openSettingsAction);
       return;
     }
     const fix = await acquireFreshFix(services, ROUGH_FIX_OPTIONS);

@@ -3,15 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import { useAppSelector, useCommands } from "../../../../connected/runtime";
-import { useServices } from "../../../../platform/ServicesProvider";
 import { useFormatters } from "../../../../shared/format";
 import { Banner, SwitchRow } from "../../../../shared/ui";
 import { selectIsTrackingLocation, selectShift } from "../../../../store";
+import { useOpenSettingsAction } from "../../hooks/useOpenSettingsAction";
 
 export function ShiftSwitch(): ReactElement {
-  const { t } = useTranslation(["myDay", "common"]);
+  const { t } = useTranslation("myDay");
   const { formatTime } = useFormatters();
-  const { links } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { startShift, endShift } = useCommands();
   const runCommand = useCommandRunner();
   const shift = useAppSelector(selectShift);
@@ -43,10 +43,7 @@ export function ShiftSwitch(): ReactElement {
           tone="warning"
           icon="location-off"
           message={t("shift.locationNeeded")}
-          action={{
-            label: t("common:actions.openSettings"),
-            onPress: () => runCommand(() => links.openSettings()),
-          }}
+          action={openSettingsAction}
         />
       )}
     </>

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { STATUS_APPEARANCE } from "../../../../shared/theme";
 import { Banner } from "../../../../shared/ui";
 import { selectIsJobRemoved, selectJobSyncState, selectToday } from "../../../../store";
 import { selectHasEditedDraft } from "../../selectors/jobMarks";
+import { ReopenNoteBanner } from "./ReopenNoteBanner";
 
 interface JobBannersProps {
   job: Job;
@@ -41,13 +41,7 @@ export function JobBanners({ job }: JobBannersProps): ReactElement {
           action={{ label: t("actions.seeWhy"), onPress: () => navigation.navigate("SyncStatus") }}
         />
       )}
-      {job.reopenNote && !isClosed ? (
-        <Banner
-          {...STATUS_APPEARANCE.reopened}
-          title={t("job.reopenNote")}
-          message={job.reopenNote}
-        />
-      ) : null}
+      <ReopenNoteBanner job={job} />
       {hasDraft && (
         <Banner
           tone="info"

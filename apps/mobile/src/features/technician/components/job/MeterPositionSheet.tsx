@@ -2,14 +2,13 @@ import { MAX_EXACT_ACCURACY_M } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import type { LocationFix } from "../../../../platform/location/LocationProvider";
-import { useServices } from "../../../../platform/ServicesProvider";
 import { useFormatters } from "../../../../shared/format";
 import { spacing, useAppTheme } from "../../../../shared/theme";
 import { AppText, Banner, Button, Row, Sheet } from "../../../../shared/ui";
 import type { Action } from "../../../../shared/ui";
 import type { MeterPosition, MeterPositionStep } from "../../hooks/job/useMeterPosition";
+import { useOpenSettingsAction } from "../../hooks/useOpenSettingsAction";
 
 interface MeterPositionSheetProps extends MeterPosition {
   step: MeterPositionStep;
@@ -26,8 +25,7 @@ export function MeterPositionSheet({
   const { t } = useTranslation(["myDay", "common"]);
   const { colors } = useAppTheme();
   const { formatDistance } = useFormatters();
-  const { links } = useServices();
-  const runCommand = useCommandRunner();
+  const openSettingsAction = useOpenSettingsAction();
 
   function getStepContent(): { fix?: LocationFix; action?: Action } {
     switch (step.name) {
@@ -46,9 +44,9 @@ export function MeterPositionSheet({
       case "reduced": {
         const onPress = (): void => {
           cancelSearch();
-          void runCommand(() => links.openSettings());
+          void openSettingsAction.onPress();
         };
-        return { action: { label: t("common:actions.openSettings"), onPress } };
+        return { action: { ...openSettingsAction, onPress } };
       }
     }
   }

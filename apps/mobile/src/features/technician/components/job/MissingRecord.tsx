@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppNavigation } from "../../../../shared/navigation";
 import { EmptyState, Screen, StackHeader } from "../../../../shared/ui";
+import { useMyDayAction } from "../../hooks/useMyDayAction";
 
 interface MissingRecordProps {
   entity: "job" | "report";
@@ -10,17 +10,14 @@ interface MissingRecordProps {
 /** Replaces a screen whose record has left the phone. */
 export function MissingRecord({ entity }: MissingRecordProps): ReactElement {
   const { t } = useTranslation("myDay");
-  const navigation = useAppNavigation();
+  const myDayAction = useMyDayAction();
   return (
     <Screen header={<StackHeader title={t(`${entity}.title`)} />}>
       <EmptyState
         icon="event-busy"
         title={t(`${entity}.removedTitle`)}
         message={t("job.missingMessage")}
-        action={{
-          label: t("actions.backToMyDay"),
-          onPress: () => navigation.popTo("TechnicianHome", { screen: "MyDayTab" }),
-        }}
+        action={myDayAction}
       />
     </Screen>
   );

@@ -9,14 +9,13 @@ import type { DraftUpdater } from "../../hooks/report/useDraftState";
 import type { JobChange } from "../../hooks/report/useJobChange";
 
 interface JobChangeNoticeProps {
-  jobChange: JobChange | null;
+  jobChange: JobChange;
   draft: ReportDraft;
   job: Job;
   site: Site;
   onChange: DraftUpdater;
 }
 
-/** Also shows the office's reopen note, because scanning from My Day skips Job Detail. */
 export function JobChangeNotice({
   jobChange,
   draft,
@@ -24,29 +23,19 @@ export function JobChangeNotice({
   site,
   onChange,
 }: JobChangeNoticeProps): ReactElement {
-  const { t } = useTranslation(["report", "common"]);
+  const { t } = useTranslation("report");
   const { formatTimestamp } = useFormatters();
   const { getTimestamp } = useCommands();
 
   return (
     <>
-      {job.reopenNote !== null && (
-        <Banner
-          tone="accent"
-          icon="replay"
-          title={t("common:jobStatus.reopened")}
-          message={job.reopenNote}
-        />
-      )}
-      {jobChange && (
-        <Banner
-          tone="info"
-          title={t(`jobChange.${jobChange}.title`)}
-          message={t(`jobChange.${jobChange}.message`, {
-            time: formatTimestamp(draft.startedAt, "dayMonth"),
-          })}
-        />
-      )}
+      <Banner
+        tone="info"
+        title={t(`jobChange.${jobChange}.title`)}
+        message={t(`jobChange.${jobChange}.message`, {
+          time: formatTimestamp(draft.startedAt, "dayMonth"),
+        })}
+      />
       {jobChange === "reopened" && (
         <Button
           variant="tonal"

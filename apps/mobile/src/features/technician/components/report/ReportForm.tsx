@@ -16,6 +16,7 @@ import { useOtherMeter } from "../../hooks/report/useOtherMeter";
 import { useReadingConfirmation } from "../../hooks/report/useReadingConfirmation";
 import { useReportFields } from "../../hooks/report/useReportFields";
 import { useScanResult } from "../../hooks/report/useScanResult";
+import { ReopenNoteBanner } from "../job/ReopenNoteBanner";
 import { AttachmentsCard } from "./AttachmentsCard";
 import { DiscardDraftButton } from "./DiscardDraftButton";
 import { FlaggedReadingSheet } from "./FlaggedReadingSheet";
@@ -84,13 +85,16 @@ export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): 
       {isStorageLow && (
         <Banner tone="warning" icon="sd-storage" message={t("common:warnings.lowStorage")} />
       )}
-      <JobChangeNotice
-        jobChange={jobChange}
-        draft={draft}
-        job={job}
-        site={site}
-        onChange={updateDraft}
-      />
+      <ReopenNoteBanner job={job} />
+      {jobChange && (
+        <JobChangeNotice
+          jobChange={jobChange}
+          draft={draft}
+          job={job}
+          site={site}
+          onChange={updateDraft}
+        />
+      )}
       <OutcomePicker value={draft.outcome} onChange={(outcome) => updateDraft({ outcome })} />
       {draft.outcome === "not_accessible" && (
         <NoAccessCard

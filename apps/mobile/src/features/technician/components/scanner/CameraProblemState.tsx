@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
-import { useServices } from "../../../../platform/ServicesProvider";
 import { EmptyState } from "../../../../shared/ui";
 import type { Action } from "../../../../shared/ui";
 import type { CameraProblem } from "../../hooks/scanner/useCameraSession";
+import { useOpenSettingsAction } from "../../hooks/useOpenSettingsAction";
 
 interface CameraProblemStateProps {
   purpose: "scan" | "photo";
@@ -18,14 +17,9 @@ export function CameraProblemState({
   onRetry,
 }: CameraProblemStateProps): ReactElement {
   const { t } = useTranslation(["scanner", "common"]);
-  const { links } = useServices();
-  const runCommand = useCommandRunner();
+  const openSettingsAction = useOpenSettingsAction();
   const actions: Record<CameraProblem, Action> = {
-    denied: {
-      label: t("common:actions.openSettings"),
-      icon: "settings",
-      onPress: () => runCommand(() => links.openSettings()),
-    },
+    denied: openSettingsAction,
     failed: { label: t("common:actions.retry"), icon: "refresh", onPress: onRetry },
   };
 

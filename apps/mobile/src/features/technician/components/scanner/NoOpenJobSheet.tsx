@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { AppText, Button, ListRow, Sheet, StatusChip } from "../../../../shared/ui";
 import type { OwnMeter } from "../../selectors/ownMeters";
+import { useMyDayAction } from "../../hooks/useMyDayAction";
 
 export interface FailedSearch {
   serial: string;
@@ -19,17 +20,14 @@ export function NoOpenJobSheet({
   closedMeter,
   onClose,
 }: NoOpenJobSheetProps): ReactElement {
-  const { t } = useTranslation(["scanner", "myDay", "common"]);
+  const { t } = useTranslation(["scanner", "common"]);
   const navigation = useAppNavigation();
+  const myDayAction = useMyDayAction();
   const cause = closedMeter ? "closed" : "unknown";
   const footer = (
     <>
       <Button label={t("finder.retry")} onPress={onClose} />
-      <Button
-        variant="tonal"
-        label={t("myDay:actions.backToMyDay")}
-        onPress={() => navigation.goBack()}
-      />
+      <Button variant="tonal" {...myDayAction} />
     </>
   );
 

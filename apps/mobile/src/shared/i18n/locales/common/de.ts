@@ -59,7 +59,7 @@ export const de: typeof en = {
     nobody_home: "Niemand angetroffen",
     locked: "Verschlossen",
     dog: "Hund",
-    obstructed: "Zugestellt",
+    obstructed: "Zähler verbaut",
     refused: "Zutritt verweigert",
   },
   role: {
@@ -71,7 +71,7 @@ export const de: typeof en = {
     serial_mismatch: "Andere Zählernummer",
     lower_reading: "Niedrigerer Stand",
     high_reading: "Hoher Stand",
-    no_position: "Kein Standort",
+    no_position: "Ohne Position",
     far_from_meter: "Weit vom Zähler",
     wrong_clock: "Falsche Uhrzeit",
     photos_missing: "Fotos fehlen",
@@ -94,7 +94,7 @@ export const de: typeof en = {
     request_too_large:
       "Das sind zu viele Daten auf einmal. Versuchen Sie es mit einem kleineren Teil.",
     file_too_large: "Die Datei ist zu groß. Wählen Sie eine kleinere.",
-    not_on_shift: "Ihr Standort wird nur im Dienst geteilt.",
+    not_on_shift: "Ihre Position wird nur im Dienst geteilt.",
     invalid_report:
       "Der Bericht ist unvollständig. Prüfen Sie Zählernummer, Zählerstände und Notizen.",
     report_locked: "Der Bericht ist abgeschlossen und kann nicht mehr geändert werden.",
@@ -123,8 +123,8 @@ export const de: typeof en = {
     invalid_response:
       "Die Antwort des Servers ist nicht lesbar. Prüfen Sie die Verbindung oder aktualisieren Sie die App.",
     storage_failed:
-      "Speichern auf dem Gerät fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.",
-    file_missing: "Die Datei ist nicht mehr auf diesem Gerät.",
+      "Speichern auf dem Telefon fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.",
+    file_missing: "Die Datei ist nicht mehr auf diesem Telefon.",
   },
   validation: {
     required: "Füllen Sie dieses Feld aus.",
@@ -140,14 +140,14 @@ export const de: typeof en = {
   },
   offline: {
     label: "Offline",
-    savedLocally: "Auf dem Gerät gespeichert. Wird gesendet, sobald wieder Empfang besteht.",
+    savedLocally: "Auf dem Telefon gespeichert. Wird gesendet, sobald wieder Empfang besteht.",
     showingSavedData: "Sie sind offline und sehen den zuletzt gespeicherten Stand.",
     needsConnection: "Dafür ist eine Verbindung nötig. Versuchen Sie es bei Empfang erneut.",
   },
   syncState: {
-    synced: "Synchron",
+    synced: "Abgeglichen",
     syncing: "Abgleich läuft",
-    failed: "Nicht synchron",
+    failed: "Kein Abgleich",
     unsynced: "{{itemCount, number}} ungesendet",
   },
   warnings: {
@@ -160,7 +160,7 @@ export const de: typeof en = {
   },
   crash: {
     title: "Diese Ansicht reagiert nicht mehr",
-    message: "Ihre Arbeit ist auf diesem Telefon gespeichert und wird weiter synchronisiert.",
+    message: "Ihre Arbeit ist auf diesem Telefon gespeichert und wird weiter abgeglichen.",
   },
   states: {
     loading: "Wird geladen",

@@ -5,7 +5,7 @@ export const de: typeof en = {
   close: "Abschließen",
   closed: "Bericht abgeschlossen",
   closedWithoutPosition: "Bericht ohne Position abgeschlossen",
-  locationDenied: "Der Standort ist aus. Der Bericht wird ohne Position gespeichert.",
+  locationDenied: "Kein Zugriff auf den Standort. Der Bericht wird ohne Position gespeichert.",
   outcome: "Ergebnis",
   instructions: "Anweisungen",
   mediaCount: "{{used}} von {{maximum}}",
@@ -122,7 +122,7 @@ export const de: typeof en = {
     accessHintPlaceholder: "Weg zum Zähler",
   },
   issues: {
-    serial_required: "Scannen oder tippen Sie die Nummer.",
+    serial_required: "Scannen Sie die Nummer oder tippen Sie sie ein.",
     reading_required: "Geben Sie mindestens einen Zählerstand ein.",
     reading_invalid: "Geben Sie eine Zahl wie 5042 oder 5042,5 ein.",
     reading_out_of_range: "Geben Sie einen Wert von 0 bis {{maximum, number}} ein.",

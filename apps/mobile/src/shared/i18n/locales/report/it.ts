@@ -45,7 +45,8 @@ export const it: typeof en = {
     switch: "Passa a quell’intervento",
   },
   correction: {
-    mismatch: "Era attesa {{serial}}. Controlla che sia il contatore giusto e aggiungi una nota.",
+    mismatch:
+      "La matricola attesa è {{serial}}. Controlla che sia il contatore giusto e aggiungi una nota.",
     open: "Correggi la matricola registrata",
     title: "Correggere la matricola registrata?",
     message:

@@ -17,7 +17,7 @@ export const de: typeof en = {
     paused: "Pausiert, um Akku zu sparen",
     expecting: "Gesucht: {{serial}}",
     empty: "Nummer wird gesucht",
-    noOthers: "Hier erscheinen weitere",
+    noOthers: "Weitere Nummern",
     resume: "Fortsetzen",
     type: "Eintippen",
   },

@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const it: typeof en = {
   title: "Scansiona la matricola",
-  instruction: "Inquadra la matricola o il codice a barre",
+  instruction: "Inquadra matricola o barcode",
   scanAgain: "Scansiona di nuovo",
   camera: {
     close: "Chiudi la fotocamera",
@@ -19,10 +19,10 @@ export const it: typeof en = {
     empty: "Cerco una matricola",
     noOthers: "Altre matricole compaiono qui",
     resume: "Riprendi",
-    type: "Digitala",
+    type: "Digita a mano",
   },
   marks: {
-    expected: "Attesa",
+    expected: "Corrisponde",
     known: "In elenco",
     lookAlike: "Verifica",
   },

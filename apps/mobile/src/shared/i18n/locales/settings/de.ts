@@ -9,7 +9,7 @@ export const de: typeof en = {
   version: "Version {{version}}",
   password: {
     title: "Passwort ändern",
-    temporary: "Sie nutzen noch das vorläufige",
+    temporary: "Ihr Passwort ist noch vorläufig",
     current: "Aktuelles Passwort",
     new: "Neues Passwort",
     hint: "Mindestens {{minimum}} Zeichen. Mehrere Wörter eignen sich gut.",

@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const it: typeof en = {
   title: "Sincronizzazione",
-  lastSynced: "Ultimo invio {{time}}",
+  lastSynced: "Aggiornato: {{time}}",
   neverSynced: "Non ancora sincronizzato",
   online: "Online",
   retryNow: "Riprova ora",
@@ -33,7 +33,7 @@ export const it: typeof en = {
   nextAttempt: "{{reason}} Prossimo tentativo alle {{time}}.",
   item: {
     report: "Rapportino",
-    start: "Intervento avviato",
+    start: "Intervento iniziato",
     approval: "Approvazione",
     reopening: "Intervento riaperto",
     deletion: "Intervento eliminato",
@@ -47,7 +47,7 @@ export const it: typeof en = {
   photo: "Foto {{number}}",
   draftHint: "Parte quando chiudi il rapportino",
   retry: "Riprova",
-  newerDraft: "Questo intervento ha una bozza più recente. Prima chiudila o scartala.",
+  newerDraft: "Questo intervento ha una bozza più recente. Prima chiudila o eliminala.",
   discard: {
     action: "Scarta",
     title: "Scartare per sempre?",
@@ -59,13 +59,13 @@ export const it: typeof en = {
     instructions_changed: "Le istruzioni sono state aggiornate.",
     date_changed: "Spostato a {{date}}.",
     assignment_changed: "La squadra o il tecnico è cambiato.",
-    job_removed: "Questo intervento non è più nella tua lista.",
+    job_removed: "Questo intervento non è più nel tuo elenco.",
   },
   conflict: {
     field_changed: "Un’altra modifica è arrivata prima ed è stata mantenuta.",
-    status_outdated: "Quando è arrivato il tuo avvio, l’intervento era già avanzato.",
+    status_outdated: "L’intervento che hai iniziato era già passato a una fase successiva.",
     job_already_closed: "L’intervento era già chiuso.",
-    job_deleted: "L’intervento è stato eliminato prima che arrivasse il tuo avvio.",
+    job_deleted: "L’intervento che hai iniziato era già stato eliminato.",
     job_reassigned:
       "Nel frattempo l’intervento è stato riassegnato. Il tuo lavoro è stato conservato.",
     job_moved: "L’intervento è stato spostato a un altro giorno. Il rapportino è stato conservato.",

@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 export const de: typeof en = {
-  title: "Benutzer & Trupps",
+  title: "Team",
   people_one: "{{count, number}} Person",
   people_other: "{{count, number}} Personen",
   crews_one: "{{count, number}} Trupp",
@@ -17,8 +17,7 @@ export const de: typeof en = {
   neverSynced: "Noch kein Abgleich",
   firstUser: {
     title: "Legen Sie Ihr Team an",
-    message:
-      "Techniker und Koordinatoren erhalten von Ihnen ein Konto und ein vorläufiges Passwort.",
+    message: "Techniker und Disponenten erhalten von Ihnen ein Konto und ein vorläufiges Passwort.",
     action: "Ersten Benutzer anlegen",
   },
   firstCrew: {
@@ -34,7 +33,7 @@ export const de: typeof en = {
     roleDescription: {
       technician: "Sieht den eigenen Tag und schließt Berichte ab",
       coordinator: "Plant, prüft und exportiert",
-      admin: "Koordiniert und verwaltet Konten",
+      admin: "Disponiert und verwaltet Konten",
     },
     active: "Aktiv",
     activeOn: "Kann sich anmelden und arbeiten",
@@ -72,7 +71,7 @@ export const de: typeof en = {
     members: "Mitglieder · {{memberCount}}",
     noMembers: "Noch keine Mitglieder",
     noTechnicians:
-      "Es gibt noch keine Techniker. Sie können den Trupp speichern und sie später hinzufügen.",
+      "Es gibt noch keine Techniker. Sie können den Trupp speichern und später Mitglieder hinzufügen.",
     saved: "Trupp {{name}} gespeichert",
   },
 };

@@ -15,6 +15,7 @@ import { DEMO_PASSWORD } from "./logins";
 import type { DemoLogin } from "./logins";
 import { recordCompany } from "./recording/recordCompany";
 import { saveDemoMedia } from "./saveDemoMedia";
+import { saveDemoSyncTimes } from "./saveDemoSyncTimes";
 import { STAFF } from "./staff";
 import { startDemoShifts } from "./startDemoShifts";
 
@@ -70,6 +71,7 @@ export async function seedDemoCompany(
     await saveRecords(write, records);
     await conflictsTable.upsertRows(write, recorder.conflicts);
     await saveDemoMedia(write, recorder, context.config.mediaDirectory);
+    await saveDemoSyncTimes(write);
     await startDemoShifts(write, timeZone);
   });
 }

@@ -1,25 +1,20 @@
-/** The simulated state of the device. README.md lists the query parameters. */
-export interface DeviceConditions {
-  isCameraDenied: boolean;
-  isLocationDenied: boolean;
-  isLocationPoor: boolean;
-  isMapAvailable: boolean;
-  isOffline: boolean;
-  isStorageLow: boolean;
-  serial: string | null;
-  barcode: string | null;
-}
+import { z } from "zod";
+
+const conditionsSchema = z
+  .object({
+    camera: z.enum(["denied", "busy", "failing", "covered"]),
+    location: z.enum(["denied", "reduced", "poor", "none", "distant"]),
+    maps: z.enum(["none", "failing"]),
+    network: z.enum(["offline"]),
+    storage: z.enum(["low", "full", "unreadable", "stalled"]),
+    serial: z.string(),
+    barcode: z.string(),
+  })
+  .partial();
+
+/** The simulated state of the device. README.md describes the query parameters. */
+export type DeviceConditions = z.infer<typeof conditionsSchema>;
 
 export function parseConditions(query: string): DeviceConditions {
-  const parameters = new URLSearchParams(query);
-  return {
-    isCameraDenied: parameters.get("camera") === "denied",
-    isLocationDenied: parameters.get("location") === "denied",
-    isLocationPoor: parameters.get("location") === "poor",
-    isMapAvailable: parameters.get("maps") !== "none",
-    isOffline: parameters.get("network") === "offline",
-    isStorageLow: parameters.get("storage") === "low",
-    serial: parameters.get("serial"),
-    barcode: parameters.get("barcode"),
-  };
+  return conditionsSchema.parse(Object.fromEntries(new URLSearchParams(query)));
 }

@@ -1,6 +1,5 @@
 import { MIN_FREE_STORAGE_BYTES } from "@meterway/domain";
 import type { Coordinates } from "@meterway/domain";
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { getServerUrl } from "../../../apps/mobile/src/platform/getServerUrl";
 import type { LocationFix } from "../../../apps/mobile/src/platform/location/LocationProvider";
 import type { Services } from "../../../apps/mobile/src/platform/Services";
@@ -19,6 +18,7 @@ import {
 } from "./browserEnvironment";
 import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageEditor } from "./browserImageEditor";
+import { createBrowserStorage } from "./browserStorage";
 import { createFaceplateCamera } from "./faceplateCamera";
 import { createSimulatedLocation } from "./simulatedLocation";
 
@@ -30,18 +30,22 @@ interface PreviewOptions {
   onTrackedFix: (fix: LocationFix) => void;
 }
 
+function FailingMapView(): never {
+  throw new Error("The map failed to render");
+}
+
 export async function createPreviewServices({
   conditions,
   getMeter,
   getPosition,
   onTrackedFix,
 }: PreviewOptions): Promise<Services> {
-  const freeByteCount = MIN_FREE_STORAGE_BYTES * (conditions.isStorageLow ? 0.6 : 100);
+  const freeByteCount = MIN_FREE_STORAGE_BYTES * (conditions.storage === "low" ? 0.6 : 100);
   const files = await loadBrowserFileStore(freeByteCount);
   const imageEditor = createBrowserImageEditor(files);
   const serverUrl = localStorage.getItem(SERVER_URL_KEY) ?? getServerUrl();
   const transport = new SwitchableTransport(createServerTransport(serverUrl));
-  transport.setAirplaneMode(conditions.isOffline);
+  transport.setAirplaneMode(conditions.network === "offline");
 
   return {
     ...createFaceplateCamera(conditions, imageEditor, getMeter),
@@ -59,12 +63,14 @@ export async function createPreviewServices({
     lifecycle: browserLifecycle,
     links: announcedLinks,
     location: createSimulatedLocation(conditions, getPosition, onTrackedFix),
-    map: { isAvailable: conditions.isMapAvailable, View: DrawnMapView },
+    map: {
+      isAvailable: conditions.maps !== "none",
+      View: conditions.maps === "failing" ? FailingMapView : DrawnMapView,
+    },
     secrets: browserSecretStore,
     shareSheet: downloadShareSheet,
     splashScreen: { hide: () => undefined },
-    // In a browser, the library keeps each database in IndexedDB.
-    storage: { openDatabase: createAsyncStorage },
+    storage: createBrowserStorage(conditions.storage),
     transport,
   };
 }

@@ -28,8 +28,9 @@ export function createFaceplateCamera(
   getMeter: () => Meter,
 ): Pick<Services, "camera" | "textRecognizer"> {
   let capturedLines: string[] = [];
+  const isCovered = conditions.camera === "covered";
   const getPermission = (): Promise<CameraPermission> =>
-    Promise.resolve(conditions.isCameraDenied ? "denied" : "granted");
+    Promise.resolve(conditions.camera === "denied" ? "denied" : "granted");
 
   function createSource(): FaceplateSource {
     const nearbyMeter = getMeter();
@@ -39,11 +40,14 @@ export function createFaceplateCamera(
       imageUrl,
       getBarcodes: () => (conditions.barcode ? [conditions.barcode] : []),
       async capturePhoto() {
+        if (conditions.camera === "failing") {
+          throw new Error("The capture failed");
+        }
         const uri = await imageEditor.saveAsJpeg(imageUrl, {
           resizeTo: { width: 2000 },
           quality: 0.9,
         });
-        capturedLines = getFaceplateLines(meter);
+        capturedLines = isCovered ? [] : getFaceplateLines(meter);
         return uri;
       },
     };
@@ -51,9 +55,11 @@ export function createFaceplateCamera(
 
   function FaceplatePreview(props: CameraPreviewProps): ReactElement {
     const [source] = useState(createSource);
-    useStandInPreview(props, source);
+    const onReady = conditions.camera === "busy" ? props.onError : props.onReady;
+    useStandInPreview({ ...props, onReady }, source);
     const lensStyle = {
       scale: String(1 + (props.zoom ?? 0) * 2),
+      opacity: isCovered ? 0 : 1,
       filter: props.isTorchOn ? "brightness(1.3)" : "none",
     };
 

@@ -15,7 +15,7 @@ import { SiteEditorScreen } from "../../features/coordinator/screens/SiteEditorS
 import { SiteHistoryScreen } from "../../features/coordinator/screens/SiteHistoryScreen";
 import { WorkdayScreen } from "../../features/coordinator/screens/WorkdayScreen";
 import { OfficeTabNavigator } from "./OfficeTabNavigator";
-import { renderCommonScreens, Stack, STACK_OPTIONS } from "./stack";
+import { renderCommonScreens, Stack, STACK_NAVIGATOR_PROPS } from "./stack";
 
 interface OfficeNavigatorProps {
   role: Role;
@@ -23,7 +23,7 @@ interface OfficeNavigatorProps {
 
 export function OfficeNavigator({ role }: OfficeNavigatorProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator {...STACK_NAVIGATOR_PROPS}>
       <Stack.Screen name="OfficeHome" component={OfficeTabNavigator} />
       <Stack.Screen name="Workday" component={WorkdayScreen} />
       <Stack.Screen name="JobSearch" component={JobSearchScreen} />

@@ -7,12 +7,12 @@ import { MeterFinderScreen } from "../../features/technician/screens/MeterFinder
 import { PhotoCaptureScreen } from "../../features/technician/screens/PhotoCaptureScreen";
 import { ReportEditorScreen } from "../../features/technician/screens/ReportEditorScreen";
 import { ScannerScreen } from "../../features/technician/screens/ScannerScreen";
-import { renderCommonScreens, Stack, STACK_OPTIONS } from "./stack";
+import { renderCommonScreens, Stack, STACK_NAVIGATOR_PROPS } from "./stack";
 import { TechnicianTabNavigator } from "./TechnicianTabNavigator";
 
 export function TechnicianNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator {...STACK_NAVIGATOR_PROPS}>
       <Stack.Screen name="TechnicianHome" component={TechnicianTabNavigator} />
       <Stack.Screen name="DayMap" component={DayMapScreen} />
       <Stack.Screen name="DaySearch" component={DaySearchScreen} />

@@ -5,10 +5,14 @@ import { PasswordUpdateScreen } from "../../features/settings/screens/PasswordUp
 import { SettingsScreen } from "../../features/settings/screens/SettingsScreen";
 import { SyncStatusScreen } from "../../features/settings/screens/SyncStatusScreen";
 import type { AppRoutes } from "../../shared/navigation";
+import { renderScreenLayout } from "./renderScreenLayout";
 
 export const Stack = createNativeStackNavigator<AppRoutes>();
 
-export const STACK_OPTIONS = { headerShown: false };
+export const STACK_NAVIGATOR_PROPS = {
+  screenOptions: { headerShown: false },
+  screenLayout: renderScreenLayout,
+};
 
 /** Not a component, because a navigator accepts only screens and groups as children. */
 export function renderCommonScreens(): ReactElement {

@@ -2,9 +2,11 @@ import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navig
 import type { ReactElement } from "react";
 import type { IconName } from "../../shared/theme";
 import { Icon, TabBar } from "../../shared/ui";
+import { renderScreenLayout } from "./renderScreenLayout";
 
 export const TAB_NAVIGATOR_PROPS = {
   screenOptions: { headerShown: false },
+  screenLayout: renderScreenLayout,
   tabBar: (props: BottomTabBarProps): ReactElement => <TabBar {...props} />,
 };
 

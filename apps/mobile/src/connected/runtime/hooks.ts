@@ -1,5 +1,5 @@
 import { useContext, useSyncExternalStore } from "react";
-import { useSelector, useStore } from "react-redux";
+import { useSelector } from "react-redux";
 import type { ApiClient } from "../../shared/api";
 import type { Language } from "../../shared/i18n/languages";
 import type { AppStore, RootState } from "../../store/reduxStore";
@@ -9,8 +9,6 @@ import type { Workspace, WorkspaceCommands } from "../../sync/Workspace";
 import { RuntimeContext, WorkspaceContext } from "./contexts";
 
 export const useAppSelector = useSelector.withTypes<RootState>();
-/** For reading the state in an event handler without subscribing to it. */
-export const useAppStore = useStore.withTypes<AppStore>();
 
 export function useRuntime(): AppRuntime {
   const runtime = useContext(RuntimeContext);
@@ -33,9 +31,14 @@ export function useLanguage(): Language {
 function useWorkspace(): Workspace {
   const workspace = useContext(WorkspaceContext);
   if (!workspace) {
-    throw new Error("useCommands and useApiClient require a WorkspaceProvider");
+    throw new Error("useAppStore, useCommands and useApiClient require a WorkspaceProvider");
   }
   return workspace;
+}
+
+/** For reading the state in an event handler without subscribing to it. */
+export function useAppStore(): AppStore {
+  return useWorkspace().store;
 }
 
 /** The object and its functions are stable for the whole session. */

@@ -1,3 +1,4 @@
+export * from "./FocusedStoreProvider";
 export * from "./hooks";
 export * from "./RuntimeProvider";
 export * from "./useMediaSource";

@@ -74,16 +74,22 @@ function createMapSelector<Entity extends EntityName>(
   );
 }
 
-const selectJobsById = createMapSelector("job");
 export const selectSitesById = createMapSelector("site");
 export const selectReportsById = createMapSelector("report");
 export const selectContractsById = createMapSelector("contract");
 export const selectCrewsById = createMapSelector("crew");
 export const selectUsersById = createMapSelector("user");
 
-/** In no particular order, like the sites and the reports. */
-export const selectJobs = createSelector([selectJobsById], (jobs) =>
-  [...jobs.values()].filter((job) => job.deletedAt === null),
+/** In no particular order. It builds no merged map, which would double the time of an edit. */
+export const selectJobs = createSelector(
+  [(state: RootState) => state.tables.job, (state: RootState) => state.overlay.job],
+  (serverJobs, pendingJobs) => {
+    const createdJobs = [...pendingJobs.values()].filter((job) => !serverJobs.has(job.id));
+    return [...serverJobs.values()]
+      .map((job) => pendingJobs.get(job.id) ?? job)
+      .concat(createdJobs)
+      .filter((job) => job.deletedAt === null);
+  },
 );
 
 export const selectSites = createSelector([selectSitesById], (sites) => [...sites.values()]);

@@ -28,9 +28,16 @@ const selectJobsByDate = createSelector([selectJobs], (jobs) =>
   groupByKey(jobs, (job) => job.plannedDate),
 );
 
-function selectDateJobs(state: RootState, date: CalendarDate): readonly Job[] {
-  return selectJobsByDate(state).get(date) ?? NO_JOBS;
+function hasSameJobs(first: readonly Job[], second: readonly Job[]): boolean {
+  return first.length === second.length && first.every((job, index) => job === second[index]);
 }
+
+/** An unchanged date keeps its array, so that an edit regroups only the dates that it touches. */
+const selectDateJobs = createSelector(
+  [selectJobsByDate, (_state: RootState, date: CalendarDate) => date],
+  (jobsByDate, date) => jobsByDate.get(date) ?? NO_JOBS,
+  { memoizeOptions: { resultEqualityCheck: hasSameJobs } },
+);
 
 const selectJobsByWorkday = createSelector([selectDateJobs], (jobs) =>
   groupByKey(jobs.filter(hasAssignment), getWorkdayKey),

@@ -1,4 +1,4 @@
-import { createJobMatcher, groupByKey, isJobOverdue, needsAssignment } from "@meterway/domain";
+import { createJobMatcher, isJobOverdue, needsAssignment } from "@meterway/domain";
 import type { CalendarDate, Job, JobType } from "@meterway/domain";
 import type { JobEntry } from "./planningSort";
 
@@ -31,7 +31,7 @@ export const NO_FILTERS: SearchFilters = {
   type: null,
 };
 
-/** The results keep the order of `entries`. */
+/** `entries` must be sorted by address. The results keep their order. */
 export function searchJobs(
   entries: readonly JobEntry[],
   { query, category, contractId, assignedTo, type }: SearchFilters,
@@ -45,12 +45,18 @@ export function searchJobs(
       (contractId === null || job.contractId === contractId) &&
       (assignedTo === null || job.crewId === assignedTo || job.assigneeId === assignedTo) &&
       (type === null || job.type === type) &&
-      matchesQuery(job, site),
+      (query === "" || matchesQuery(job, site)),
   );
   const items: SearchResults["items"] = [];
-  groupByKey(matches, (entry) => entry.streetKey).forEach((streetEntries, streetKey) => {
-    items.push({ streetKey, entries: streetEntries });
-    streetEntries.forEach((entry) => items.push(entry));
-  });
+  let street: StreetItem | undefined;
+  for (const entry of matches) {
+    if (street?.streetKey === entry.streetKey) {
+      street.entries.push(entry);
+    } else {
+      street = { streetKey: entry.streetKey, entries: [entry] };
+      items.push(street);
+    }
+    items.push(entry);
+  }
   return { jobs: matches.map(({ job }) => job), items };
 }

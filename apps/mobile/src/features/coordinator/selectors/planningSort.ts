@@ -61,14 +61,15 @@ function findInsertionIndex(entries: readonly JobEntry[], sortKey: string): numb
 }
 
 function mergeEntries(entries: readonly JobEntry[], additions: readonly JobEntry[]): JobEntry[] {
-  const segments: JobEntry[][] = [];
-  let start = 0;
+  const mergedEntries: JobEntry[] = [];
+  let index = 0;
   for (const addition of additions) {
-    const end = findInsertionIndex(entries, addition.sortKey);
-    segments.push(entries.slice(start, end), [addition]);
-    start = end;
+    const insertionIndex = findInsertionIndex(entries, addition.sortKey);
+    entries.slice(index, insertionIndex).forEach((entry) => mergedEntries.push(entry));
+    mergedEntries.push(addition);
+    index = insertionIndex;
   }
-  return segments.flat().concat(entries.slice(start));
+  return mergedEntries.concat(entries.slice(index));
 }
 
 /**

@@ -6,7 +6,7 @@ import {
   REPORT_FLAGS,
 } from "@meterway/domain";
 import type { Job, Report, Site } from "@meterway/domain";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { createSearchMatcher } from "../../../shared/format/text";
 import { selectJobs, selectReportsById, selectSitesById, selectUsers } from "../../../store";
 import type { RootState } from "../../../store";
@@ -70,29 +70,40 @@ export const selectClosedJobsByStatus = createSelector(
   }),
 );
 
-/** Undecided reports are oldest first, so that new reports join the end of the list. */
-const selectReviewEntries = createSelector(
+/** Memoized by job, so that a decision builds no other job's entry again. */
+const selectEntryBuilder = createSelector(
   [
-    selectClosedJobsByStatus,
     selectSitesById,
     selectReportsById,
     selectDuplicatedReportIds,
     (state: RootState) => state.tables.media,
-    (_state: RootState, { status }: ReviewFilter) => status,
   ],
-  (jobsByStatus, sites, reports, duplicatedReportIds, receivedMedia, status) => {
-    const entries: ReviewEntry[] = [];
-    for (const job of jobsByStatus[status]) {
+  (sites, reports, duplicatedReportIds, receivedMedia) =>
+    weakMapMemoize((job: Job): ReviewEntry | null => {
       const report = reports.get(job.reportId ?? "");
       const site = sites.get(job.siteId);
-      if (report && site) {
-        const flags = listReportFlags(report, receivedMedia);
-        const isDuplicated = duplicatedReportIds.has(report.id);
-        const tags = listTags(report, isDuplicated ? [...flags, "second_report"] : flags);
-        entries.push({ job, site, report, tags, closedAtMs: Date.parse(report.closedAt) });
+      if (!report || !site) {
+        return null;
       }
-    }
-    entries.sort((first, second) => first.closedAtMs - second.closedAtMs);
+      const flags = listReportFlags(report, receivedMedia);
+      const isDuplicated = duplicatedReportIds.has(report.id);
+      const tags = listTags(report, isDuplicated ? [...flags, "second_report"] : flags);
+      return { job, site, report, tags, closedAtMs: Date.parse(report.closedAt) };
+    }),
+);
+
+/** Undecided reports are oldest first, so that new reports join the end of the list. */
+const selectReviewEntries = createSelector(
+  [
+    selectClosedJobsByStatus,
+    selectEntryBuilder,
+    (_state: RootState, { status }: ReviewFilter) => status,
+  ],
+  (jobsByStatus, buildEntry, status) => {
+    const entries = jobsByStatus[status]
+      .map((job) => buildEntry(job))
+      .filter((entry) => entry !== null)
+      .sort((first, second) => first.closedAtMs - second.closedAtMs);
     return status === "approved" ? entries.reverse() : entries;
   },
 );

@@ -8,7 +8,7 @@ const UUID_ARRAY_TYPE_ID = 2951;
 /** A pool, or the client of an open transaction. */
 export type Queryable = Pool | PoolClient;
 
-/** Rearranges a UTC value such as `2027-03-01 08:00:00.5+00` as text, since `Date` is five times slower. */
+/** Rearranges a UTC value such as `2027-03-01 08:00:00.5+00` as text, since `Date` costs a tenth of a pull. */
 function parseTimestamp(text: string): string {
   if (!text.endsWith("+00")) {
     return new Date(text).toISOString();

@@ -72,8 +72,9 @@ const OPEN_JOBS = buildJobSelection(
 // The extra hours cover a clock change at midnight.
 const CLOSED_JOBS = buildJobSelection(
   `reports ${buildLookup("jobs", "job_id")}`,
-  `reports.company_id = $1 AND reports.id = report_id AND closed_at
-     BETWEEN timezone($3, $5 - interval '1 hour') AND timezone($3, $6 + interval '25 hours')`,
+  `reports.company_id = $1 AND reports.id = report_id
+     AND closed_at >= timezone($3, $5::date - interval '1 hour')
+     AND closed_at < timezone($3, $6::date + interval '25 hours')`,
 );
 
 const EXPORTED_JOBS = `(${OPEN_JOBS} UNION ALL ${CLOSED_JOBS}) AS exported`;

@@ -69,8 +69,7 @@ async function saveContracts(write: CompanyWrite, contracts: Contract[] = []): P
   await contractsTable.upsertRows(write, contracts);
 }
 
-async function saveJobs(write: CompanyWrite, jobs: Job[] = []): Promise<void> {
-  await jobsTable.upsertRows(write, jobs);
+async function recordAssignments(write: CompanyWrite, jobs: Job[] = []): Promise<void> {
   if (jobs.some(hasAssignment)) {
     await write.client.query(
       `INSERT INTO job_assignment_history (company_id, job_id, crew_or_user_id)
@@ -97,9 +96,13 @@ export async function saveRecords(write: CompanyWrite, records: RecordLists): Pr
   await saveUsers(write, records.user);
   await saveCrews(write, records.crew);
   await saveContracts(write, records.contract);
-  await sitesTable.upsertRows(write, records.site);
-  await saveJobs(write, records.job);
-  await reportsTable.upsertRows(write, records.report);
-  await markJobsChanged(write, "site_id", listEditedSiteIds(records.site));
-  await markJobsChanged(write, "id", listUnchangedJobIds(records));
+  // Each call immediately sends its only statement, so they share a round trip and keep this order.
+  await Promise.all([
+    sitesTable.upsertRows(write, records.site),
+    jobsTable.upsertRows(write, records.job),
+    recordAssignments(write, records.job),
+    reportsTable.upsertRows(write, records.report),
+    markJobsChanged(write, "site_id", listEditedSiteIds(records.site)),
+    markJobsChanged(write, "id", listUnchangedJobIds(records)),
+  ]);
 }

@@ -46,12 +46,14 @@ export function AccessActions({ user }: AccessActionsProps): ReactElement {
         title={t("access.reset")}
         subtitle={t(isOffline ? "access.needsConnection" : "access.resetHint")}
         leading={<IconTile icon="lock-reset" tone="warning" />}
+        disabled={isOffline}
         onPress={() => setPendingAction("reset")}
       />
       <ListRow
         title={t("access.revoke")}
         subtitle={t(isOffline ? "access.needsConnection" : "access.revokeHint")}
         leading={<IconTile icon="phonelink-erase" tone="error" />}
+        disabled={isOffline}
         onPress={() => setPendingAction("revoke")}
       />
       {pendingAction && (

@@ -6,7 +6,7 @@ import { useAppSelector } from "../../../connected/runtime";
 import { useFormatters } from "../../../shared/format";
 import { spacing } from "../../../shared/theme";
 import { IconTile, ListRow, SectionLabel } from "../../../shared/ui";
-import { selectCurrentUser, selectIsOffline } from "../../../store";
+import { selectCurrentUser } from "../../../store";
 import { useLastSyncTimes } from "../hooks/useLastSyncTimes";
 import { AccessActions } from "./AccessActions";
 
@@ -17,14 +17,14 @@ interface AccessSectionProps {
 export function AccessSection({ user }: AccessSectionProps): ReactElement {
   const { t } = useTranslation(["team", "common"]);
   const { formatTimestamp } = useFormatters();
-  const lastSyncAt = useLastSyncTimes().get(user.id);
-  const isOffline = useAppSelector(selectIsOffline);
+  const { timesByUserId, isLoading } = useLastSyncTimes();
+  const lastSyncAt = timesByUserId.get(user.id);
   // Either action would end this session before the admin could read its result.
   const isOwnAccount = useAppSelector((state) => selectCurrentUser(state).id === user.id);
 
   function describeLastSync(): string {
     if (lastSyncAt === undefined) {
-      return t(isOffline ? "access.needsConnection" : "common:states.loading");
+      return t(isLoading ? "common:states.loading" : "access.needsConnection");
     }
     return lastSyncAt === null ? t("access.never") : formatTimestamp(lastSyncAt);
   }

@@ -13,7 +13,7 @@ export function UserList(): ReactElement {
   const { t } = useTranslation(["team", "common"]);
   const navigation = useAppNavigation();
   const users = useAppSelector(selectUsers);
-  const lastSyncTimes = useLastSyncTimes();
+  const { timesByUserId } = useLastSyncTimes();
   const [query, setQuery] = useState("");
   const isOnlyUser = users.length === 1;
 
@@ -21,7 +21,7 @@ export function UserList(): ReactElement {
     <ItemList
       data={filterUsers(users, query)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <UserRow user={item} lastSyncAt={lastSyncTimes.get(item.id)} />}
+      renderItem={({ item }) => <UserRow user={item} lastSyncAt={timesByUserId.get(item.id)} />}
       ListHeaderComponent={
         isOnlyUser ? null : (
           <SearchField placeholder={t("searchUsers")} value={query} onChangeText={setQuery} />

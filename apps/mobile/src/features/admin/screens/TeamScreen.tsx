@@ -2,10 +2,16 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../connected/runtime";
-import { useAppNavigation } from "../../../shared/navigation";
+import { FirstSyncGate } from "../../../connected/status/FirstSyncGate";
 import { joinDetails } from "../../../shared/format";
+import { useAppNavigation } from "../../../shared/navigation";
 import { HeaderCard, IconButton, Screen, SegmentedControl } from "../../../shared/ui";
-import { selectCrews, selectUsers } from "../../../store";
+import {
+  selectCompany,
+  selectCrews,
+  selectHasCompletedFirstPull,
+  selectUsers,
+} from "../../../store";
 import { CrewList } from "../components/CrewList";
 import { UserList } from "../components/UserList";
 
@@ -14,17 +20,23 @@ const SEGMENTS = ["users", "crews"] as const;
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation(["team", "common"]);
   const navigation = useAppNavigation();
+  const company = useAppSelector(selectCompany);
+  const hasPulled = useAppSelector(selectHasCompletedFirstPull);
   const userCount = useAppSelector(selectUsers).length;
   const crewCount = useAppSelector(selectCrews).length;
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>("users");
   const showsUsers = segment === "users";
+  const countsText = joinDetails(
+    t("people", { count: userCount }),
+    t("crews", { count: crewCount }),
+  );
 
   return (
     <Screen
-      body="fixed"
+      body={hasPulled ? "fixed" : "scroll"}
       header={
         <HeaderCard
-          eyebrow={joinDetails(t("people", { count: userCount }), t("crews", { count: crewCount }))}
+          eyebrow={hasPulled ? countsText : company.name}
           title={t("title")}
           actions={
             <>
@@ -51,7 +63,7 @@ export function TeamScreen(): ReactElement {
         </HeaderCard>
       }
     >
-      {showsUsers ? <UserList /> : <CrewList />}
+      <FirstSyncGate>{showsUsers ? <UserList /> : <CrewList />}</FirstSyncGate>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function AccountDisabledScreen(): ReactElement {
       {errorCode && errorCode !== "account_disabled" && (
         <Banner tone="warning" message={t(`common:errors.${errorCode}`)} />
       )}
-      <Banner icon="cloud-upload" message={t("disabled.remaining", { count })} />
+      {count > 0 && <Banner icon="cloud-upload" message={t("disabled.remaining", { count })} />}
     </Screen>
   );
 }

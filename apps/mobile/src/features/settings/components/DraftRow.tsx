@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../connected/runtime";
 import { useAppNavigation } from "../../../shared/navigation";
 import { IconTile, ListRow } from "../../../shared/ui";
-import { selectJobById, selectSiteById } from "../../../store";
+import { selectRecord, selectSiteById } from "../../../store";
 
 interface DraftRowProps {
   jobId: string;
@@ -13,7 +13,7 @@ export function DraftRow({ jobId }: DraftRowProps): ReactElement {
   const { t } = useTranslation("sync");
   const navigation = useAppNavigation();
   const site = useAppSelector((state) =>
-    selectSiteById(state, selectJobById(state, jobId)?.siteId),
+    selectSiteById(state, selectRecord(state, "job", jobId)?.siteId),
   );
 
   return (

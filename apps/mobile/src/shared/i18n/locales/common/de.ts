@@ -10,17 +10,12 @@ export const de: typeof en = {
     dismiss: "Ausblenden",
     retry: "Erneut versuchen",
     done: "Fertig",
-    add: "Hinzufügen",
     edit: "Bearbeiten",
     delete: "Löschen",
     remove: "Entfernen",
-    confirm: "Bestätigen",
-    continue: "Weiter",
     undo: "Rückgängig",
     search: "Suchen",
-    clear: "Leeren",
     choose: "Auswählen",
-    share: "Teilen",
     copy: "Kopieren",
     openSettings: "Einstellungen öffnen",
   },
@@ -141,7 +136,6 @@ export const de: typeof en = {
   offline: {
     label: "Offline",
     savedLocally: "Auf dem Telefon gespeichert. Wird gesendet, sobald wieder Empfang besteht.",
-    showingSavedData: "Sie sind offline und sehen den zuletzt gespeicherten Stand.",
     needsConnection: "Dafür ist eine Verbindung nötig. Versuchen Sie es bei Empfang erneut.",
   },
   syncState: {
@@ -176,7 +170,6 @@ export const de: typeof en = {
   calendar: {
     today: "Heute",
     tomorrow: "Morgen",
-    yesterday: "Gestern",
     previousMonth: "Voriger Monat",
     nextMonth: "Nächster Monat",
     clear: "Kein Datum",

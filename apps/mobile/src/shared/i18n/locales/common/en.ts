@@ -20,17 +20,12 @@ export const en = {
     dismiss: "Dismiss",
     retry: "Try again",
     done: "Done",
-    add: "Add",
     edit: "Edit",
     delete: "Delete",
     remove: "Remove",
-    confirm: "Confirm",
-    continue: "Continue",
     undo: "Undo",
     search: "Search",
-    clear: "Clear",
     choose: "Choose",
-    share: "Share",
     copy: "Copy",
     openSettings: "Open settings",
   },
@@ -144,7 +139,6 @@ export const en = {
   offline: {
     label: "Offline",
     savedLocally: "Saved on this phone. It will be sent when the signal returns.",
-    showingSavedData: "You are offline. This is what was last saved on this phone.",
     needsConnection: "This needs a connection. Try again when the signal returns.",
   },
   syncState: {
@@ -179,7 +173,6 @@ export const en = {
   calendar: {
     today: "Today",
     tomorrow: "Tomorrow",
-    yesterday: "Yesterday",
     previousMonth: "Previous month",
     nextMonth: "Next month",
     clear: "No date",

@@ -10,17 +10,12 @@ export const it: typeof en = {
     dismiss: "Nascondi",
     retry: "Riprova",
     done: "Fatto",
-    add: "Aggiungi",
     edit: "Modifica",
     delete: "Elimina",
     remove: "Rimuovi",
-    confirm: "Conferma",
-    continue: "Continua",
     undo: "Annulla",
     search: "Cerca",
-    clear: "Cancella",
     choose: "Scegli",
-    share: "Condividi",
     copy: "Copia",
     openSettings: "Apri impostazioni",
   },
@@ -136,7 +131,6 @@ export const it: typeof en = {
   offline: {
     label: "Offline",
     savedLocally: "Salvato sul telefono. Verrà inviato quando torna il segnale.",
-    showingSavedData: "Sei offline. Vedi gli ultimi dati salvati sul telefono.",
     needsConnection: "Serve una connessione. Riprova quando torna il segnale.",
   },
   syncState: {
@@ -170,7 +164,6 @@ export const it: typeof en = {
   calendar: {
     today: "Oggi",
     tomorrow: "Domani",
-    yesterday: "Ieri",
     previousMonth: "Mese precedente",
     nextMonth: "Mese successivo",
     clear: "Nessuna data",

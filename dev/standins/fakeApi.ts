@@ -68,7 +68,8 @@ export function buildPushReply(
 ): FakeReply {
   const { items } = request.body as { items: PushItem[] };
   const results = items.map(({ id }) => ({ id, status: "applied" }));
-  return { status: 200, data: { ...NO_CHANGES, results, ...fields } };
+  const serverTime = new Date().toISOString();
+  return { status: 200, data: { ...NO_CHANGES, results, serverTime, ...fields } };
 }
 
 /** A transport with canned replies. It stores no records and applies no rules. */

@@ -7,6 +7,7 @@ import {
 } from "../../apps/mobile/src/store";
 import { createTestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
+import { createFaultyTransport } from "../support/sync/faultyTransport";
 import { signInPhone } from "../support/sync/signInPhone";
 import { TEST_NOTIFICATION } from "../support/sync/TestPhone";
 
@@ -72,6 +73,26 @@ it("tells the technician that a job closed offline had been reassigned", async (
   expect(selectOfficeNotices(phone.state)).toMatchObject([
     { conflict: { kind: "job_reassigned" } },
   ]);
+});
+
+it("regains a job that a push removed while the technician was briefly out of the crew", async () => {
+  const company = await createTestCompany(server);
+  const job = await company.addJob();
+  const network = createFaultyTransport(server.url);
+  const phone = await signInPhone(company.technician, network);
+  const setMembers = (memberIds) =>
+    company.admin.applyItems({ entity: "crew", entityId: company.crew.id, payload: { memberIds } });
+  await phone.startJob(job);
+  network.setFaults("/sync/push", ["lostReply"]);
+  await phone.sync();
+  await setMembers([]);
+  network.setFaults("/sync/pull", ["lostRequest"]);
+  await phone.commands.retryNow();
+
+  await setMembers([company.technician.user.id]);
+  await phone.sync();
+
+  expect(selectJobById(phone.state, job.id)).toMatchObject({ status: "in_progress" });
 });
 
 it("uploads a disabled technician's work and then signs out", async () => {

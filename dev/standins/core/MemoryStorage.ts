@@ -5,6 +5,12 @@ import type {
 } from "../../../apps/mobile/src/platform/storage/KeyValueStorage";
 import { runAsync } from "./runAsync";
 
+interface FailingWrites {
+  first: number;
+  last: number;
+  onFailure?: () => void;
+}
+
 /** Databases in memory, with the phone's key limit. A failed call changes nothing. */
 export class MemoryStorage implements KeyValueStorage {
   isDiskFull = false;
@@ -13,7 +19,7 @@ export class MemoryStorage implements KeyValueStorage {
   readonly writeLog: string[][] = [];
   private readonly databases = new Map<string, Map<string, string>>();
   private attemptedWriteCount = 0;
-  private failingWrites = { first: 0, last: 0 };
+  private failingWrites: FailingWrites = { first: 0, last: 0 };
 
   /** Fails one write. An `ordinal` of 1 is the next one. */
   failNthWrite(ordinal: number): void {
@@ -22,8 +28,8 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   /** Fails that write and all later ones, as if the app had been killed before it. */
-  failFromNthWrite(ordinal: number): void {
-    this.failingWrites = { first: this.attemptedWriteCount + ordinal, last: Infinity };
+  failFromNthWrite(ordinal: number, onFailure?: () => void): void {
+    this.failingWrites = { first: this.attemptedWriteCount + ordinal, last: Infinity, onFailure };
   }
 
   clearFailures(): void {
@@ -73,8 +79,9 @@ export class MemoryStorage implements KeyValueStorage {
     return runAsync(() => {
       assertKeyCount(keys);
       this.attemptedWriteCount += 1;
-      const { first, last } = this.failingWrites;
+      const { first, last, onFailure } = this.failingWrites;
       if (first <= this.attemptedWriteCount && this.attemptedWriteCount <= last) {
+        onFailure?.();
         throw new Error(`SQLITE_IOERR: write ${this.attemptedWriteCount} failed`);
       }
       write();

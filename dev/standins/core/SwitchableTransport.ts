@@ -9,9 +9,9 @@ import type {
 export class SwitchableTransport implements ServerTransport {
   readonly baseUrl: string;
   readonly http: AxiosInstance;
+  isAirplaneMode = false;
   private readonly transport: ServerTransport;
   private readonly sockets: RealtimeSocket[] = [];
-  private isAirplaneMode = false;
 
   constructor(transport: ServerTransport) {
     this.transport = transport;

@@ -9,6 +9,7 @@ import type { AppRuntime } from "../../../apps/mobile/src/sync/createAppRuntime"
 import { createCoreStandIns } from "../../../dev/standins/core/createCoreStandIns";
 import type { CoreStandIns } from "../../../dev/standins/core/createCoreStandIns";
 import { buildDraft } from "../builders";
+import type { TestClient } from "../server/TestClient";
 
 export const TEST_NOTIFICATION = { title: "On shift", body: "Sharing your position" };
 
@@ -41,6 +42,10 @@ export class TestPhone {
 
   get state() {
     return this.workspace.store.getState();
+  }
+
+  signIn({ user, password }: TestClient) {
+    return this.runtime.signIn({ email: user.email, password });
   }
 
   /** Runs push, pull and the uploads that are due. */

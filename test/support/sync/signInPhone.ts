@@ -3,9 +3,12 @@ import type { TestClient } from "../server/TestClient";
 import { TestPhone } from "./TestPhone";
 
 /** A phone on the real server, signed in as the user of `client`, after its first pull. */
-export async function signInPhone(client: TestClient) {
-  const phone = new TestPhone(createServerTransport(client.serverUrl));
-  await phone.runtime.signIn({ email: client.user.email, password: client.password });
+export async function signInPhone(
+  client: TestClient,
+  transport = createServerTransport(client.serverUrl),
+) {
+  const phone = new TestPhone(transport);
+  await phone.signIn(client);
   await phone.sync();
   return phone;
 }

@@ -1,6 +1,6 @@
 import { buildStartMutation } from "@meterway/domain";
 import { TEST_TODAY } from "../../../../test/support/builders";
-import { createFakePhone, PUSH } from "../../../../test/support/sync/fakePhone";
+import { createFakePhone, CREDENTIALS, PUSH } from "../../../../test/support/sync/fakePhone";
 import { selectJobById, selectJobs, selectOutboxItems, selectOwnJobsByDate } from ".";
 import { getUserDatabaseName } from "./LocalStore";
 
@@ -93,4 +93,13 @@ it("has the outbox once a store that could not be read is retried", async () => 
   storage.clearFailures();
   await phone.runtime.retryLoading();
   expect(selectOutboxItems(phone.state)).toHaveLength(1);
+});
+
+it("refuses a sign-in to an unreadable store and leaves it unchanged", async () => {
+  const { phone, user, storage } = await createFakePhone();
+  await phone.runtime.signOut();
+  const entries = storage.getEntries(getUserDatabaseName(user.id)).set("formatVersion", "2");
+  const expectedEntries = new Map(entries);
+  await expect(phone.runtime.signIn(CREDENTIALS)).rejects.toMatchObject({ code: "storage_failed" });
+  expect(entries).toEqual(expectedEntries);
 });

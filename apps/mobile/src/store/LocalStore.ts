@@ -31,6 +31,7 @@ function buildInitialValues(account: Account, timeMs: number): StoredValues {
   return {
     account,
     pullProgress: { cursor: null, syncEpoch: null, lastSyncAt: null },
+    restoredAtMs: null,
     clock: { offsetMs: 0, timeMs, lastContactAtMs: timeMs },
     shift: null,
     isShiftSent: true,

@@ -48,3 +48,28 @@ it("keeps the session of an online phone whose clock is a month ahead", async ()
   await phone.restartApp();
   expect(phone.runtime.getSessionState().status).toBe("signedIn");
 });
+
+describe("a session that expires because the clock jumps a month ahead offline", () => {
+  it("resumes in the foreground once the clock is set right", async () => {
+    const { phone, device, lifecycle } = await createOfflinePhoneAt(Date.now() + 30 * DAY_MS);
+    phone.runtime.startTriggers();
+    device.setTimeMs(Date.now());
+    lifecycle.emit(true);
+    await phone.runtime.waitUntilReady();
+    expect(selectToday(phone.state)).toBe(TEST_TODAY);
+  });
+
+  it("resumes once the server answers", async () => {
+    const { phone, setAirplaneMode } = await createOfflinePhoneAt(Date.now() + 30 * DAY_MS);
+    setAirplaneMode(false);
+    await phone.sync();
+    expect(phone.runtime.getSessionState().status).toBe("signedIn");
+  });
+
+  it("stays expired when the clock is set before the last pull", async () => {
+    const { phone, device } = await createOfflinePhoneAt(Date.now() + 30 * DAY_MS);
+    device.setTimeMs(0);
+    await phone.restartApp();
+    expect(phone.runtime.getSessionState()).toEqual({ status: "signedOut", reason: "expired" });
+  });
+});

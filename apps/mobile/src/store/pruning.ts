@@ -6,10 +6,10 @@ import { deleteUnreferencedFiles } from "./mediaFiles";
 import type { RootState } from "./reduxStore";
 import { TABLE_NAMES } from "./schema";
 import type { TableName, TableRows, Tables } from "./schema";
-import { selectQueuedReportIds, selectUnsentUploads } from "./selectors/syncStatus";
+import { selectUnsentUploads } from "./selectors/syncStatus";
 import { removeJobs } from "./serverRecords";
 
-export const SENT_REPORT_RETENTION_MS = 3 * millisecondsInDay;
+export const SENT_ITEM_RETENTION_MS = 3 * millisecondsInDay;
 export const NOTICE_RETENTION_MS = 7 * millisecondsInDay;
 const UNTOUCHED_DRAFT_RETENTION_MS = millisecondsInDay;
 const CONFLICT_RETENTION_MS = 30 * millisecondsInDay;
@@ -52,15 +52,13 @@ function removeExpiredRows(changes: ChangeSet, { tables }: RootState, nowMs: num
   );
 }
 
-function removeExpiredSentReports(changes: ChangeSet, state: RootState, nowMs: number): void {
-  const unfinishedReportIds = new Set([
-    ...selectQueuedReportIds(state),
-    ...selectUnsentUploads(state).map((upload) => upload.reportId),
-  ]);
-  state.tables.sentReport.forEach(({ change, acknowledgedAtMs }, reportId) => {
-    if (nowMs - acknowledgedAtMs > SENT_REPORT_RETENTION_MS && !unfinishedReportIds.has(reportId)) {
-      changes.removeRow("sentReport", reportId);
-      change.draft?.media.forEach(({ id }) => changes.removeRow("upload", id));
+function removeExpiredSentItems(changes: ChangeSet, state: RootState, nowMs: number): void {
+  const uploadingReportIds = new Set(selectUnsentUploads(state).map((upload) => upload.reportId));
+  state.tables.sentItem.forEach(({ item, acknowledgedAtMs }, sequence) => {
+    const isExpired = nowMs - acknowledgedAtMs > SENT_ITEM_RETENTION_MS;
+    if (isExpired && !state.tables.outbox.has(sequence) && !uploadingReportIds.has(item.entityId)) {
+      changes.removeRow("sentItem", sequence);
+      item.draft?.media.forEach(({ id }) => changes.removeRow("upload", id));
     }
   });
 }
@@ -86,13 +84,13 @@ function removeOrphans(changes: ChangeSet, tables: Tables, pinnedIds: ReadonlySe
 
 /**
  * Call it only after a complete pull: by then every site has its job, and a restored server has
- * been noticed before a retained report expires. Records in `pinnedIds` stay without a job.
+ * been noticed before a retained item expires. Records in `pinnedIds` stay without a job.
  */
 export async function pruneStore(store: LocalStore, pinnedIds: ReadonlySet<string>): Promise<void> {
   const uploadsBefore = store.getState().tables.upload;
   await store.runTransaction((changes, state) => {
     removeExpiredRows(changes, state, store.getTimeMs());
-    removeExpiredSentReports(changes, state, store.getTimeMs());
+    removeExpiredSentItems(changes, state, store.getTimeMs());
     removeJobs(changes, state, state.tables.removedJob.keys());
   });
   await store.runTransaction((changes, { tables }) => removeOrphans(changes, tables, pinnedIds));
@@ -101,14 +99,14 @@ export async function pruneStore(store: LocalStore, pinnedIds: ReadonlySet<strin
   }
 }
 
-/** Removes everything except the retained reports and their files, which a restore may need. */
+/** Removes everything except the retained items and files, which a restore may need. */
 export async function eraseStore(store: LocalStore): Promise<void> {
   // The cursor goes first, so that an interrupted erasure is followed by a full sync.
   await store.runTransaction((changes, { values }) => {
     changes.setValues({ pullProgress: { ...values.pullProgress, cursor: null, lastSyncAt: null } });
   });
   await store.runTransaction((changes, { tables }) => {
-    for (const table of TABLE_NAMES.filter((name) => name !== "sentReport" && name !== "upload")) {
+    for (const table of TABLE_NAMES.filter((name) => name !== "sentItem" && name !== "upload")) {
       removeMatchingRows(changes, tables, table, () => true);
     }
     removeMatchingRows(changes, tables, "upload", (upload) => upload.remotePath === null);

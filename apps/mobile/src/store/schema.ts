@@ -21,19 +21,16 @@ export interface RetryState {
   attempts: number;
   lastError: AppErrorDetails | null;
   nextAttemptAtMs: number | null;
-  /** Refused for good: nothing is sent until the user retries, edits or discards it. */
+  /** Refused by the server: it waits for the user to retry, edit or discard it. */
   isRejected: boolean;
 }
 
-export type QueuedChange = PushItem & {
-  /** The address or name of the record, for Sync Status. */
-  subject: string;
-  /** For a report, the draft that it was closed from. Edit restores it. */
-  draft?: ReportDraft;
-};
-
-export type SyncItem = QueuedChange &
+export type SyncItem = PushItem &
   RetryState & {
+    /** The address or name of the record, for Sync Status. */
+    subject: string;
+    /** For a report, the draft that it was closed from. Edit restores it. */
+    draft?: ReportDraft;
     /** Orders the outbox, which the phone's clock cannot be trusted to do. */
     sequence: number;
     queuedAt: string;
@@ -47,9 +44,10 @@ export interface MediaUpload extends DraftMedia, RetryState {
   remotePath: string | null;
 }
 
-/** An acknowledged report, kept so that it can be sent again to a restored server. */
-export interface SentReport {
-  change: SyncItem;
+/** An acknowledged item, kept so that it can be sent again to a restored server. */
+export interface SentItem {
+  item: SyncItem;
+  /** By the server's clock. */
   acknowledgedAtMs: number;
 }
 
@@ -75,8 +73,8 @@ export interface TableRows extends ServerRows {
   /** By job id. */
   draft: ReportDraft;
   upload: MediaUpload;
-  /** By report id. */
-  sentReport: SentReport;
+  /** By sequence. */
+  sentItem: SentItem;
   /** By sequence. */
   outbox: SyncItem;
 }
@@ -96,7 +94,7 @@ export const TABLE_NAMES = [
   "removedJob",
   "draft",
   "upload",
-  "sentReport",
+  "sentItem",
   "outbox",
 ] as const satisfies (keyof TableRows)[];
 
@@ -133,6 +131,8 @@ export interface Shift {
 export interface StoredValues {
   account: Account;
   pullProgress: PullProgress;
+  /** When a pull last showed that the server had been restored from a backup. */
+  restoredAtMs: number | null;
   clock: ClockState;
   shift: Shift | null;
   isShiftSent: boolean;

@@ -69,13 +69,13 @@ export function hasUnsentWork(state: RootState, jobId: string): boolean {
 
 /** A job with unsent work is only marked; it goes once that work is acknowledged or discarded. */
 export function removeJobs(changes: ChangeSet, state: RootState, jobIds: Iterable<string>): void {
-  const { job: jobs, removedJob: markedJobs } = state.tables;
   for (const jobId of jobIds) {
     if (hasUnsentWork(state, jobId)) {
-      if (!markedJobs.has(jobId)) {
+      if (!state.tables.removedJob.has(jobId)) {
         changes.putRow("removedJob", jobId, true);
       }
-    } else if (jobs.has(jobId) || markedJobs.has(jobId)) {
+    } else {
+      // A job that the state lacks can still be on disk, from a large write that failed.
       changes.removeRow("job", jobId);
       changes.removeRow("removedJob", jobId);
     }

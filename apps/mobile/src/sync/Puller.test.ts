@@ -1,5 +1,11 @@
 import { buildPullReply, buildPushReply } from "../../../../dev/standins/fakeApi";
-import { buildConflict, buildDraft, buildSite } from "../../../../test/support/builders";
+import {
+  buildConflict,
+  buildDraft,
+  buildMedia,
+  buildReport,
+  buildSite,
+} from "../../../../test/support/builders";
 import {
   createFakePhone,
   DAY_MS,
@@ -48,6 +54,14 @@ it("removes a job together with its site", async () => {
   expect([...selectJobs(phone.state), ...selectSites(phone.state)]).toEqual([]);
 });
 
+it("removes a job's reports and media records with it", async () => {
+  const { phone, job, pullPages } = await createFakePhone();
+  const report = buildReport({ jobId: job.id });
+  await pullPages({ reports: [report], media: [buildMedia({ reportId: report.id })] });
+  await pullPages({ removedJobIds: [job.id] });
+  expect([...phone.state.tables.report, ...phone.state.tables.media]).toEqual([]);
+});
+
 it("removes a job that the push reply lists as removed", async () => {
   const { phone, api, job } = await createFakePhone();
   api.setReply(PUSH, (request) => buildPushReply(request, { removedJobIds: [job.id] }));
@@ -81,6 +95,14 @@ describe("a full sync", () => {
       { isFullSync: true, jobs: [jobs[1]] },
     );
     expect(selectJobs(phone.state)).toEqual(jobs.slice(0, 2));
+  });
+
+  it("deletes a file whose row was never written", async () => {
+    const { phone, job, storage, files, pullPages } = await createFakePhone();
+    storage.failNthWrite(1);
+    await expect(phone.closeJob(job, [PHOTO])).rejects.toThrow();
+    await pullPages(FULL_SYNC);
+    expect(files.bytesByUri.size).toBe(0);
   });
 
   it("removes nothing before its last page", async () => {
@@ -125,6 +147,15 @@ describe("a new syncEpoch", () => {
     await pullPages({ jobs: [{ ...job, version: 3 }] });
     await pullPages({ ...RESTORED, jobs: [job] });
     expect(selectJobById(phone.state, job.id).version).toBe(1);
+  });
+
+  it("takes an older version of a job that returns later", async () => {
+    const { phone, job, pullPages } = await createFakePhone();
+    await pullPages({ jobs: [{ ...job, version: 3 }] });
+    await phone.commands.saveDraft(buildDraft({ jobId: job.id }));
+    await pullPages(RESTORED);
+    await pullPages({ syncEpoch: RESTORED.syncEpoch, jobs: [job] });
+    expect(selectJobById(phone.state, job.id)).toEqual(job);
   });
 
   it("sends an acknowledged report and its photo again", async () => {

@@ -2,12 +2,9 @@ import { pullResponseSchema } from "@meterway/domain";
 import type { PullResponse } from "@meterway/domain";
 import { AppError } from "../shared/api";
 import type { ChangeSet } from "../store/ChangeSet";
-import { appendToOutbox } from "../store/commands/enqueue";
-import type { LocalStore } from "../store/LocalStore";
+import { deleteUnreferencedFiles } from "../store/mediaFiles";
 import { pruneStore, removeMatchingRows } from "../store/pruning";
 import type { RootState } from "../store/reduxStore";
-import { INITIAL_RETRY_STATE } from "../store/retryState";
-import { selectQueuedReportIds } from "../store/selectors/syncStatus";
 import {
   hasUnsentWork,
   mergeRecords,
@@ -17,6 +14,7 @@ import {
 } from "../store/serverRecords";
 import type { ServerRecords } from "../store/serverRecords";
 import { addOfficeNotices } from "./notices";
+import { requeueSentItems, resetUnlistedVersions, retryDependentItems } from "./replay";
 import type { SyncContext } from "./SyncContext";
 
 /** A full sync between two pages. After a restart of the app it begins again. */
@@ -54,21 +52,6 @@ function removeUnlistedRows(changes: ChangeSet, state: RootState, listedIds: Set
   }
 }
 
-/** The items keep their ids, so a server that still has a report changes nothing. */
-function requeueSentReports(store: LocalStore): Promise<void> {
-  return store.runTransaction((changes, state) => {
-    const queuedReportIds = selectQueuedReportIds(state);
-    const reportChanges = [...state.tables.sentReport.values()]
-      .map(({ change }) => change)
-      .filter((change) => !queuedReportIds.has(change.entityId))
-      .sort((first, second) => first.sequence - second.sequence);
-    appendToOutbox(store, changes, reportChanges);
-    state.tables.upload.forEach((upload, id) => {
-      changes.putRow("upload", id, { ...upload, ...INITIAL_RETRY_STATE, remotePath: null });
-    });
-  });
-}
-
 /** Brings the server's records into the store. */
 export class Puller {
   private readonly context: SyncContext;
@@ -93,6 +76,10 @@ export class Puller {
       await this.storePage(page, signal);
     } while (page.hasMore);
     await pruneStore(store, this.cachedIds);
+    if (page.isFullSync) {
+      // A killed app or a failed write can leave a file without its row.
+      await deleteUnreferencedFiles(store);
+    }
   }
 
   /** Stores records fetched outside a pull. Until the app restarts, such a site needs no job. */
@@ -109,7 +96,7 @@ export class Puller {
     const isServerRestored = syncEpoch !== null && syncEpoch !== page.syncEpoch;
     await this.preparePage(page);
     if (isServerRestored && !page.hasMore) {
-      await requeueSentReports(store);
+      await store.runTransaction(requeueSentItems);
     }
 
     const listedIds = this.fullSync?.listedIds ?? new Set<string>();
@@ -118,6 +105,9 @@ export class Puller {
       // A sign-out may have erased the store meanwhile, and this cursor would skip its records.
       if (signal.aborted) {
         throw new AppError("network", "The pull was aborted");
+      }
+      if (isServerRestored && !page.hasMore) {
+        resetUnlistedVersions(changes, state, listedIds);
       }
       let { removedJobIds } = page;
       if (page.isFullSync && !page.hasMore) {
@@ -132,6 +122,7 @@ export class Puller {
       }
       removeJobs(changes, state, removedJobIds);
       addOfficeNotices(changes, state, { ...page, removedJobIds });
+      retryDependentItems(changes, state, page);
 
       const { cursor, serverTime } = page;
       if (!page.hasMore) {

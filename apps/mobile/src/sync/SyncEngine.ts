@@ -31,6 +31,7 @@ export class SyncEngine {
   private abortController = new AbortController();
   private isAccountDisabled = false;
   private isBackoffResetDue = false;
+  private hasLastPullFailed = false;
   private isStopped = false;
 
   // Two separate queues, so that a slow upload never delays the next push or pull.
@@ -107,18 +108,18 @@ export class SyncEngine {
     }
     store.setStatus({ isSyncing: true });
     await this.refreshDeviceState();
-    const wasOffline = store.getState().status.connection === "offline";
 
     let pushErrorCode = await captureErrorCode(this.pushItems(signal));
     const pullErrorCode = await captureErrorCode(puller.pullChanges(signal));
     if (pullErrorCode === null) {
-      // The pull may have shown that the network is back, or queued reports for a restored server.
-      this.isBackoffResetDue ||= wasOffline;
+      // The pull may have shown that an outage is over, or queued items for a restored server.
+      this.isBackoffResetDue ||= this.hasLastPullFailed;
       pushErrorCode = (await captureErrorCode(this.pushItems(signal))) ?? pushErrorCode;
       await shiftTracker.endOutdatedShift().then(shiftTracker.sendShift).catch(ignoreError);
     }
 
     if (!signal.aborted) {
+      this.hasLastPullFailed = pullErrorCode !== null;
       const hasPendingItems = selectPendingItems(store.getState()).length > 0;
       const isUnreachable = pullErrorCode === "network" || pullErrorCode === "invalid_response";
       store.setStatus({
@@ -150,7 +151,7 @@ export class SyncEngine {
       events.onAccountState("disabled");
       await shiftTracker.endShift().catch(ignoreError);
     } else if (this.isOfflineLimitExceeded()) {
-      events.onSessionEnd("expired");
+      events.onOfflineLimit();
     }
   }
 

@@ -55,11 +55,15 @@ export function createAppRuntime(services: CoreServices): AppRuntime {
   const waitUntilReady = async (): Promise<void> => {
     await sessions.getSession();
   };
-  /** A store can be unreadable for a while, such as before a restarted phone's first unlock. */
-  const getSessionForTask = async (): Promise<UserSession | null> => {
-    if (sessionState.status === "storeUnreadable") {
+  /** A store is unreadable before a restarted phone's first unlock, and a wrong clock can be set right. */
+  const retryStoredSession = async (): Promise<void> => {
+    const isExpired = sessionState.status === "signedOut" && sessionState.reason === "expired";
+    if (isExpired || sessionState.status === "storeUnreadable") {
       await sessions.restoreSession();
     }
+  };
+  const getSessionForTask = async (): Promise<UserSession | null> => {
+    await retryStoredSession();
     return sessions.getSession();
   };
   void sessions.restoreSession();
@@ -85,7 +89,13 @@ export function createAppRuntime(services: CoreServices): AppRuntime {
     startTriggers() {
       areTriggersEnabled = true;
       session?.startTriggers();
+      const unsubscribe = services.lifecycle.subscribe((isInForeground) => {
+        if (isInForeground) {
+          void retryStoredSession();
+        }
+      });
       return () => {
+        unsubscribe();
         areTriggersEnabled = false;
         session?.stopTriggers();
       };

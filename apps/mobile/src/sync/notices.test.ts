@@ -33,3 +33,10 @@ it("does not repeat a dismissed conflict after a full sync", async () => {
   await pullPages({ ...FULL_SYNC, jobs, conflicts });
   expect(selectOfficeNotices(phone.state)).toEqual([]);
 });
+
+it("withdraws the removal notice of a job that returns", async () => {
+  const { phone, job, pullPages } = await createFakePhone();
+  await pullPages({ removedJobIds: [job.id] });
+  await pullPages({ jobs: [job] });
+  expect(selectOfficeNotices(phone.state)).toEqual([]);
+});

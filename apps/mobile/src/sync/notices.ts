@@ -8,6 +8,10 @@ import { selectSyncScope } from "../store/selectors/account";
 
 type NoticeSource = Pick<PullResponse, "jobs" | "removedJobIds" | "conflicts" | "serverTime">;
 
+function getNoticeId(jobId: string, kind: JobChangeKind): string {
+  return `${jobId}.${kind}`;
+}
+
 function listJobChanges(previous: Job, job: Job): JobChangeKind[] {
   const checks: [JobChangeKind, boolean][] = [
     ["instructions_changed", previous.instructions !== job.instructions],
@@ -28,7 +32,7 @@ export function addOfficeNotices(changes: ChangeSet, state: RootState, page: Not
   }
   const { tables } = state;
   const addJobNotice = (kind: JobChangeKind, { id: jobId, siteId, plannedDate }: Job): void => {
-    const id = `${jobId}.${kind}`;
+    const id = getNoticeId(jobId, kind);
     const subject = tables.site.get(siteId)?.address ?? "";
     const createdAt = page.serverTime;
     changes.putRow("notice", id, { id, kind, jobId, plannedDate, subject, createdAt });
@@ -38,6 +42,10 @@ export function addOfficeNotices(changes: ChangeSet, state: RootState, page: Not
     const previous = tables.job.get(job.id);
     if (previous && previous.version < job.version) {
       listJobChanges(previous, job).forEach((kind) => addJobNotice(kind, job));
+    }
+    const removalNoticeId = getNoticeId(job.id, "job_removed");
+    if (tables.notice.has(removalNoticeId)) {
+      changes.removeRow("notice", removalNoticeId);
     }
   }
   for (const jobId of page.removedJobIds) {

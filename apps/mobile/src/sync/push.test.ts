@@ -1,9 +1,10 @@
 import {
+  buildErrorReply,
   buildPushReply,
   CAPTIVE_PORTAL_REPLY,
   SERVER_ERROR_REPLY,
 } from "../../../../dev/standins/fakeApi";
-import { createFakePhone, PUSH } from "../../../../test/support/sync/fakePhone";
+import { createFakePhone, PULL, PUSH } from "../../../../test/support/sync/fakePhone";
 import { selectJobSyncState, selectOutboxItems } from "../store";
 
 it.each([
@@ -51,6 +52,17 @@ it("sends nothing during the backoff", async () => {
   await phone.sync();
   await phone.sync();
   expect(api.listRequests(PUSH)).toHaveLength(1);
+});
+
+it("ends the backoff when a pull succeeds after a database outage", async () => {
+  const { phone, api, job } = await createFakePhone();
+  const outageReply = buildErrorReply(503, "service_unavailable");
+  api.queueReplies(PUSH, outageReply);
+  api.queueReplies(PULL, outageReply);
+  await phone.startJob(job);
+  await phone.sync();
+  await phone.sync();
+  expect(selectOutboxItems(phone.state)).toEqual([]);
 });
 
 it("pushes 5,000 mutations in ten requests", async () => {

@@ -40,20 +40,17 @@ async function storeResults(
   const resultsById = new Map(reply.results.map((result) => [result.id, result]));
   await store.runTransaction((changes, state) => {
     // A job in the reply may also carry an edit by the office, which the next pull no longer shows.
-    const serverTime = store.getTimestamp();
-    addOfficeNotices(changes, state, { ...reply, removedJobIds: [], conflicts: [], serverTime });
+    addOfficeNotices(changes, state, { ...reply, removedJobIds: [], conflicts: [] });
     mergeRecords(changes, state, reply);
     removeJobs(changes, state, reply.removedJobIds);
+    const acknowledgedAtMs = Date.parse(reply.serverTime);
     for (const item of batch) {
       const result = resultsById.get(item.id);
       if (result?.status === "rejected") {
         changes.putRow("outbox", item.sequence, markRejected(item, result.error));
       } else if (result) {
         changes.removeRow("outbox", item.sequence);
-        if (item.entity === "report") {
-          const sentReport = { change: item, acknowledgedAtMs: store.getTimeMs() };
-          changes.putRow("sentReport", item.entityId, sentReport);
-        }
+        changes.putRow("sentItem", item.sequence, { item, acknowledgedAtMs });
       }
     }
   });
@@ -88,6 +85,7 @@ export async function pushOutbox({ store, api }: SyncContext, signal: AbortSigna
       const reply = await api.request({
         method: "POST",
         path: "/sync/push",
+        query: { syncEpoch: store.getState().values.pullProgress.syncEpoch },
         body: { items: batch.map(toPushItem) },
         schema: pushResponseSchema,
         timeoutMs: PUSH_TIMEOUT_MS,

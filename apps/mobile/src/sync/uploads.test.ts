@@ -2,6 +2,7 @@ import { SERVER_ERROR_REPLY } from "../../../../dev/standins/fakeApi";
 import {
   createFakePhone,
   DAY_MS,
+  MINUTE_MS,
   PHOTO,
   PUSH,
   UPLOAD,
@@ -37,6 +38,16 @@ it("pushes while an upload is in flight", async () => {
   expect(selectJobSyncState(phone.state, jobs[1].id)).toBe("synced");
 });
 
+it("sends the other files before one that has failed", async () => {
+  const { phone, api, jobs } = await createPhoneWithPhoto();
+  api.queueReplies(UPLOAD, "offline");
+  await phone.sync();
+  const { media } = await phone.closeJob(jobs[1], [PHOTO]);
+  jest.advanceTimersByTime(MINUTE_MS);
+  await phone.sync();
+  expect(api.listRequests(UPLOAD)[1].body.get("id")).toBe(media[0].id);
+});
+
 it("rejects the upload of a missing file", async () => {
   const { phone, files } = await createPhoneWithPhoto();
   files.bytesByUri.clear();
@@ -62,6 +73,15 @@ it.each([
   jest.advanceTimersByTime(dayCount * DAY_MS);
   await phone.sync();
   expect(files.bytesByUri.size).toBe(expectedFileCount);
+});
+
+it("counts the retention period by the server's clock", async () => {
+  const { phone, device, files } = await createPhoneWithPhoto();
+  device.advanceTime(365 * DAY_MS);
+  await phone.sync();
+  jest.advanceTimersByTime(4 * DAY_MS);
+  await phone.sync();
+  expect(files.bytesByUri.size).toBe(0);
 });
 
 it("keeps an unsent file beyond the retention period", async () => {

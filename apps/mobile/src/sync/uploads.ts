@@ -17,6 +17,9 @@ const PERMANENT_ERROR_CODES: AppErrorCode[] = [
   "forbidden",
 ];
 
+/** The next file would fail in the same way. */
+const OUTAGE_ERROR_CODES: AppErrorCode[] = ["network", "invalid_response", "service_unavailable"];
+
 async function sendFile(
   { store, api, services: { files } }: SyncContext,
   upload: MediaUpload,
@@ -70,13 +73,14 @@ async function attemptUpload(
   }
 }
 
-/** Sends the due files one at a time, until none is left or the network fails. */
+/** Sends the due files one at a time, until none is left or the server is unreachable. */
 export async function uploadDueFiles(context: SyncContext, signal: AbortSignal): Promise<void> {
   const { store } = context;
+  // The fewest attempts go first, so that a file that always times out blocks no other.
   const findDueUpload = (): MediaUpload | undefined =>
-    selectSendableUploads(store.getState()).find((upload) =>
-      isAttemptDue(upload, store.getTimeMs()),
-    );
+    selectSendableUploads(store.getState())
+      .filter((upload) => isAttemptDue(upload, store.getTimeMs()))
+      .sort((first, second) => first.attempts - second.attempts)[0];
 
   for (let upload = findDueUpload(); upload; upload = findDueUpload()) {
     const result = await attemptUpload(context, upload, signal);
@@ -89,7 +93,7 @@ export async function uploadDueFiles(context: SyncContext, signal: AbortSignal):
         changes.putRow("upload", result.id, result);
       }
     });
-    if (result.lastError?.code === "network") {
+    if (result.lastError && OUTAGE_ERROR_CODES.includes(result.lastError.code)) {
       return;
     }
   }

@@ -27,7 +27,7 @@ export async function listCompanyIds(client: Queryable): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Makes every phone sync in full and resend its recent reports. Returns the number of companies. */
+/** Makes every phone sync in full and resend its recent items. Returns the number of companies. */
 export async function renewSyncEpochs(client: Queryable): Promise<number> {
   const result = await client.query("UPDATE companies SET sync_epoch = gen_random_uuid()");
   return result.rowCount ?? 0;

@@ -14,11 +14,13 @@ import {
   insertImportedRows,
   selectExistingJobs,
   selectIndexedSites,
+  selectRowKeysByJobId,
   selectSavedMapping,
   upsertSavedMapping,
 } from "./importQueries";
 import { buildImportRecords } from "./matching/buildImportRecords";
 import type { ImportRecords, ImportTarget } from "./matching/buildImportRecords";
+import { createIdFactory } from "./matching/derivedIds";
 import { matchRows } from "./matching/matchRows";
 import { parseImportFile } from "./parseImportFile";
 import type { ParsedFile } from "./parseImportFile";
@@ -70,16 +72,20 @@ async function prepareRecords(
   target: ImportTarget,
 ): Promise<ImportRecords> {
   const { contract } = target;
-  const jobs = await selectExistingJobs(client, contract);
+  const rowKeysByJobId = await selectRowKeysByJobId(client, contract);
+  const jobs = await selectExistingJobs(client, contract, rowKeysByJobId);
   const indexedSites = await selectIndexedSites(client, contract.companyId);
-  const newRows = matchRows(rows, jobs, indexedSites);
+  const siteIds = indexedSites.map(({ id }) => id);
+  const createSiteId = createIdFactory(contract.companyId, new Set(siteIds));
+  const newRows = matchRows(rows, jobs, indexedSites, createSiteId);
   // Lets the event loop serve other requests between two long computations.
   await setImmediate();
 
   const usedSiteIds = new Set(newRows.map(({ siteId }) => siteId));
-  const reusedSiteIds = indexedSites.map(({ id }) => id).filter((id) => usedSiteIds.has(id));
+  const reusedSiteIds = siteIds.filter((id) => usedSiteIds.has(id));
   const reusedSites = await sitesTable.selectByIds(client, contract.companyId, reusedSiteIds);
-  return buildImportRecords(newRows, reusedSites, target);
+  const createJobId = createIdFactory(contract.id, new Set(rowKeysByJobId.keys()));
+  return buildImportRecords(newRows, reusedSites, target, createJobId);
 }
 
 function buildResult(

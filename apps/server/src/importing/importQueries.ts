@@ -46,25 +46,32 @@ export async function upsertSavedMapping(
   );
 }
 
+/** Covers every job that an import into `contract` created, also if it was deleted or moved since. */
+export async function selectRowKeysByJobId(
+  client: Queryable,
+  contract: Contract,
+): Promise<Map<string, string>> {
+  const { rows } = await client.query<{ jobId: string; rowKey: string }>(
+    `SELECT job_id AS "jobId", row_key AS "rowKey" FROM imported_rows
+     WHERE company_id = $1 AND contract_id = $2`,
+    [contract.companyId, contract.id],
+  );
+  return new Map(rows.map(({ jobId, rowKey }) => [jobId, rowKey]));
+}
+
 /** Joins in memory: right after an import, stale statistics can make the SQL join quadratic. */
 export async function selectExistingJobs(
   client: Queryable,
   contract: Contract,
+  rowKeysByJobId: Map<string, string>,
 ): Promise<ExistingJob[]> {
-  const values = [contract.companyId, contract.id];
-  const jobs = await client.query<Omit<ExistingJob, "rowKey"> & { id: string }>(
+  const { rows } = await client.query<Omit<ExistingJob, "rowKey"> & { id: string }>(
     `SELECT id, site_id AS "siteId", type, planned_date AS "plannedDate",
        client_reference AS "clientReference"
      FROM jobs WHERE company_id = $1 AND contract_id = $2 AND deleted_at IS NULL`,
-    values,
+    [contract.companyId, contract.id],
   );
-  const importedRows = await client.query<{ jobId: string; rowKey: string }>(
-    `SELECT job_id AS "jobId", row_key AS "rowKey" FROM imported_rows
-     WHERE company_id = $1 AND contract_id = $2`,
-    values,
-  );
-  const rowKeysByJobId = new Map(importedRows.rows.map(({ jobId, rowKey }) => [jobId, rowKey]));
-  return jobs.rows.map((job) => ({ ...job, rowKey: rowKeysByJobId.get(job.id) ?? null }));
+  return rows.map((job) => ({ ...job, rowKey: rowKeysByJobId.get(job.id) ?? null }));
 }
 
 export async function selectIndexedSites(

@@ -40,10 +40,13 @@ export function decodeCursor(text: string): Cursor {
   }
 }
 
-/** Changes whenever jobs can enter or leave the caller's scope without changing themselves. */
+/**
+ * Changes whenever jobs can enter or leave the caller's scope without changing themselves. The user's
+ * version also covers a role or crew that changed and changed back, since a push may have seen that.
+ */
 export function computeScopeFingerprint({ user, syncEpoch }: Caller, scope: SyncScope): string {
   return createHash("sha256")
-    .update(JSON.stringify([user.id, user.role, syncEpoch, scope]))
+    .update(JSON.stringify([user.id, user.version, syncEpoch, scope]))
     .digest("base64url")
     .slice(0, FINGERPRINT_LENGTH);
 }

@@ -9,6 +9,7 @@ import type {
   RecordReader,
 } from "@meterway/domain";
 import type { Acknowledgement } from "./processedItems";
+import type { SupersededRecords } from "./supersededAssignments";
 
 export interface ParsedItem {
   id: string;
@@ -21,6 +22,7 @@ export interface PushDecision {
   acknowledgedMutations: Mutation[];
   newAcknowledgements: Map<string, Acknowledgement>;
   changes: RecordSet;
+  superseded: SupersededRecords;
   conflicts: Conflict[];
 }
 
@@ -77,6 +79,7 @@ export function decideItems(
   const acknowledgedMutations: Mutation[] = [];
   const newAcknowledgements = new Map<string, Acknowledgement>();
   const changes = new RecordSet();
+  const superseded: SupersededRecords = { jobs: [], crews: [] };
   const conflicts: Conflict[] = [];
 
   function decideItem({ id, mutation }: ParsedItem): PushResult {
@@ -93,6 +96,9 @@ export function decideItems(
       return { id, status: "rejected", error: effects.toDetails() };
     }
 
+    const { job: jobs = [], crew: crews = [] } = effects.changes;
+    superseded.jobs.push(...jobs.flatMap(({ id }) => changes.getRecord("job", id) ?? []));
+    superseded.crews.push(...crews.flatMap(({ id }) => changes.getRecord("crew", id) ?? []));
     context.records.putRecords(effects.changes);
     changes.putRecords(effects.changes);
     conflicts.push(...effects.conflicts.map((details) => buildLogEntry(details, context)));
@@ -107,5 +113,5 @@ export function decideItems(
   }
 
   const results = items.map(decideItem);
-  return { results, acknowledgedMutations, newAcknowledgements, changes, conflicts };
+  return { results, acknowledgedMutations, newAcknowledgements, changes, superseded, conflicts };
 }

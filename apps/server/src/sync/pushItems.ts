@@ -13,11 +13,12 @@ import type { PushDecision } from "./decideItems";
 import { loadMutationContext } from "./loadMutationContext";
 import { insertAcknowledgements, selectAcknowledgements } from "./processedItems";
 import { buildRecordChanges } from "./pushReply";
+import { insertSupersededAssignments } from "./supersededAssignments";
 
 async function saveDecision(
   write: CompanyWrite,
   userId: string,
-  { changes, conflicts, newAcknowledgements }: PushDecision,
+  { changes, superseded, conflicts, newAcknowledgements }: PushDecision,
 ): Promise<void> {
   await saveRecords(write, {
     user: changes.listRecords("user"),
@@ -27,6 +28,7 @@ async function saveDecision(
     job: changes.listRecords("job"),
     report: changes.listRecords("report"),
   });
+  await insertSupersededAssignments(write, superseded);
   await conflictsTable.upsertRows(write, conflicts);
   await insertAcknowledgements(write, userId, [...newAcknowledgements.values()]);
 }
@@ -53,9 +55,11 @@ export async function pushItems(
   );
 
   const { decision, mutationContext } = await runCompanyWrite(context, companyId, async (write) => {
-    const acknowledgements = await selectAcknowledgements(write, userId, itemIds);
-    // The user can have been disabled or demoted while the body arrived or the lock was held.
-    const user = await getUser(write.client, companyId, userId);
+    const [acknowledgements, user] = await Promise.all([
+      selectAcknowledgements(write, userId, itemIds),
+      // The user can have been disabled or demoted while the body arrived or the lock was held.
+      getUser(write.client, companyId, userId),
+    ]);
     const mutationContext = await loadMutationContext(write, { ...caller, user }, mutations);
     const decision = decideItems(items, mutationContext, acknowledgements);
     await saveDecision(write, userId, decision);
@@ -67,6 +71,7 @@ export async function pushItems(
   }
   return {
     results: decision.results,
+    serverTime: mutationContext.now,
     ...buildRecordChanges(decision.acknowledgedMutations, mutationContext),
   };
 }

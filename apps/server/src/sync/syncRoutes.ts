@@ -1,7 +1,8 @@
-import { MAX_PUSH_BODY_BYTES, parseInput, pushRequestSchema } from "@meterway/domain";
+import { CodedError, MAX_PUSH_BODY_BYTES, parseInput, pushRequestSchema } from "@meterway/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { ACCESS_POLICIES, getCaller, requireAccess } from "../auth/authentication";
+import type { Caller } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
 import { createJsonParser } from "../http/bodyParsers";
 import { recordSyncTime } from "../users/userQueries";
@@ -10,6 +11,14 @@ import { pullChanges } from "./pullChanges";
 import { pushItems } from "./pushItems";
 
 const pullQuerySchema = z.object({ since: z.string().optional() });
+const pushQuerySchema = z.object({ syncEpoch: z.string().optional() });
+
+/** After a restore, a phone must resend its older items first. A disabled user cannot pull to learn that. */
+function assertEpochCurrent(caller: Caller, syncEpoch = caller.syncEpoch): void {
+  if (syncEpoch !== caller.syncEpoch && caller.user.active) {
+    throw new CodedError("invalid_request", "syncEpoch is from before a restore; pull first");
+  }
+}
 
 export function createSyncRouter(context: ServerContext): Router {
   const router = Router();
@@ -19,8 +28,10 @@ export function createSyncRouter(context: ServerContext): Router {
     requireAccess(context, ACCESS_POLICIES.activeOrRecentlyDisabledUser),
     createJsonParser(MAX_PUSH_BODY_BYTES),
     async (request, response) => {
+      const caller = getCaller(response);
+      assertEpochCurrent(caller, parseInput(pushQuerySchema, request.query).syncEpoch);
       const { items } = parseInput(pushRequestSchema, request.body);
-      response.json(await pushItems(context, getCaller(response), items));
+      response.json(await pushItems(context, caller, items));
     },
   );
 

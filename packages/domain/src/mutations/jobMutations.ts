@@ -1,8 +1,9 @@
 import { CodedError } from "../protocol/errors";
 import type { ConflictDetails } from "../records/conflict";
+import { JOB_STATUSES } from "../records/job";
 import type { Job, JobFields } from "../records/job";
 import { isAssignedTo } from "../rules/scope";
-import { canDeleteJob } from "../rules/statusFlow";
+import { canDeleteJob, isJobClosed, isMoreAdvanced } from "../rules/statusFlow";
 import { getRequiredField } from "./context";
 import type { MutationContext } from "./context";
 import { buildJobConflict, reviseJob } from "./effects";
@@ -38,6 +39,21 @@ export function findReassignmentConflicts(job: Job, { actor }: MutationContext):
   return isReassigned ? [buildJobConflict("job_reassigned", job)] : [];
 }
 
+/** A reviewer is ahead of the job only if a restore has lost its report. The item must wait for that. */
+function assertReviewedReportExists(
+  { payload, previousValues }: MutationOf<"job">,
+  job: Job,
+): void {
+  const { visitNumber = job.visitNumber } = payload;
+  const status = JOB_STATUSES.find((jobStatus) => jobStatus === previousValues?.status);
+  if (status && isJobClosed(status) && isMoreAdvanced({ status, visitNumber }, job)) {
+    throw new CodedError(
+      "invalid_reference",
+      `Job ${job.id} has no report that gave visit ${visitNumber} the status ${status}`,
+    );
+  }
+}
+
 export function upsertJob(mutation: MutationOf<"job">, context: MutationContext): MutationEffects {
   const { entityId, payload, previousValues } = mutation;
   const job = context.records.getRecord("job", entityId);
@@ -50,6 +66,7 @@ export function upsertJob(mutation: MutationOf<"job">, context: MutationContext)
 
   const transition = transitionJob(job, payload, context);
   if (!transition) {
+    assertReviewedReportExists(mutation, job);
     const values = { field: "status", keptValue: job.status, discardedValue: payload.status };
     return { changes: {}, conflicts: [buildJobConflict("status_outdated", job, values)] };
   }

@@ -47,7 +47,10 @@ export interface MutationOf<Entity extends EntityName> {
   op: "upsert" | "delete";
   /** The changed fields. On creation, optional fields may be left out. */
   payload: PayloadOf<Entity>;
-  /** For an edit, the replaced values. For a report, the job's `plannedDate` and `type` as the technician saw them. */
+  /**
+   * For an edit, the replaced values. For Approve and Reopen, the job's `status` as the reviewer saw
+   * it. For a report, the job's `plannedDate` and `type` as the technician saw them.
+   */
   previousValues?: PreviousValues;
 }
 

@@ -37,11 +37,11 @@ export function selectSmallest<Item>(
 }
 
 /** Groups and their items keep the order of `items`. Hermes has no `Map.groupBy`. */
-export function groupByKey<Item>(
+export function groupByKey<Item, Key extends string | number>(
   items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
   items.forEach((item) => {
     const key = getKey(item);
     const group = groups.get(key);

@@ -38,6 +38,7 @@ const recordChangesSchema = z.object({
 /** Holds the current state of every record that an acknowledged item touched, also for a repeated item. */
 export const pushResponseSchema = recordChangesSchema.extend({
   results: z.array(pushResultSchema),
+  serverTime: timestampSchema,
 });
 
 export const pullResponseSchema = recordChangesSchema.extend({

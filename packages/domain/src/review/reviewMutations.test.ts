@@ -44,6 +44,13 @@ it("does not approve a later visit than the user saw", () => {
   expect(getJob().status).toBe("completed");
 });
 
+it("refuses an approval whose report a restore has lost", () => {
+  const { job, push } = setUpClosedJob({ status: "planned", reportId: null });
+  expect(() => push(buildApproveMutation({ ...job, status: "completed" }))).toThrow(
+    expect.objectContaining({ code: "invalid_reference" }),
+  );
+});
+
 it("reopens a job with the note and its own crew", () => {
   const { job, push, getJob } = setUpClosedJob();
   push(buildReopenMutation(job, request));

@@ -20,6 +20,7 @@ export function buildApproveMutation(job: Job): MutationOf<"job"> {
     entityId: job.id,
     op: "upsert",
     payload: { status: "approved", visitNumber: job.visitNumber },
+    previousValues: { status: job.status },
   };
 }
 
@@ -41,6 +42,6 @@ export function buildReopenMutation(
       visitNumber: job.visitNumber,
       reopenNote: note,
     },
-    previousValues: edit.previousValues,
+    previousValues: { ...edit.previousValues, status: job.status },
   };
 }

@@ -15,7 +15,7 @@ import { deleteUnreferencedFiles, getMediaDirectory } from "../mediaFiles";
 import type { RootState } from "../reduxStore";
 import { INITIAL_RETRY_STATE } from "../retryState";
 import { selectRecord, selectSiteById } from "../selectors/records";
-import { selectQueuedReportIds } from "../selectors/syncStatus";
+import { selectQueuedReportIds, selectSentReportIds } from "../selectors/syncStatus";
 import { enqueueMutations } from "./enqueue";
 
 export interface DraftCommands {
@@ -39,7 +39,7 @@ const MAX_MEDIA_COUNTS: Record<MediaKind, number> = {
 const FILE_EXTENSION_PATTERN = /\.[a-z0-9]{1,8}$/i;
 
 function isClosed(state: RootState, draft: ReportDraft): boolean {
-  return selectQueuedReportIds(state).has(draft.id) || state.tables.sentReport.has(draft.id);
+  return selectQueuedReportIds(state).has(draft.id) || selectSentReportIds(state).has(draft.id);
 }
 
 function assertMediaAllowed(state: RootState, draft: ReportDraft, kind: MediaKind): void {

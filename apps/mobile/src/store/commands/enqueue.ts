@@ -5,7 +5,6 @@ import type { LocalStore } from "../LocalStore";
 import { OverlayBuilder } from "../overlay";
 import type { Overlay } from "../reduxStore";
 import { INITIAL_RETRY_STATE } from "../retryState";
-import type { QueuedChange } from "../schema";
 import { getMutationJobId } from "../selectors/syncStatus";
 
 function getSubject(mutation: Mutation, records: RecordReader): string | undefined {
@@ -27,22 +26,7 @@ function getSubject(mutation: Mutation, records: RecordReader): string | undefin
   }
 }
 
-/** Adds items to the end of the outbox. Call it once in a transaction. */
-export function appendToOutbox(
-  store: LocalStore,
-  changes: ChangeSet,
-  queuedChanges: QueuedChange[],
-  queuedAt = store.getTimestamp(),
-): void {
-  let sequence = store.getState().values.outboxSequence;
-  for (const change of queuedChanges) {
-    sequence += 1;
-    changes.putRow("outbox", sequence, { ...change, ...INITIAL_RETRY_STATE, sequence, queuedAt });
-  }
-  changes.setValues({ outboxSequence: sequence });
-}
-
-/** Validates and queues `mutations`, and returns the overlay extended by them. */
+/** Validates and queues `mutations`, and returns the overlay extended by them. Call it once in a transaction. */
 export function enqueueMutations(
   store: LocalStore,
   changes: ChangeSet,
@@ -52,12 +36,21 @@ export function enqueueMutations(
   const state = store.getState();
   const builder = new OverlayBuilder(state);
   const queuedAt = store.getTimestamp();
-  const queuedChanges = mutations.map((input): QueuedChange => {
+  let sequence = state.values.outboxSequence;
+  for (const input of mutations) {
     const mutation = parseMutation(input);
     builder.addMutation(mutation, queuedAt);
-    const subject = getSubject(mutation, builder) ?? "";
-    return { ...mutation, id: store.services.device.createId(), subject, draft };
-  });
-  appendToOutbox(store, changes, queuedChanges, queuedAt);
+    sequence += 1;
+    changes.putRow("outbox", sequence, {
+      ...mutation,
+      ...INITIAL_RETRY_STATE,
+      id: store.services.device.createId(),
+      subject: getSubject(mutation, builder) ?? "",
+      draft,
+      sequence,
+      queuedAt,
+    });
+  }
+  changes.setValues({ outboxSequence: sequence });
   return builder.buildOverlay(state.overlay);
 }

@@ -6,6 +6,7 @@ import { deleteUnreferencedFiles } from "../mediaFiles";
 import type { RootState } from "../reduxStore";
 import { INITIAL_RETRY_STATE } from "../retryState";
 import type { MediaUpload, SyncItem } from "../schema";
+import { selectJobById } from "../selectors/records";
 import { selectOutboxItems, selectUnsentUploads } from "../selectors/syncStatus";
 import { enqueueMutations } from "./enqueue";
 
@@ -31,10 +32,8 @@ function getRejectedItem(state: RootState, itemId: string): SyncItem {
 
 function removeItem(changes: ChangeSet, item: SyncItem): void {
   changes.removeRow("outbox", item.sequence);
-  if (item.entity === "report") {
-    changes.removeRow("sentReport", item.entityId);
-    item.draft?.media.forEach(({ id }) => changes.removeRow("upload", id));
-  }
+  changes.removeRow("sentItem", item.sequence);
+  item.draft?.media.forEach(({ id }) => changes.removeRow("upload", id));
 }
 
 /** Makes the failed items and uploads that `isIncluded` selects due at once. */
@@ -80,6 +79,10 @@ export function createOutboxCommands(store: LocalStore): OutboxCommands {
         const item = getRejectedItem(state, itemId);
         if (!item.draft) {
           throw new CodedError("invalid_request", `Item ${itemId} was not closed from a draft`);
+        }
+        // No screen opens a draft without its job, which a report resent after a restore can lack.
+        if (!selectJobById(state, item.draft.jobId)) {
+          throw new CodedError("not_found", `Job ${item.draft.jobId} is not in the store`);
         }
         const newerDraft = state.tables.draft.get(item.draft.jobId);
         if (newerDraft && !isDraftUntouched(newerDraft)) {

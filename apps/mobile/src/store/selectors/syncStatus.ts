@@ -27,10 +27,15 @@ export const selectPendingItems = createSelector([selectOutboxItems], (items) =>
   items.filter((item) => !item.isRejected),
 );
 
-export const selectQueuedReportIds = createSelector(
-  [selectOutboxItems],
-  (items): ReadonlySet<string> =>
-    new Set(items.filter((item) => item.entity === "report").map((item) => item.entityId)),
+function collectReportIds(items: Mutation[]): ReadonlySet<string> {
+  return new Set(items.filter((item) => item.entity === "report").map((item) => item.entityId));
+}
+
+export const selectQueuedReportIds = createSelector([selectOutboxItems], collectReportIds);
+
+export const selectSentReportIds = createSelector(
+  [(state: RootState) => state.tables.sentItem],
+  (sentItems) => collectReportIds([...sentItems.values()].map(({ item }) => item)),
 );
 
 /** The files that the server does not have yet, rejected ones included. */

@@ -6,8 +6,10 @@ import { LANGUAGES } from "../../shared/i18n/languages";
 
 export const DEVICE_DATABASE_NAME = "meterway-device";
 
+const accountSchema = signInResponseSchema.pick({ user: true, company: true });
+
 const storedSessionSchema = z.object({
-  account: signInResponseSchema.pick({ user: true, company: true }),
+  account: accountSchema,
   accountState: z.enum(["active", "disabled"]),
 });
 
@@ -15,6 +17,7 @@ const deviceSettingsSchema = z.object({
   session: storedSessionSchema.nullable(),
   /** Kept for the sign-in screen, since a session can end in a background task. */
   sessionEndReason: z.enum(["expired", "revoked", "disabled"]).nullable(),
+  closedStores: z.array(z.object({ account: accountSchema, closedAtMs: z.number() })).catch([]),
   language: z.enum(LANGUAGES).nullable().catch(null),
 });
 

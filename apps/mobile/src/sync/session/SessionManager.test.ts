@@ -21,6 +21,11 @@ const REFRESH = "POST /auth/refresh";
 const REVOKED_REPLY = buildErrorReply(401, "session_revoked");
 const DISABLED_REPLY = buildErrorReply(403, "account_disabled");
 
+function buildOtherUserReply() {
+  const tokens = { accessToken: "other", refreshToken: "other" };
+  return { status: 200, data: { user: buildUser(), company: buildCompany(), ...tokens } };
+}
+
 async function createRevokedPhoneWithWork() {
   const setup = await createFakePhone();
   await setup.phone.startJob(setup.job);
@@ -102,6 +107,24 @@ it("keeps the language after a sign-out and a restart", async () => {
   expect(phone.runtime.getLanguage()).toBe("de");
 });
 
+it.each([1, 2, 3, 4])(
+  "resumes no session with another user's tokens after a sign-in is killed at write %d",
+  async (writeOrdinal) => {
+    const { phone, api, device, storage } = await createFakePhone();
+    api.queueReplies(PULL, "offline");
+    device.advanceTime(8 * DAY_MS);
+    await phone.restartApp();
+    api.setReply("POST /auth/login", buildOtherUserReply());
+    storage.failFromNthWrite(writeOrdinal);
+    await expect(phone.runtime.signIn(CREDENTIALS)).rejects.toThrow();
+    storage.clearFailures();
+
+    await phone.restartApp();
+
+    expect(api.requests.map(({ authorization }) => authorization)).not.toContain("Bearer other");
+  },
+);
+
 describe("a revoked session", () => {
   it("gives its reason after a restart", async () => {
     const { phone } = await createRevokedPhoneWithWork();
@@ -117,13 +140,7 @@ describe("a revoked session", () => {
 
   it("shows nothing to another user", async () => {
     const { phone, api } = await createRevokedPhoneWithWork();
-    const data = {
-      user: buildUser(),
-      company: buildCompany(),
-      accessToken: "a",
-      refreshToken: "r",
-    };
-    api.setReply("POST /auth/login", { status: 200, data });
+    api.setReply("POST /auth/login", buildOtherUserReply());
     await phone.runtime.signIn(CREDENTIALS);
     expect([selectUnsyncedCount(phone.state), selectJobs(phone.state)]).toEqual([0, []]);
   });
@@ -134,6 +151,13 @@ describe("sign-out", () => {
     const { phone, job } = await createFakePhone();
     void phone.commands.saveDraft(buildDraft({ jobId: job.id }));
     expect(await phone.runtime.signOut()).toEqual({ status: "blocked", unsyncedCount: 1 });
+  });
+
+  it("deletes the downloaded files", async () => {
+    const { phone, files } = await createFakePhone();
+    const { uri } = files.createTemporaryFile(new Uint8Array(1), "export.csv");
+    await phone.runtime.signOut();
+    expect(await files.getByteCount(uri)).toBeNull();
   });
 
   it("erases the unsynced work and its files once the loss is confirmed", async () => {

@@ -8,6 +8,7 @@ import { advanceClock } from "../../store/clock";
 import { LocalStore } from "../../store/LocalStore";
 import { eraseStore } from "../../store/pruning";
 import { selectUnsyncedWorkCount } from "../../store/selectors/syncStatus";
+import { deleteExpiredStores, recordClosedStore } from "./closedStores";
 import { loadDeviceSettings, saveDeviceSettings } from "./DeviceSettings";
 import type { StoredSession } from "./DeviceSettings";
 import type { AccountState, SessionEndReason, SessionState } from "./SessionState";
@@ -62,6 +63,7 @@ export class SessionManager {
         const { message } = getErrorDetails(error);
         this.listeners.onState({ status: "storeUnreadable", message }, null);
       }
+      await deleteExpiredStores(this.services).catch(ignoreError);
     });
   }
 
@@ -84,10 +86,13 @@ export class SessionManager {
         changes.putRow("user", user.id, user);
         changes.setValues({ clock: { ...clock, lastContactAtMs: clock.timeMs } });
       });
+      // If the app is killed here, another user's stored session must not resume with these tokens.
+      await saveDeviceSettings(storage, { session: null });
       await session.tokens.saveTokens(tokens);
       await saveDeviceSettings(storage, { session: stored, sessionEndReason: null });
       session.engine.resetBackoff();
       this.publishSession(session, "active");
+      await deleteExpiredStores(this.services).catch(ignoreError);
     });
   }
 
@@ -127,6 +132,7 @@ export class SessionManager {
 
     const session: UserSession = new UserSession(this.services, store, {
       onSessionEnd: (reason) => runIfCurrent(() => this.endSession(session, reason)),
+      onOfflineLimit: () => runIfCurrent(() => this.suspendSession(session)),
       onAccountState: (accountState) =>
         runIfCurrent(async () => {
           if (accountState !== knownAccountState) {
@@ -149,12 +155,16 @@ export class SessionManager {
       // The clock may have been set forward, so the server gets a chance to answer.
       await engine.syncRecords();
     }
-    const isDisabled = context.store.getState().status.syncErrorCode === "account_disabled";
+    const { syncErrorCode } = context.store.getState().status;
     const keychainErrorCode = await tokens.getTokens().then(() => null, getErrorCode);
-    if (keychainErrorCode === "invalid_token" || (engine.isOfflineLimitExceeded() && !isDisabled)) {
+    if (keychainErrorCode === "invalid_token" || syncErrorCode === "session_revoked") {
       await this.endSession(session, "expired");
+    } else if (syncErrorCode === "account_disabled") {
+      this.publishSession(session, "disabled");
+    } else if (engine.isOfflineLimitExceeded()) {
+      await this.suspendSession(session);
     } else {
-      this.publishSession(session, isDisabled ? "disabled" : stored.accountState);
+      this.publishSession(session, stored.accountState);
     }
   }
 
@@ -164,12 +174,28 @@ export class SessionManager {
     this.listeners.onState({ status, workspace: session.workspace }, session);
   }
 
-  /** Only the user's own sign-out, with a null `reason`, erases the store. */
-  private async endSession(session: UserSession, reason: SessionEndReason | null): Promise<void> {
-    const { store } = session.context;
+  private async stopSession(session: UserSession): Promise<void> {
     this.session = null;
     session.stop();
     await session.shiftTracker.endShift().catch(ignoreError);
+    const { account } = session.context.store.getState().values;
+    await recordClosedStore(this.services, account).catch(ignoreError);
+  }
+
+  /**
+   * Offline, a clock that was set forward looks like elapsed time. So the session and its tokens
+   * stay stored, and `restoreSession` resumes it once the clock is right or the server answers.
+   */
+  private async suspendSession(session: UserSession): Promise<void> {
+    await this.stopSession(session);
+    this.listeners.onState({ status: "signedOut", reason: "expired" }, null);
+    await session.context.store.close();
+  }
+
+  /** Only the user's own sign-out, with a null `reason`, erases the store. */
+  private async endSession(session: UserSession, reason: SessionEndReason | null): Promise<void> {
+    const { store } = session.context;
+    await this.stopSession(session);
     // If this write fails, the missing tokens end the session at the next launch.
     await saveDeviceSettings(this.services.storage, {
       session: null,
@@ -188,9 +214,10 @@ export class SessionManager {
   }
 
   private async releaseDevice(): Promise<void> {
-    const { secrets, location, backgroundScheduler } = this.services;
+    const { secrets, files, location, backgroundScheduler } = this.services;
     await Promise.allSettled([
       secrets.deleteSecret(TOKENS_KEY),
+      files.clearCache(),
       location.stopTracking(),
       backgroundScheduler.unregisterSyncTask(),
     ]);

@@ -16,4 +16,6 @@ export type SessionState =
 export interface SessionEvents {
   onAccountState: (accountState: AccountState) => void;
   onSessionEnd: (reason: SessionEndReason) => void;
+  /** By the phone's clock, the server has not answered for `OFFLINE_SESSION_DAYS`. */
+  onOfflineLimit: () => void;
 }

@@ -1,13 +1,14 @@
-import { getAddressKey, getMeterKey, getSiteKey, getSupplyPointKey } from "./matchKeys";
+import {
+  getAddressKey,
+  getMeterKey,
+  getSiteKey,
+  getSupplyPointKey,
+  getUnidentifiedKey,
+} from "./matchKeys";
 import type { SiteIdentity } from "./matchKeys";
 import { MultiMap } from "./MultiMap";
 
 export type IndexedSite = SiteIdentity & { id: string };
-
-/** Among unidentified meters at one address, only the access notes tell one from another. */
-function getUnidentifiedKey(site: SiteIdentity): string {
-  return `${getAddressKey(site)}\n${site.accessNotes ?? ""}`;
-}
 
 /** Finds the site that a row describes. */
 export class SiteIndex {

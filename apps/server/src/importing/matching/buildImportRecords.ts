@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import {
   buildNewJob,
   buildNewSite,
@@ -7,6 +6,7 @@ import {
   reviseSite,
 } from "@meterway/domain";
 import type { Contract, ImportRow, Job, MutationContext, Site } from "@meterway/domain";
+import type { IdFactory } from "./derivedIds";
 import { getRowKey } from "./matchKeys";
 import type { NewRow } from "./matchRows";
 import { mergeSite } from "./mergeSite";
@@ -28,6 +28,7 @@ export function buildImportRecords(
   newRows: NewRow[],
   existingSites: Site[],
   target: ImportTarget,
+  createJobId: IdFactory,
 ): ImportRecords {
   const { contract, today } = target;
   const defaultDate = contract.startDate > today ? contract.startDate : today;
@@ -54,7 +55,8 @@ export function buildImportRecords(
       // Clients list their meters in walking order.
       order: rowNumber,
     };
-    return buildNewJob(randomUUID(), jobFields, target);
+    const id = createJobId([siteId, clientReference, getRowKey(row)].join("\n"));
+    return buildNewJob(id, jobFields, target);
   });
 
   return {

@@ -24,6 +24,11 @@ export function getSiteKey(site: SiteIdentity): string | null {
   return getSupplyPointKey(site) ?? getMeterKey(site);
 }
 
+/** Among unidentified meters at one address, only the access notes tell one from another. */
+export function getUnidentifiedKey(site: SiteIdentity): string {
+  return `${getAddressKey(site)}\n${site.accessNotes ?? ""}`;
+}
+
 /**
  * Identifies a row without its client reference. The key is stored with the job, so that the row
  * still matches after the job is rescheduled or its meter is replaced.

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import type { Job } from "@meterway/domain";
 import type { ListedJob } from "../values/rowReader";
-import { getRowKey, getSiteKey } from "./matchKeys";
+import type { IdFactory } from "./derivedIds";
+import { getRowKey, getSiteKey, getUnidentifiedKey } from "./matchKeys";
 import { MultiMap } from "./MultiMap";
 import { SiteIndex } from "./SiteIndex";
 import type { IndexedSite } from "./SiteIndex";
@@ -63,7 +63,12 @@ function excludeManualJobs(newRows: NewRow[], jobs: ExistingJob[]): NewRow[] {
 }
 
 /** Returns the rows that have no job yet, in file order, each with its site. */
-export function matchRows(rows: ListedJob[], jobs: ExistingJob[], sites: IndexedSite[]): NewRow[] {
+export function matchRows(
+  rows: ListedJob[],
+  jobs: ExistingJob[],
+  sites: IndexedSite[],
+  createSiteId: IdFactory,
+): NewRow[] {
   const siteIndex = new SiteIndex();
   sites.forEach((site) => siteIndex.addSite(site));
 
@@ -84,7 +89,8 @@ export function matchRows(rows: ListedJob[], jobs: ExistingJob[], sites: Indexed
     let site = siteIndex.findSite(row);
     if (!site) {
       const { address, supplyPointId, meterSerial, accessNotes } = row;
-      site = { id: randomUUID(), address, supplyPointId, meterSerial, accessNotes };
+      const id = createSiteId(getSiteKey(row) ?? getUnidentifiedKey(row));
+      site = { id, address, supplyPointId, meterSerial, accessNotes };
       siteIndex.addSite(site);
     }
     siteIndex.claimSite(site.id);

@@ -1,0 +1,67 @@
+import { ENTITY_NAMES } from "@meterway/domain";
+import type { PullResponse } from "@meterway/domain";
+import { millisecondsInDay } from "date-fns/constants";
+import type { AppErrorCode } from "../shared/api";
+import type { ChangeSet } from "../store/ChangeSet";
+import type { RootState } from "../store/reduxStore";
+import { INITIAL_RETRY_STATE } from "../store/retryState";
+import type { SyncItem } from "../store/schema";
+import { getMutationJobId } from "../store/selectors/syncStatus";
+
+const RETRY_PERIOD_MS = 14 * millisecondsInDay;
+/** A restored server answers with these until another phone has resent a record or an assignment. */
+const MISSING_DEPENDENCY_CODES: AppErrorCode[] = ["forbidden", "not_found", "invalid_reference"];
+
+function hasMissingDependency({ isRejected, lastError }: SyncItem): boolean {
+  return isRejected && lastError !== null && MISSING_DEPENDENCY_CODES.includes(lastError.code);
+}
+
+/**
+ * Queues the retained items and files for a restored server. An item keeps its id, so the server
+ * skips one that it knows, and its sequence, so it precedes the items that were never sent.
+ */
+export function requeueSentItems(changes: ChangeSet, { tables, values }: RootState): void {
+  const sentItems = [...tables.sentItem.values()].map(({ item }) => item);
+  const pendingItems = [...tables.outbox.values()].filter((item) => !item.isRejected);
+  for (const item of [...sentItems, ...pendingItems]) {
+    changes.putRow("outbox", item.sequence, { ...item, ...INITIAL_RETRY_STATE });
+  }
+  tables.upload.forEach((upload, id) => {
+    changes.putRow("upload", id, { ...upload, ...INITIAL_RETRY_STATE, remotePath: null });
+  });
+  changes.setValues({ restoredAtMs: values.clock.timeMs });
+}
+
+/** Lets any version replace the records that a restored server did not list. */
+export function resetUnlistedVersions(
+  changes: ChangeSet,
+  { tables }: RootState,
+  listedIds: ReadonlySet<string>,
+): void {
+  for (const entity of ENTITY_NAMES) {
+    for (const [id, record] of tables[entity]) {
+      if (!listedIds.has(id)) {
+        changes.putRow(entity, id, { ...record, version: 0 });
+      }
+    }
+  }
+}
+
+/** After a restore, queues again the rejected items whose dependency may have come with `page`. */
+export function retryDependentItems(
+  changes: ChangeSet,
+  { tables, values: { clock, restoredAtMs } }: RootState,
+  page: PullResponse,
+): void {
+  if (restoredAtMs === null || clock.timeMs - restoredAtMs > RETRY_PERIOD_MS) {
+    return;
+  }
+  const changedJobIds = new Set([...page.jobs.map(({ id }) => id), ...page.removedJobIds]);
+  for (const item of [...tables.outbox.values()].filter(hasMissingDependency)) {
+    const jobId = getMutationJobId(item);
+    const isAffected = jobId === null ? changedJobIds.size > 0 : changedJobIds.has(jobId);
+    if (isAffected || page.isFullSync) {
+      changes.putRow("outbox", item.sequence, { ...item, ...INITIAL_RETRY_STATE });
+    }
+  }
+}

@@ -1,0 +1,179 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import {
+  buildApproveMutation,
+  buildJobEditMutations,
+  buildMeterIsHereMutation,
+  importResultSchema,
+} from "@meterway/domain";
+import {
+  selectJobById,
+  selectJobs,
+  selectOutboxItems,
+  selectSiteById,
+  selectUnsyncedCount,
+} from "../../apps/mobile/src/store";
+import { createTestCompany } from "../support/server/testCompany";
+import type { TestCompany } from "../support/server/testCompany";
+import { expectConverged, readServerRecords } from "../support/sync/convergence";
+import { setUpRestorableServer } from "../support/sync/restorableServer";
+import { signInPhone } from "../support/sync/signInPhone";
+import type { TestPhone } from "../support/sync/TestPhone";
+
+const { server, takeBackup, restoreBackup } = setUpRestorableServer();
+let company: TestCompany;
+let job;
+let phone: TestPhone;
+let office: TestPhone;
+
+beforeEach(async () => {
+  company = await createTestCompany(server);
+  job = await company.addJob();
+  phone = await signInPhone(company.technician);
+  office = await signInPhone(company.coordinator);
+});
+
+/** The technician goes first, so that their items reach the server before those that they depend on. */
+async function syncPhones() {
+  for (const nextPhone of [phone, office, phone, office, phone, office]) {
+    await nextPhone.sync();
+  }
+}
+
+/** Returns the server's records, once both phones equal them and have nothing left to send. */
+async function syncUntilConverged() {
+  await syncPhones();
+  for (const { state } of [phone, office]) {
+    expect(selectUnsyncedCount(state)).toBe(0);
+    await expectConverged(state, server.context);
+  }
+  return readServerRecords(server.context, company.id);
+}
+
+function editJob(jobId: string, changes: object) {
+  const mutations = buildJobEditMutations(selectJobById(office.state, jobId), changes);
+  return office.commands.submitMutations(mutations);
+}
+
+/** The office creates a job for the technician, who receives it. */
+async function createJob() {
+  const entityId = randomUUID();
+  const { contractId, siteId, type, crewId } = job;
+  const payload = { contractId, siteId, type, crewId };
+  await office.commands.submitMutations([{ entity: "job", entityId, op: "upsert", payload }]);
+  await syncPhones();
+  return selectJobById(phone.state, entityId);
+}
+
+async function importMeterList() {
+  const form = new FormData();
+  form.append("file", new Blob(["Address\nVia Roma 1\nVia Roma 1"]), "list.csv");
+  const path = `/contracts/${company.contract.id}/import`;
+  await office.workspace.api.request({ method: "POST", path, form, schema: importResultSchema });
+  await office.sync();
+}
+
+it("resends a report, its photo and a meter position that the backup lacks", async () => {
+  await takeBackup();
+  const photo = new Uint8Array(randomBytes(2000));
+  const site = selectSiteById(phone.state, job.siteId);
+  await phone.commands.submitMutations([buildMeterIsHereMutation(site, { lat: 46, lng: 11 })]);
+  const draft = await phone.closeJob(job, [photo]);
+  await syncPhones();
+
+  await restoreBackup([phone, office]);
+
+  const { media, ...records } = await syncUntilConverged();
+  expect(records).toMatchObject({
+    jobs: [{ status: "completed", reportId: draft.id }],
+    sites: [{ lat: 46, lng: 11, precision: "exact" }],
+  });
+  const uri = await office.commands.copyMediaFile(media[0].id, "photo.jpg");
+  expect(office.services.files.readBytes(uri)).toEqual(photo);
+});
+
+it("applies nothing twice that the backup holds", async () => {
+  await editJob(job.id, { instructions: "Ring twice" });
+  await editJob(job.id, { instructions: "" });
+  await phone.closeJob(job, [randomBytes(2000)]);
+  const expectedRecords = await syncUntilConverged();
+  await takeBackup();
+
+  await restoreBackup([phone, office]);
+
+  expect(await syncUntilConverged()).toEqual(expectedRecords);
+});
+
+it("recovers a job that was created, closed and approved after the backup", async () => {
+  await takeBackup();
+  const newJob = await createJob();
+  const draft = await phone.closeJob(newJob, [randomBytes(2000)]);
+  await syncPhones();
+  await office.commands.submitMutations([
+    buildApproveMutation(selectJobById(office.state, newJob.id)),
+  ]);
+  await syncPhones();
+
+  await restoreBackup([phone, office]);
+
+  expect((await syncUntilConverged()).media).toHaveLength(1);
+  expect(selectJobById(office.state, newJob.id)).toMatchObject({
+    status: "approved",
+    reportId: draft.id,
+  });
+});
+
+it("accepts an unsent report for a job that was assigned and taken away after the backup", async () => {
+  await takeBackup();
+  const newJob = await createJob();
+  const draft = await phone.closeJob(newJob);
+  await editJob(newJob.id, { crewId: null });
+  await office.sync();
+
+  await restoreBackup([phone, office]);
+
+  expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
+});
+
+it("recovers the plan and the report of an import once that is repeated", async () => {
+  await takeBackup();
+  await importMeterList();
+  const importedJob = selectJobs(office.state).find(({ order }) => order === 3);
+  await editJob(importedJob.id, { crewId: company.crew.id });
+  await syncPhones();
+  const draft = await phone.closeJob(importedJob);
+  await syncPhones();
+  await restoreBackup([phone, office]);
+  await syncPhones();
+
+  await importMeterList();
+
+  expect((await syncUntilConverged()).jobs).toContainEqual(
+    expect.objectContaining({ order: 3, crewId: company.crew.id, reportId: draft.id }),
+  );
+});
+
+it("resends an acknowledged edit before an unsent one that builds on it", async () => {
+  await takeBackup();
+  await editJob(job.id, { instructions: "Ring once" });
+  await office.sync();
+  await editJob(job.id, { instructions: "Ring twice" });
+
+  await restoreBackup([phone, office]);
+
+  expect((await syncUntilConverged()).jobs).toMatchObject([{ instructions: "Ring twice" }]);
+});
+
+it("keeps a report whose job is gone, from a user who signed out, and refuses to edit it", async () => {
+  await takeBackup();
+  await phone.closeJob(await createJob());
+  await phone.sync();
+  await phone.runtime.signOut();
+  await restoreBackup([phone]);
+
+  await phone.signIn(company.technician);
+  await phone.sync();
+
+  const [item] = selectOutboxItems(phone.state);
+  expect(item).toMatchObject({ entity: "report", isRejected: true });
+  await expect(phone.commands.editRejectedReport(item.id)).rejects.toThrow("is not in the store");
+});

@@ -24,6 +24,10 @@ const DEFAULT_PATTERNS = {
   dayMonthYear: "d MMM yyyy",
   /** January 2027 */
   monthYear: "LLLL yyyy",
+  /** Jan */
+  monthShort: "LLL",
+  /** 2027 */
+  year: "yyyy",
   /** Friday */
   weekday: "cccc",
   /** Fri */

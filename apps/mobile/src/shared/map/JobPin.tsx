@@ -1,9 +1,7 @@
 import type { JobStatus } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
-import { STATUS_APPEARANCE } from "../theme";
-import { lightPalette } from "../theme/palettes";
-import { MARKER_COLORS } from "./mapColors";
+import { getStatusColor, MARKER_COLORS } from "./mapColors";
 import type { JobMarker } from "./MapMarker";
 import { MarkerLabel } from "./MarkerLabel";
 
@@ -25,7 +23,7 @@ interface JobPinProps {
 }
 
 export function JobPin({ marker }: JobPinProps): ReactElement {
-  const statusColor = lightPalette.tones[STATUS_APPEARANCE[marker.status].tone].solid;
+  const statusColor = getStatusColor(marker.status);
   const isExact = marker.precision === "exact";
   const fillColor = isExact ? statusColor : MARKER_COLORS.contrast;
   const strokeColor = isExact ? MARKER_COLORS.contrast : statusColor;

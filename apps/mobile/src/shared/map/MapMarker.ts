@@ -18,6 +18,7 @@ export interface JobMarker extends BaseMarker {
 export interface ClusterMarker extends BaseMarker {
   kind: "cluster";
   count: number;
+  statusCounts: Partial<Record<JobStatus, number>>;
 }
 
 export interface TechnicianMarker extends BaseMarker {

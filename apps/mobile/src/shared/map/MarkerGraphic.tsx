@@ -4,23 +4,18 @@ import { JobPin } from "./JobPin";
 import { MARKER_COLORS } from "./mapColors";
 import type { MapMarker } from "./MapMarker";
 import { RoundMarker } from "./RoundMarker";
+import { StatusRing } from "./StatusRing";
 
 interface MarkerGraphicProps {
   marker: MapMarker;
   size: number;
 }
 
-function abbreviateCount(count: number): string {
-  return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
-}
-
 export function MarkerGraphic({ marker, size }: MarkerGraphicProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48">
       {marker.kind === "job" && <JobPin marker={marker} />}
-      {marker.kind === "cluster" && (
-        <RoundMarker color={MARKER_COLORS.cluster} label={abbreviateCount(marker.count)} />
-      )}
+      {marker.kind === "cluster" && <StatusRing marker={marker} />}
       {marker.kind === "technician" && (
         <RoundMarker
           color={marker.isStale ? MARKER_COLORS.staleTechnician : MARKER_COLORS.technician}

@@ -1,4 +1,6 @@
-import { fixedColors } from "../theme";
+import type { JobStatus } from "@meterway/domain";
+import { fixedColors, STATUS_APPEARANCE } from "../theme";
+import { lightPalette } from "../theme/palettes";
 
 export const LIGHT_BASE_MAP_COLORS = {
   land: "#e6ebe7",
@@ -23,10 +25,14 @@ export const DARK_BASE_MAP_COLORS: BaseMapColors = {
 /** Markers have a white outline, so one set of colours serves both base maps. */
 export const MARKER_COLORS = {
   contrast: fixedColors.onSolid,
-  cluster: fixedColors.brand,
+  clusterLabel: fixedColors.operatorMarker,
   technician: fixedColors.operatorMarker,
   staleTechnician: "#64748b",
   ownPosition: "#2563eb",
   selection: "#2dd4bf",
   accuracyCircle: "rgba(59, 110, 246, 0.16)",
 };
+
+export function getStatusColor(status: JobStatus): string {
+  return lightPalette.tones[STATUS_APPEARANCE[status].tone].solid;
+}

@@ -19,7 +19,7 @@ export function getMarkerLayout(marker: MapMarker): MarkerLayout {
         ? { size: 62, anchorY: PIN_TIP_Y, zIndex: 5 }
         : { size: 44, anchorY: PIN_TIP_Y, zIndex: 2 };
     case "cluster":
-      return { size: 56, anchorY: 0.5, zIndex: 3 };
+      return { size: 44, anchorY: 0.5, zIndex: 3 };
     case "technician":
       return { size: 48, anchorY: 0.5, zIndex: 4 };
   }

@@ -10,8 +10,9 @@ export type BoundingBox = [west: number, south: number, east: number, north: num
 
 export const METERS_PER_LATITUDE_DEGREE = 111_320;
 const STREET_LEVEL_SPAN_M = 300;
-const FIT_PADDING_FACTOR = 1.4;
-const TILE_SIZE = 256;
+/** Controls cover a map's top and bottom, but not its sides. */
+const FIT_PADDING_FACTORS = { lat: 1.4, lng: 1.15 };
+export const TILE_SIZE = 256;
 
 /** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
 export function getLongitudeScale(lat: number): number {
@@ -39,8 +40,8 @@ export function fitRegion(points: readonly Coordinates[]): MapRegion | null {
   const minimum = createRegionAround({ lat: (south + north) / 2, lng: (west + east) / 2 });
   return {
     ...minimum,
-    latDelta: Math.min(170, Math.max(minimum.latDelta, (north - south) * FIT_PADDING_FACTOR)),
-    lngDelta: Math.min(350, Math.max(minimum.lngDelta, (east - west) * FIT_PADDING_FACTOR)),
+    latDelta: Math.min(170, Math.max(minimum.latDelta, (north - south) * FIT_PADDING_FACTORS.lat)),
+    lngDelta: Math.min(350, Math.max(minimum.lngDelta, (east - west) * FIT_PADDING_FACTORS.lng)),
   };
 }
 

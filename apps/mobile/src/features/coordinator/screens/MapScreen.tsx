@@ -1,7 +1,6 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import type { ReactElement } from "react";
 import { useServices } from "../../../platform/ServicesProvider";
-import { fitRegion } from "../../../shared/map/region";
 import { JobMap } from "../components/map/JobMap";
 import { MapFilterSheets } from "../components/map/MapFilterSheets";
 import type { FilterSheetName } from "../components/map/MapFilterSheets";
@@ -16,11 +15,6 @@ export function MapScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<FilterSheetName | null>(null);
   const { pins, unmappedEntries } = useMapJobs(filters);
   const technicians = useMapTechnicians(filters.assignedTo);
-  const fullRegion = useMemo(
-    () =>
-      fitRegion([...pins.map(({ site }) => site), ...technicians.map(({ position }) => position)]),
-    [pins, technicians],
-  );
   const contentProps = {
     pins,
     unmappedEntries,
@@ -33,8 +27,8 @@ export function MapScreen(): ReactElement {
   // The sheets stay open when a sync replaces the list with the map.
   return (
     <>
-      {map.isAvailable && fullRegion ? (
-        <JobMap {...contentProps} fullRegion={fullRegion} />
+      {map.isAvailable && pins.length + technicians.length > 0 ? (
+        <JobMap {...contentProps} />
       ) : (
         <MapListFallback {...contentProps} />
       )}

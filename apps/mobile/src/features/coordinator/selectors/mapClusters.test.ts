@@ -1,6 +1,6 @@
 import { buildJob, buildSite } from "../../../../../../test/support/builders";
 import { createRegionAround } from "../../../shared/map/region";
-import { createClusterIndexer, listVisiblePins, MAX_MARKER_COUNT } from "./mapClusters";
+import { getExpansionRegion, listVisiblePins, MAX_MARKER_COUNT } from "./mapClusters";
 import type { MapPin } from "./mapFilters";
 
 const CENTER = { lat: 45, lng: 9 };
@@ -11,7 +11,7 @@ function buildPin(lat = CENTER.lat, lng = CENTER.lng): MapPin {
 
 function clusterPins(pins: MapPin[], spanM: number, width = 390) {
   const region = createRegionAround(CENTER, spanM);
-  return listVisiblePins(createClusterIndexer()(pins), pins, { region, width });
+  return listVisiblePins(pins, { region, width });
 }
 
 it("leaves out pins far outside the region", () => {
@@ -38,15 +38,22 @@ it("stays within MAX_MARKER_COUNT without losing a job", () => {
   expect(clusters.reduce((sum, { count }) => sum + count, singlePins.length)).toBe(pins.length);
 });
 
-it("keeps the index when only a status changes", () => {
-  const getIndex = createClusterIndexer();
-  const pin = buildPin();
+it("splits a cluster in its expansion region", () => {
+  const pins = Array.from({ length: 40 }, (_, index) => buildPin(45 + (index % 2) / 1000));
+  const viewport = { region: createRegionAround(CENTER, 50_000), width: 390 };
+  const [cluster] = listVisiblePins(pins, viewport).clusters;
 
-  expect(getIndex([pin])).toBe(getIndex([{ ...pin, job: { ...pin.job, status: "failed" } }]));
+  const region = getExpansionRegion(cluster, viewport);
+
+  expect(listVisiblePins(pins, { region, width: 390 }).clusters).toMatchObject([
+    { count: 20 },
+    { count: 20 },
+  ]);
 });
 
-it("builds a new index when a pin moves", () => {
-  const getIndex = createClusterIndexer();
+it("keeps a cluster's id and position after a pan", () => {
+  const pins = [buildPin(), buildPin()];
+  const region = createRegionAround({ lat: 45.001, lng: 9.001 }, 500);
 
-  expect(getIndex([buildPin(45)])).not.toBe(getIndex([buildPin(46)]));
+  expect(listVisiblePins(pins, { region, width: 390 })).toEqual(clusterPins(pins, 500));
 });

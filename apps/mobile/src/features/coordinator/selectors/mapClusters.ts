@@ -1,8 +1,13 @@
+import { groupByKey } from "@meterway/domain";
 import type { Coordinates } from "@meterway/domain";
-import { lruMemoize } from "@reduxjs/toolkit";
 import Supercluster from "supercluster";
-import { createRegionAtZoom, getBoundingBox, getZoomLevel } from "../../../shared/map/region";
-import type { MapRegion } from "../../../shared/map/region";
+import {
+  createRegionAtZoom,
+  getBoundingBox,
+  getZoomLevel,
+  TILE_SIZE,
+} from "../../../shared/map/region";
+import type { BoundingBox, MapRegion } from "../../../shared/map/region";
 import type { MapPin } from "./mapFilters";
 
 export const MAX_MARKER_COUNT = 200;
@@ -10,13 +15,15 @@ export const MAX_MARKER_COUNT = 200;
 export const MAX_UNCLUSTERED_PIN_COUNT = 30;
 /** Pins that still overlap at this level, about 10 m apart, count as one point. */
 const MAX_ZOOM_LEVEL = 19;
-/** With the map's tile size as `extent`, `radius` is in points. Small nodes index faster. */
-const CLUSTER_OPTIONS = { extent: 256, radius: 48, nodeSize: 16, maxZoom: MAX_ZOOM_LEVEL };
+/** In points, like `CELL_WIDTH`. */
+const CLUSTER_RADIUS = 48;
+const CELL_WIDTH = 24;
 /** Includes the markers just outside the view, which a short pan reveals. */
 const OVERSCAN_FACTOR = 1.3;
+const WORLD: BoundingBox = [-180, -90, 180, 90];
 
-/** Holds positions only. A pin's status and precision are read from the current pins. */
-export type ClusterIndex = Supercluster<{ pinIndex: number }, object>;
+/** The pins in one cell of a grid. */
+type Cell = [MapPin, ...MapPin[]];
 
 export interface MapViewport {
   region: MapRegion;
@@ -25,9 +32,10 @@ export interface MapViewport {
 }
 
 export interface PinCluster {
-  id: number;
+  id: string;
   coordinates: Coordinates;
   count: number;
+  cells: Cell[];
 }
 
 export interface VisiblePins {
@@ -35,90 +43,88 @@ export interface VisiblePins {
   clusters: PinCluster[];
 }
 
-function buildClusterIndex(pins: readonly MapPin[]): ClusterIndex {
-  const index: ClusterIndex = new Supercluster(CLUSTER_OPTIONS);
-  return index.load(
-    pins.map(({ site }, pinIndex) => ({
+function groupIntoCells(pins: readonly MapPin[], zoomLevel: number): Cell[] {
+  const columnCount = Math.ceil((TILE_SIZE * 2 ** zoomLevel) / CELL_WIDTH);
+  const cellsPerDegree = columnCount / 360;
+  const cells = groupByKey(
+    pins,
+    ({ site }) =>
+      Math.floor(site.lat * cellsPerDegree) * columnCount + Math.floor(site.lng * cellsPerDegree),
+  );
+  return [...cells.values()];
+}
+
+/**
+ * A lone pin is a cluster with a `count` of 1. Supercluster gets one point for each grid cell and
+ * one zoom level, because an index of every pin and level would be rebuilt whenever a pin moves.
+ */
+function clusterPins(pins: readonly MapPin[], zoomLevel: number): PinCluster[] {
+  const index = new Supercluster<{ cells: [Cell, ...Cell[]] }, { cells: [Cell, ...Cell[]] }>({
+    extent: TILE_SIZE,
+    radius: CLUSTER_RADIUS,
+    minZoom: zoomLevel,
+    maxZoom: zoomLevel,
+    reduce(cluster, { cells }) {
+      cluster.cells = [...cluster.cells, ...cells];
+    },
+  });
+  index.load(
+    groupIntoCells(pins, zoomLevel).map((cell) => ({
       type: "Feature",
-      geometry: { type: "Point", coordinates: [site.lng, site.lat] },
-      properties: { pinIndex },
+      geometry: { type: "Point", coordinates: [cell[0].site.lng, cell[0].site.lat] },
+      properties: { cells: [cell] },
     })),
   );
+  return index.getClusters(WORLD, zoomLevel).map(({ geometry, properties: { cells } }) => {
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    const count = cells.reduce((sum, cell) => sum + cell.length, 0);
+    return { id: `cluster-${cells[0][0].job.id}`, coordinates: { lat, lng }, count, cells };
+  });
 }
 
-function hasSamePositions(first: readonly MapPin[], second: readonly MapPin[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every(({ site }, pinIndex) => {
-      const otherSite = second[pinIndex]?.site;
-      return site.lat === otherSite?.lat && site.lng === otherSite.lng;
-    })
-  );
+function getClusterZoomLevel({ region, width }: MapViewport): number {
+  return Math.max(0, Math.min(getZoomLevel(region, width), MAX_ZOOM_LEVEL));
 }
 
-/** Returns a function that indexes pins again only when one is added, removed or moved. */
-export function createClusterIndexer(): (pins: readonly MapPin[]) => ClusterIndex {
-  return lruMemoize(buildClusterIndex, hasSamePositions);
+export function listClusterPins(cluster: PinCluster): MapPin[] {
+  return cluster.cells.flat();
 }
 
 /** Above `MAX_MARKER_COUNT` markers it clusters more coarsely, so that no job is left out. */
-export function listVisiblePins(
-  index: ClusterIndex,
-  pins: readonly MapPin[],
-  { region, width }: MapViewport,
-): VisiblePins {
-  const boundingBox = getBoundingBox({
+export function listVisiblePins(pins: readonly MapPin[], viewport: MapViewport): VisiblePins {
+  const { region } = viewport;
+  const [west, south, east, north] = getBoundingBox({
     ...region,
     latDelta: region.latDelta * OVERSCAN_FACTOR,
     lngDelta: region.lngDelta * OVERSCAN_FACTOR,
   });
-  let zoomLevel = Math.min(getZoomLevel(region, width), MAX_ZOOM_LEVEL);
-  let features = index.getClusters(boundingBox, zoomLevel);
-  const pinCount = features.reduce(
-    (sum, { properties }) => sum + ("cluster" in properties ? properties.point_count : 1),
-    0,
+  const pinsInView = pins.filter(
+    ({ site: { lat, lng } }) => south <= lat && lat <= north && west <= lng && lng <= east,
   );
-  if (pinCount <= MAX_UNCLUSTERED_PIN_COUNT) {
-    features = index.getClusters(boundingBox, MAX_ZOOM_LEVEL);
-  }
-  while (features.length > MAX_MARKER_COUNT && zoomLevel > 0) {
+  let zoomLevel =
+    pinsInView.length > MAX_UNCLUSTERED_PIN_COUNT ? getClusterZoomLevel(viewport) : MAX_ZOOM_LEVEL;
+  let clusters = clusterPins(pinsInView, zoomLevel);
+  while (clusters.length > MAX_MARKER_COUNT && zoomLevel > 0) {
     zoomLevel -= 1;
-    features = index.getClusters(boundingBox, zoomLevel);
+    clusters = clusterPins(pinsInView, zoomLevel);
   }
-
   return {
-    singlePins: features.flatMap(({ properties }) =>
-      "pinIndex" in properties ? (pins[properties.pinIndex] ?? []) : [],
-    ),
-    clusters: features.flatMap(({ properties, geometry }) => {
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      return "cluster" in properties
-        ? { id: properties.cluster_id, coordinates: { lat, lng }, count: properties.point_count }
-        : [];
-    }),
+    singlePins: clusters.filter(({ count }) => count === 1).flatMap(listClusterPins),
+    clusters: clusters.filter(({ count }) => count > 1),
   };
 }
 
 /** Returns the region in which `cluster` splits, or null if its pins share one point. */
-export function getExpansionRegion(
-  index: ClusterIndex,
-  cluster: PinCluster,
-  { region, width }: MapViewport,
-): MapRegion | null {
-  const expansionLevel = index.getClusterExpansionZoom(cluster.id);
-  // The marker limit can keep a cluster beyond its expansion level.
-  const zoomLevel = Math.max(expansionLevel, getZoomLevel(region, width) + 1);
-  return zoomLevel > MAX_ZOOM_LEVEL
-    ? null
-    : createRegionAtZoom(cluster.coordinates, zoomLevel, width);
-}
-
-export function listClusterPins(
-  index: ClusterIndex,
-  pins: readonly MapPin[],
-  cluster: PinCluster,
-): MapPin[] {
-  return index
-    .getLeaves(cluster.id, cluster.count)
-    .flatMap(({ properties }) => pins[properties.pinIndex] ?? []);
+export function getExpansionRegion(cluster: PinCluster, viewport: MapViewport): MapRegion | null {
+  const pins = listClusterPins(cluster);
+  for (
+    let zoomLevel = getClusterZoomLevel(viewport) + 1;
+    zoomLevel <= MAX_ZOOM_LEVEL;
+    zoomLevel++
+  ) {
+    if (clusterPins(pins, zoomLevel).length > 1) {
+      return createRegionAtZoom(cluster.coordinates, zoomLevel, viewport.width);
+    }
+  }
+  return null;
 }

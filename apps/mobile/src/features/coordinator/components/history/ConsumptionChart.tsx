@@ -44,9 +44,8 @@ export function ConsumptionChart({ series }: ConsumptionChartProps): ReactElemen
               >
                 {formatReading(consumption)}
               </AppText>
-              <AppText variant="secondary" align="center">
-                {formatInstantDate(closedAt)}
-              </AppText>
+              <AppText variant="secondary">{formatInstantDate(closedAt, "monthShort")}</AppText>
+              <AppText variant="secondary">{formatInstantDate(closedAt, "year")}</AppText>
               {endsWithReplacement && <Icon name="swap-horiz" tone="accent" />}
             </View>
           ))}

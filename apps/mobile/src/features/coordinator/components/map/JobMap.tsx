@@ -6,11 +6,12 @@ import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useServices } from "../../../../platform/ServicesProvider";
 import type { MapMarker } from "../../../../shared/map/MapMarker";
-import { createRegionAround } from "../../../../shared/map/region";
+import { createRegionAround, fitRegion } from "../../../../shared/map/region";
 import type { MapRegion } from "../../../../shared/map/region";
 import { sizes } from "../../../../shared/theme";
 import { Banner, Card } from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
+import { uncoverClusters } from "../../hooks/map/uncoverClusters";
 import { useClusteredPins } from "../../hooks/map/useClusteredPins";
 import { useEmptyMapContent } from "../../hooks/map/useEmptyMapContent";
 import { useMapMarkers } from "../../hooks/map/useMapMarkers";
@@ -29,39 +30,45 @@ export interface MapContentProps extends MapJobs, MapFilterChipsProps {
   onClearFilters: () => void;
 }
 
-interface JobMapProps extends MapContentProps {
-  /** Holds every pin and technician. */
-  fullRegion: MapRegion;
+function computeFullRegion(
+  pins: MapJobs["pins"],
+  technicians: readonly MapTechnician[],
+): MapRegion {
+  const region = fitRegion([
+    ...pins.map(({ site }) => site),
+    ...technicians.map(({ position }) => position),
+  ]);
+  if (!region) {
+    throw new Error("JobMap requires at least one pin or technician");
+  }
+  return region;
 }
 
 export function JobMap({
   pins,
   unmappedEntries,
   technicians,
-  fullRegion,
   filters,
   onOpenSheet,
   onClearFilters,
-}: JobMapProps): ReactElement {
+}: MapContentProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { map } = useServices();
   const tabBarHeight = useBottomTabBarHeight();
   const isOffline = useAppSelector(selectIsOffline);
   const emptyContent = useEmptyMapContent(onClearFilters);
-  const { mapRef, visiblePins, listedPins, setRegion, openCluster, closeList } = useClusteredPins(
-    pins,
-    fullRegion,
-  );
+  const [initialRegion] = useState(() => computeFullRegion(pins, technicians));
+  const { mapRef, visiblePins, degreesPerPoint, listedPins, setRegion, openCluster, closeList } =
+    useClusteredPins(pins, initialRegion);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const markers = useMapMarkers(visiblePins, technicians, selectedId);
   const selectedPin = pins.find(({ job }) => job.id === selectedId);
   const selectedTechnician = technicians.find(({ user }) => user.id === selectedId);
 
   function fitAll(): void {
-    mapRef.current?.animateToRegion(fullRegion);
+    mapRef.current?.animateToRegion(computeFullRegion(pins, technicians));
   }
 
-  /** Zooms in, because the marker often covers the cluster of the technician's own jobs. */
   function showTechnician({ user, position }: MapTechnician): void {
     setSelectedId(user.id);
     mapRef.current?.animateToRegion(createRegionAround(position));
@@ -87,8 +94,8 @@ export function JobMap({
       <map.View
         ref={mapRef}
         accessibilityLabel={t("mapLabel")}
-        initialRegion={fullRegion}
-        markers={markers}
+        initialRegion={initialRegion}
+        markers={uncoverClusters(markers, degreesPerPoint)}
         bottomInset={tabBarHeight + sizes.touchTarget}
         onRegionChange={setRegion}
         onMarkerPress={handleMarkerPress}
@@ -99,7 +106,7 @@ export function JobMap({
         header={
           <>
             <MapFilterChips filters={filters} onOpenSheet={onOpenSheet} />
-            {isOffline && <Banner tone="neutral" icon="cloud-off" message={t("offline")} />}
+            {isOffline && <Banner tone="info" icon="cloud-off" message={t("offline")} />}
             {pins.length + unmappedEntries.length === 0 && (
               <Banner tone="info" message={emptyContent.title} action={emptyContent.action} />
             )}

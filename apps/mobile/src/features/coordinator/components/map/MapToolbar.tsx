@@ -29,7 +29,7 @@ export function MapToolbar({
   const techniciansLabel = t("technicians.title", { technicianCount: technicians.length });
 
   return (
-    <Row align="flex-end" style={styles.toolbar}>
+    <Row style={styles.toolbar}>
       <View style={styles.chips}>
         {unmappedEntries.length > 0 && (
           <FilterChip
@@ -81,8 +81,7 @@ const styles = StyleSheet.create({
   chips: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     pointerEvents: "box-none",
   },
 });

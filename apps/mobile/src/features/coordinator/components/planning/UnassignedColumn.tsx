@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { radius, sizes, spacing, useAppTheme } from "../../../../shared/theme";
+import { radius, spacing, useAppTheme } from "../../../../shared/theme";
 import { AppText, Icon, IconTile, SectionLabel, Touchable } from "../../../../shared/ui";
 import type { DropTarget } from "../../hooks/planning/DragController";
 import { useDraggedJob, useDragRegion } from "../../hooks/planning/useDrag";
@@ -37,9 +37,9 @@ export function UnassignedColumn(): ReactElement {
             onPress={() => navigation.navigate("AutoPlan", {})}
             style={[styles.planButton, { backgroundColor: colors.primaryContainer }]}
           >
-            <AppText variant="secondaryStrong" tone="primary">
-              {t("autoPlan:title")}&nbsp;
-              <Icon name="auto-awesome" size={13} tone="primary" />
+            <Icon name="auto-awesome" size={18} tone="primary" />
+            <AppText variant="caption" tone="primary" align="center">
+              {t("autoPlan:title")}
             </AppText>
           </Touchable>
         )}
@@ -68,10 +68,10 @@ const styles = StyleSheet.create({
   column: { width: "37%", maxWidth: 170, gap: spacing.sm },
   body: { flex: 1, gap: spacing.sm },
   planButton: {
-    justifyContent: "center",
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    alignItems: "center",
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.tile,
   },
   list: { paddingHorizontal: 0 },

@@ -3,18 +3,15 @@ import type { RefObject } from "react";
 import { useWindowDimensions } from "react-native";
 import type { MapHandle } from "../../../../platform/map/MapProvider";
 import type { MapRegion } from "../../../../shared/map/region";
-import {
-  createClusterIndexer,
-  getExpansionRegion,
-  listClusterPins,
-  listVisiblePins,
-} from "../../selectors/mapClusters";
+import { getExpansionRegion, listClusterPins, listVisiblePins } from "../../selectors/mapClusters";
 import type { VisiblePins } from "../../selectors/mapClusters";
 import type { MapPin } from "../../selectors/mapFilters";
 
 interface ClusteredPins {
   mapRef: RefObject<MapHandle | null>;
   visiblePins: VisiblePins;
+  /** The map's scale, in degrees of longitude. */
+  degreesPerPoint: number;
   /** The pins of the opened cluster, if they share one point. */
   listedPins: MapPin[];
   setRegion: (region: MapRegion) => void;
@@ -29,11 +26,9 @@ export function useClusteredPins(pins: readonly MapPin[], initialRegion: MapRegi
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState(initialRegion);
   const [listedJobIds, setListedJobIds] = useState<ReadonlySet<string> | null>(null);
-  const [getIndex] = useState(createClusterIndexer);
-  const index = useMemo(() => getIndex(pins), [getIndex, pins]);
   const visiblePins = useMemo(
-    () => listVisiblePins(index, pins, { region, width }),
-    [index, pins, region, width],
+    () => listVisiblePins(pins, { region, width }),
+    [pins, region, width],
   );
   const listedPins = useMemo(
     () => (listedJobIds ? pins.filter(({ job }) => listedJobIds.has(job.id)) : []),
@@ -42,17 +37,25 @@ export function useClusteredPins(pins: readonly MapPin[], initialRegion: MapRegi
   const closeList = useCallback(() => setListedJobIds(null), []);
 
   function openCluster(markerId: string): void {
-    const cluster = visiblePins.clusters.find(({ id }) => String(id) === markerId);
+    const cluster = visiblePins.clusters.find(({ id }) => id === markerId);
     if (!cluster) {
       return;
     }
-    const expansionRegion = getExpansionRegion(index, cluster, { region, width });
+    const expansionRegion = getExpansionRegion(cluster, { region, width });
     if (expansionRegion) {
       mapRef.current?.animateToRegion(expansionRegion);
     } else {
-      setListedJobIds(new Set(listClusterPins(index, pins, cluster).map(({ job }) => job.id)));
+      setListedJobIds(new Set(listClusterPins(cluster).map(({ job }) => job.id)));
     }
   }
 
-  return { mapRef, visiblePins, listedPins, setRegion, openCluster, closeList };
+  return {
+    mapRef,
+    visiblePins,
+    degreesPerPoint: region.lngDelta / width,
+    listedPins,
+    setRegion,
+    openCluster,
+    closeList,
+  };
 }

@@ -1,9 +1,19 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatInitials, joinDetails } from "../../../../shared/format";
-import type { MapMarker } from "../../../../shared/map/MapMarker";
+import type { ClusterMarker, MapMarker } from "../../../../shared/map/MapMarker";
 import type { VisiblePins } from "../../selectors/mapClusters";
+import { listClusterPins } from "../../selectors/mapClusters";
+import type { MapPin } from "../../selectors/mapFilters";
 import type { MapTechnician } from "./useMapTechnicians";
+
+function countStatuses(pins: readonly MapPin[]): ClusterMarker["statusCounts"] {
+  const counts: ClusterMarker["statusCounts"] = {};
+  for (const { job } of pins) {
+    counts[job.status] = (counts[job.status] ?? 0) + 1;
+  }
+  return counts;
+}
 
 /** A marker's id is that of its job, cluster or user. */
 export function useMapMarkers(
@@ -29,12 +39,13 @@ export function useMapMarkers(
         precision: site.precision,
         isSelected: job.id === selectedId,
       })),
-      ...clusters.map(({ id, coordinates, count }): MapMarker => ({
+      ...clusters.map((cluster): MapMarker => ({
         kind: "cluster",
-        id: String(id),
-        coordinates,
-        accessibilityLabel: t("jobsHere", { count }),
-        count,
+        id: cluster.id,
+        coordinates: cluster.coordinates,
+        accessibilityLabel: t("jobsHere", { count: cluster.count }),
+        count: cluster.count,
+        statusCounts: countStatuses(listClusterPins(cluster)),
       })),
     ],
     [clusters, selectedId, singlePins, t],

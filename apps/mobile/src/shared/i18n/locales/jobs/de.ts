@@ -25,7 +25,7 @@ export const de: typeof en = {
     title: "Auftrag",
     contract: "Vertrag {{code}}",
     report: "Bericht",
-    reopenNote: "Notiz aus dem Büro",
+    reopenNote: "Vom Büro wieder geöffnet",
     overdue: "Der Auftrag ist überfällig. Teilen Sie ihn für einen neuen Tag zu.",
     syncFailed: "Eine Änderung an diesem Auftrag wurde nicht gesendet.",
     showSync: "Grund ansehen",

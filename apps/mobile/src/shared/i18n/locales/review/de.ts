@@ -105,7 +105,7 @@ export const de: typeof en = {
     title_other: "Folgebesuche planen",
     defaultNote: "Bitte erneut versuchen.",
     keepAssignments: "Bisherigen Trupp oder Techniker beibehalten",
-    confirm_one: "{{count, number}} Besuch planen",
+    confirm_one: "{{count, number}} Folgebesuch planen",
     confirm_other: "{{count, number}} Folgebesuche planen",
     saved_one: "{{count, number}} Folgebesuch geplant für {{date}}",
     saved_other: "{{count, number}} Folgebesuche geplant für {{date}}",

@@ -46,13 +46,20 @@ describe("closing", () => {
     expect(downloads.map(({ type }) => type)).toEqual(["image/jpeg", "image/jpeg"]);
   });
 
-  it("shows each missing entry at its field and focuses the first", async () => {
+  it("shows each missing entry at its field", async () => {
     await setUpReport(server);
 
     await pressButton("Close");
 
     expect(screen.getByText("Scan or type the serial.")).toBeVisible();
     expect(screen.getByText("Enter at least one reading.")).toBeVisible();
+  });
+
+  it("focuses the first missing entry", async () => {
+    await setUpReport(server);
+
+    await pressButton("Close");
+
     expect(getFocusedFieldLabel()).toBe("Serial");
   });
 
@@ -118,7 +125,7 @@ describe("serial mismatch", () => {
     expect(site.meterSerial).toBe(TEST_SERIAL);
   });
 
-  it("corrects the site's serial on request, and keeps the old one in the report", async () => {
+  async function closeWithCorrection() {
     const { getOfficeView } = await setUpReport(server);
     await fillMeter({ serial: "46260789" });
     await fillField("Notes", "Changed by the client");
@@ -126,9 +133,18 @@ describe("serial mismatch", () => {
     await pressButton("Correct the site’s serial");
     await pressButton("Correct the serial");
     await closeReport();
+    return getOfficeView();
+  }
 
-    const { site, reports } = await getOfficeView();
+  it("corrects the site's serial on request", async () => {
+    const { site } = await closeWithCorrection();
+
     expect(site.meterSerial).toBe("46260789");
+  });
+
+  it("keeps the old serial in the report after a correction", async () => {
+    const { reports } = await closeWithCorrection();
+
     expect(reports).toMatchObject([{ expectedSerial: TEST_SERIAL, serialMatch: false }]);
   });
 });

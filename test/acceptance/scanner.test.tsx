@@ -204,17 +204,27 @@ describe("finding the job by its meter", () => {
     expect(screen.getByText("This meter’s job is already closed")).toBeVisible();
   });
 
-  it("switches to the job whose meter was scanned, and leaves the first job planned", async () => {
-    const { services, jobs, getOfficeView } = await setUpReport(server, {}, NEIGHBOUR_JOB);
-    services.camera.linesInView = ["Nr. 46260789"];
+  async function switchToScannedJob() {
+    const visit = await setUpReport(server, {}, NEIGHBOUR_JOB);
+    visit.services.camera.linesInView = ["Nr. 46260789"];
     await pressButton("Scan");
     await pressButton("46260789 · On your list");
-
     await pressButton("Switch to that job");
+    return visit;
+  }
+
+  it("switches to the job whose meter was scanned", async () => {
+    const { jobs, getOfficeView } = await switchToScannedJob();
+
     await fillField("Total reading", "5042");
     await closeReport();
 
     expect((await getOfficeView(jobs[1])).job.status).toBe("completed");
+  });
+
+  it("leaves the first job planned after a switch", async () => {
+    const { jobs, getOfficeView } = await switchToScannedJob();
+
     expect((await getOfficeView(jobs[0])).job.status).toBe("planned");
   });
 });

@@ -4,9 +4,9 @@ import {
   closeReport,
   fillMeter,
   setUpReport,
+  setUpUnsentReport,
   setUpVisit,
   syncOnce,
-  takePhotos,
 } from "../support/app/reportActions";
 import { pressButton, pressControl } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
@@ -15,10 +15,7 @@ import { setUpTestServer } from "../support/server/testServer";
 const server = setUpTestServer();
 
 async function setUpQueuedReport() {
-  const visit = await setUpReport(server);
-  await fillMeter();
-  await takePhotos(1);
-  await closeReport();
+  const visit = await setUpUnsentReport(server);
   await pressControl("tab", /^Sync/);
   return visit;
 }

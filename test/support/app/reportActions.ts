@@ -87,6 +87,15 @@ export async function closeReport() {
   await waitUntilClosed();
 }
 
+/** An offline technician whose outbox holds a start, a report and a photo. */
+export async function setUpUnsentReport(server: TestServer) {
+  const visit = await setUpReport(server);
+  await fillMeter();
+  await takePhotos(1);
+  await closeReport();
+  return visit;
+}
+
 /** The label of the input that the app focused last. */
 export function getFocusedFieldLabel() {
   return jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props["aria-label"];

@@ -1,10 +1,12 @@
 import { expect } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { demoTest } from "../../../dev/browser/demoTest";
 import { TestClient } from "../server/TestClient";
 import { createTestCompany } from "../server/testCompany";
 import type { TestCompany } from "../server/testCompany";
 
 export { expect };
+export { fillField, pressButton, pressTab } from "../../../dev/browser/pageActions";
 export { signIn } from "../../../dev/browser/signIn";
 export { DEMO_LOGINS } from "../../../dev/demo/logins";
 
@@ -12,6 +14,16 @@ interface Fixtures {
   signInToApi: (login: { email: string; password: string }) => Promise<TestClient>;
   /** A second company with no jobs, on the same server as the demo company. */
   company: TestCompany;
+  /** Another phone: it shares no storage with `page`. */
+  secondPage: Page;
+}
+
+/** Fails the test if `page` throws an uncaught error. */
+async function provideCheckedPage(page: Page, provideFixture: (page: Page) => Promise<void>) {
+  const uncaughtErrors: Error[] = [];
+  page.on("pageerror", (error) => uncaughtErrors.push(error));
+  await provideFixture(page);
+  expect(uncaughtErrors).toEqual([]);
 }
 
 export const test = demoTest.extend<Fixtures>({
@@ -19,11 +31,11 @@ export const test = demoTest.extend<Fixtures>({
     provideFixture(({ email, password }) => TestClient.signIn(server.url, email, password)),
   company: async ({ server, timezoneId }, provideFixture) =>
     provideFixture(await createTestCompany(server, { timeZone: timezoneId })),
-  page: async ({ page }, provideFixture) => {
-    const uncaughtErrors: Error[] = [];
-    page.on("pageerror", (error) => uncaughtErrors.push(error));
-    await provideFixture(page);
-    expect(uncaughtErrors).toEqual([]);
+  page: ({ page }, provideFixture) => provideCheckedPage(page, provideFixture),
+  secondPage: async ({ browser }, provideFixture) => {
+    const context = await browser.newContext();
+    await provideCheckedPage(await context.newPage(), provideFixture);
+    await context.close();
   },
 });
 

@@ -1,6 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
-import type { Page, ViewportSize } from "@playwright/test";
+import type { ElementHandle, Page, ViewportSize } from "@playwright/test";
 import sharp from "sharp";
 import { LANGUAGE_EVENT } from "../preview/automation";
 
@@ -62,15 +62,20 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
 
 /**
  * Saves the current screen as `<name>.png`, side by side: English, Italian in dark mode, German at
- * 360 × 640, and that with 130% text. A tablet gets only the first.
+ * 360 × 640, and that with 130% text. A tablet gets only the first. Each keeps `anchor` in view.
  */
-export async function captureVariants(page: Page, name: string): Promise<void> {
+export async function captureVariants(
+  page: Page,
+  name: string,
+  anchor?: ElementHandle<Element>,
+): Promise<void> {
   const variants = listVariants(page.viewportSize() ?? SMALL_PHONE);
   const [standardVariant] = variants;
   const pictures: sharp.OverlayOptions[] = [];
   let left = 0;
   for (const variant of variants) {
     await applyVariant(page, variant);
+    await anchor?.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     pictures.push({ input: await page.screenshot(), left, top: 0 });
     left += variant.viewport.width + GAP_WIDTH;
@@ -90,7 +95,12 @@ export async function captureMoment(page: Page, name: string): Promise<void> {
 }
 
 /** Waits for `text`, scrolls it into view, then captures the variants. */
-export async function captureAtText(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureVariants(page, name);
+export async function captureAtText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  const locator = page.getByText(text).filter({ visible: true }).first();
+  await locator.scrollIntoViewIfNeeded();
+  await captureVariants(page, name, await locator.evaluateHandle((element) => element));
 }

@@ -1,78 +1,88 @@
 import type { Page } from "@playwright/test";
-import { captureVariants, DEMO_LOGINS, expect, signIn, test } from "./screenshotTest";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last();
-}
+import { fillSearch, openOfficeTab, openSearchResult } from "./officeSteps";
+import { captureAtText, captureVariants, DEMO_LOGINS, pressButton, test } from "./screenshotTest";
+import { findOpenJobId, pushRemoteItem } from "./technicianSteps";
 
 async function openJobFromList(page: Page, status: string, rowName: RegExp) {
-  await page.getByRole("tab", { name: "Map" }).click();
-  await getButton(page, "Any status").click();
+  await pressButton(page, "Any status");
   await page.getByRole("radio", { name: status }).click();
   await page.getByRole("button", { name: rowName }).first().click();
 }
 
 test("job overview and edit", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator);
-  await openJobFromList(page, "Reopened", /Reopened · /);
-  await getButton(page, "Open job").click();
-  await expect(getButton(page, "Edit site")).toBeVisible();
-  await captureVariants(page, "job-overview-reopened");
+  await openOfficeTab(page, "Planning");
+  await pressButton(page, /^2 Mill Lane.*Reopened/);
+  await captureAtText(page, "Edit site", "job-overview-reopened");
 
-  await getButton(page, "Edit").click();
-  await expect(getButton(page, "Save")).toBeVisible();
-  await captureVariants(page, "job-edit");
+  await pressButton(page, "Edit");
+  await captureAtText(page, "Save", "job-edit");
+
+  await pressButton(page, /^Crew or technician:/);
+  await captureAtText(page, "Crew · ", "job-edit-assignee");
+
+  await page.getByRole("radio", { name: "Harbour" }).click();
+  await pressButton(page, "Back");
+  await captureAtText(page, "Discard your changes?", "job-edit-discard");
 });
 
 test("job deletion without a Maps key", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator, "/?maps=none");
+  await openOfficeTab(page, "Map", "/?maps=none");
   await openJobFromList(page, "Planned", /approximate/);
-  await getButton(page, "Delete").scrollIntoViewIfNeeded();
-  await captureVariants(page, "job-overview-planned");
+  await captureAtText(page, /^Delete$/, "job-overview-planned");
 
-  await getButton(page, "Delete").click();
-  await expect(getButton(page, "Delete job")).toBeVisible();
-  await captureVariants(page, "job-delete");
+  await pressButton(page, "Delete");
+  await captureAtText(page, "Delete job", "job-delete");
 });
 
 test("closed job and its site", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator, "/?maps=none");
+  await openOfficeTab(page, "Map", "/?maps=none");
   await openJobFromList(page, "Completed", /exact/);
-  await expect(getButton(page, "Open report")).toBeVisible();
-  await captureVariants(page, "job-overview-completed");
+  await captureAtText(page, "Open report", "job-overview-completed");
 
-  await getButton(page, "Edit site").click();
-  await expect(getButton(page, "Save")).toBeVisible();
-  await captureVariants(page, "site-edit");
+  await pressButton(page, "Edit site");
+  await captureAtText(page, "Save", "site-edit");
 
-  await getButton(page, "Reset to approximate").click();
-  await expect(getButton(page, "Reset position")).toBeVisible();
-  await captureVariants(page, "site-reset");
+  await pressButton(page, "Reset to approximate");
+  await captureAtText(page, "Reset position", "site-reset");
 
-  await getButton(page, "Reset position").click();
-  await getButton(page, "Add register").click();
-  await getButton(page, "Save").click();
-  await expect(page.getByText("Enter the reading or remove it.")).toBeInViewport();
-  await captureVariants(page, "site-edit-error");
+  await pressButton(page, "Reset position");
+  await pressButton(page, "Add register");
+  await pressButton(page, "Save");
+  await captureAtText(page, "Enter the reading or remove it.", "site-edit-error");
 });
 
 test("new job", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator);
-  await getButton(page, "New job").click();
-  await getButton(page, "Create job").click();
-  await expect(page.getByText("Choose a site or add a new one.")).toBeInViewport();
-  await captureVariants(page, "job-new-errors");
+  await openOfficeTab(page, "Planning");
+  await pressButton(page, "New job");
+  await pressButton(page, "Create job");
+  await captureAtText(page, "Choose a site or add a new one.", "job-new-errors");
 
-  await getButton(page, /^Site:/).click();
-  await page.getByRole("searchbox").fill("18 Alder Street");
+  await pressButton(page, /^Site:/);
+  await fillSearch(page, "18 Alder Street");
   await captureVariants(page, "job-site-search");
 
-  await getButton(page, "New site").click();
-  await expect(getButton(page, "Find a site")).toBeVisible();
-  await captureVariants(page, "job-new-site");
+  await pressButton(page, "New site");
+  await captureAtText(page, "Find a site", "job-new-site");
 
-  await getButton(page, "Place the pin").click();
+  await pressButton(page, "Place the pin");
   await page.getByLabel("Tap the map where the site is.").click();
-  await expect(getButton(page, "Use this position")).toBeEnabled();
-  await captureVariants(page, "site-pin");
+  await captureAtText(page, "Use this position", "site-pin");
+});
+
+test("job with a long address", async ({ page }) => {
+  await openOfficeTab(page, "Planning");
+  await pressButton(page, "Search jobs");
+  await fillSearch(page, "quay road");
+  await captureAtText(page, "Staircase C", "job-search-long-address");
+
+  await openSearchResult(page, "Staircase C");
+  await captureAtText(page, "Edit site", "job-overview-long-address");
+});
+
+test("job that a colleague deletes", async ({ page, server }) => {
+  await openOfficeTab(page, "Planning");
+  await pressButton(page, /^18 Alder Street/);
+  const entityId = await findOpenJobId(server, "18 Alder Street");
+  await pushRemoteItem(page, server, DEMO_LOGINS.admin, { entity: "job", entityId, op: "delete" });
+  await captureAtText(page, "This job no longer exists", "job-not-found");
 });

@@ -1,52 +1,48 @@
-import { captureVariants, DEMO_LOGINS, expect, signIn, test } from "./screenshotTest";
+import { openOfficeTab } from "./officeSteps";
+import { captureAtText, captureVariants, pressButton, test } from "./screenshotTest";
 
 test("map of jobs", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator);
-  await page.getByRole("tab", { name: "Map" }).click();
-  await expect(page.getByTestId("technician-marker").first()).toBeVisible();
-  await captureVariants(page, "map");
+  await openOfficeTab(page, "Map");
+  await captureAtText(page, "on shift", "map");
 
-  await page.getByRole("button", { name: /not on the map/ }).click();
-  await expect(page.getByText(/edit its site/)).toBeVisible();
-  await captureVariants(page, "map-unmapped");
+  await pressButton(page, /not on the map/);
+  await captureAtText(page, "edit its site", "map-unmapped");
   await page.keyboard.press("Escape");
 
-  await page.getByRole("button", { name: /on shift/ }).click();
-  await captureVariants(page, "map-technicians");
+  await pressButton(page, /on shift/);
+  await captureAtText(page, "share their position", "map-technicians");
 
-  await page
-    .getByRole("button", { name: /Ana Ruiz/ })
-    .last()
-    .click();
+  await pressButton(page, /Ana Ruiz/);
   await captureVariants(page, "map-technician");
 
-  await page.getByRole("button", { name: "All crews" }).click();
+  await pressButton(page, "All crews");
   await page.getByRole("radio", { name: "North" }).click();
-  await page
-    .getByRole("button", { name: /Planned · approximate/ })
-    .first()
-    .dispatchEvent("click");
-  await expect(page.getByRole("button", { name: "Open job" })).toBeVisible();
-  await captureVariants(page, "map-summary");
+  await page.getByRole("button", { name: /^18 Alder Street · Planned/ }).dispatchEvent("click");
+  await captureAtText(page, "Open job", "map-summary");
+
+  await page.getByRole("button", { name: "3 jobs here" }).dispatchEvent("click");
+  await captureAtText(page, "3 jobs here", "map-jobs-at-one-point");
 });
 
 test("map filters", async ({ page, context }) => {
-  await signIn(page, DEMO_LOGINS.coordinator);
-  await page.getByRole("tab", { name: "Map" }).click();
-  await page.getByRole("button", { name: "Today", exact: true }).last().click();
+  await openOfficeTab(page, "Map");
+  await pressButton(page, "Today");
+  await captureAtText(page, "Any date", "map-date-filter");
+
+  await page.getByRole("radio", { name: "This week" }).click();
+  await captureVariants(page, "map-week");
+
+  await pressButton(page, "This week");
   await page.getByRole("radio", { name: "Tomorrow" }).click();
-  await page.getByRole("button", { name: "Any status" }).click();
+  await pressButton(page, "Any status");
   await captureVariants(page, "map-status-filter");
 
   await page.getByRole("radio", { name: "Failed" }).click();
   await context.setOffline(true);
-  await expect(page.getByText(/may be out of date/)).toBeVisible();
-  await captureVariants(page, "map-offline-no-matches");
+  await captureAtText(page, "may be out of date", "map-offline-no-matches");
 });
 
 test("map without a Maps key", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.coordinator, "/?maps=none");
-  await page.getByRole("tab", { name: "Map" }).click();
-  await expect(page.getByText(/has no maps/)).toBeVisible();
-  await captureVariants(page, "map-no-key");
+  await openOfficeTab(page, "Map", "/?maps=none");
+  await captureAtText(page, "has no maps", "map-no-key");
 });

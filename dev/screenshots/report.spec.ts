@@ -1,16 +1,20 @@
 import type { Page } from "@playwright/test";
-import { fillField, pressButton } from "../browser/pageActions";
-import { captureAtText, DEMO_LOGINS, signIn, test } from "./screenshotTest";
+import { pickFile } from "../../test/support/browser/fileActions";
+import { captureAtText, fillField, pressButton, test } from "./screenshotTest";
+import { NEXT_STOP_SERIAL, openMyDay, openStop } from "./technicianSteps";
 
 async function openReport(page: Page, address: string, url?: string): Promise<void> {
-  await signIn(page, DEMO_LOGINS.technician, url);
+  await openMyDay(page, url);
   await pressButton(page, /^To do/);
-  await pressButton(page, new RegExp(`^Stop \\d+ · ${address}`));
+  await openStop(page, address);
   await pressButton(page, "Report");
 }
 
 test("routine reading", async ({ page }) => {
   await openReport(page, "18 Alder Street");
+  await pressButton(page, "Close");
+  await captureAtText(page, "Enter at least one reading.", "report-missing-entries");
+
   await pressButton(page, "Scan");
   await captureAtText(page, "Tap the serial to confirm", "scanner");
 
@@ -23,6 +27,15 @@ test("routine reading", async ({ page }) => {
   await pressButton(page, "Done");
   await fillField(page, "Total reading", "5042");
   await captureAtText(page, "Not accessible", "report-editor");
+
+  await pressButton(page, "Remove photo 2");
+  await captureAtText(page, "Remove this photo?", "report-remove-photo");
+  await pressButton(page, "Cancel");
+
+  await fillField(page, "Total reading", "50420");
+  await pressButton(page, "Close");
+  await captureAtText(page, "Much higher than the last reading", "report-high-reading");
+  await pressButton(page, "Correct it");
 
   await fillField(page, "Total reading", "4000");
   await pressButton(page, "Close");
@@ -49,7 +62,7 @@ test("serial mismatch", async ({ page }) => {
 
 test("replacement and no access", async ({ page }) => {
   await openReport(page, "2 Mill Lane");
-  await fillField(page, "Removed meter", "21WM408817");
+  await fillField(page, "Removed meter", NEXT_STOP_SERIAL);
   await captureAtText(page, "Switch to that job", "report-other-meter");
   await captureAtText(page, "First readings", "report-replacement");
 
@@ -74,24 +87,12 @@ test("denied permissions and low storage", async ({ page }) => {
   await captureAtText(page, "Camera needed for photos", "photo-capture-denied");
   await pressButton(page, "Back");
 
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Attach a file");
-  await (await fileChooser).setFiles("dev/demo/test-certificate.pdf");
+  await pickFile(page, "Attach a file", "dev/demo/test-certificate.pdf");
   await captureAtText(page, "Discard draft", "report-attachments");
+  await pressButton(page, "Remove test-certificate.pdf");
+  await captureAtText(page, "Remove this attachment?", "report-remove-attachment");
+  await pressButton(page, "Cancel");
 
   await pressButton(page, "Discard draft");
   await captureAtText(page, "Discard this draft?", "report-discard");
-});
-
-test("meter finder", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.technician);
-  await pressButton(page, "Scan meter");
-  await captureAtText(page, "On your list", "meter-finder");
-
-  await pressButton(page, "Type it instead");
-  await fillField(page, "Serial", "46260789");
-  await captureAtText(page, "Use this serial", "scanner-manual-entry");
-
-  await pressButton(page, "Use this serial");
-  await captureAtText(page, "No job for this meter", "meter-finder-no-job");
 });

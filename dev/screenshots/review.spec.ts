@@ -1,124 +1,75 @@
-import type { Page } from "@playwright/test";
-import { createCompany } from "../../apps/server/src/companies/createCompany";
-import { captureVariants, DEMO_LOGINS, expect, signIn, test } from "./screenshotTest";
+import { fillSearch, openOfficeTab, openSearchResult } from "./officeSteps";
+import { captureAtText, captureVariants, pressButton, test } from "./screenshotTest";
 
-async function openReview(page: Page, login = DEMO_LOGINS.coordinator): Promise<void> {
-  await signIn(page, login);
-  await page.getByRole("tab", { name: "Review" }).click();
-}
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).first().click();
-}
-
-async function captureState(
-  page: Page,
-  expectedText: string | RegExp,
-  name: string,
-): Promise<void> {
-  const text = page.getByText(expectedText).filter({ visible: true }).first();
-  await expect(text).toBeVisible();
-  await text.scrollIntoViewIfNeeded();
-  await captureVariants(page, name);
-}
+test.beforeEach(({ page }) => openOfficeTab(page, "Review"));
 
 test("review list", async ({ page }) => {
-  await openReview(page);
-  await captureState(page, "Approve all unflagged", "review-list");
+  await captureAtText(page, "Approve all unflagged", "review-list");
 
-  await clickButton(page, "Approve all unflagged");
-  await captureState(page, "cannot be reopened", "review-approve-all");
-  await clickButton(page, "Cancel");
+  await pressButton(page, /^Approve all unflagged/);
+  await captureAtText(page, "cannot be reopened", "review-approve-all");
+  await pressButton(page, "Cancel");
 
-  await clickButton(page, /^Flagged/);
-  await captureState(page, "flagged reports", "review-flagged");
+  await pressButton(page, /^Flagged/);
+  await captureAtText(page, "flagged reports", "review-flagged");
 
-  await page.getByRole("searchbox").fill("no such street");
-  await captureState(page, "No reports match", "review-no-matches");
+  await fillSearch(page, "no such street");
+  await captureAtText(page, "No reports match", "review-no-matches");
+
+  await pressButton(page, /^Conflict log/);
+  await captureAtText(page, "Last 30 days", "conflict-log");
 });
 
 test("revisits", async ({ page }) => {
-  await openReview(page);
-  await clickButton(page, /\d Failed/);
-  await clickButton(page, "17 Linden Avenue");
-  await captureState(page, "Plan a revisit", "review-report-failed");
-  await clickButton(page, "Back");
-
-  await clickButton(page, "Select jobs to revisit");
-  await clickButton(page, "Select all");
+  await pressButton(page, /\d Failed/);
+  await pressButton(page, "Select jobs to revisit");
+  await pressButton(page, "Select all");
   await page.getByRole("checkbox").first().click();
-  await captureState(page, /Revisit \d+ jobs/, "review-selection");
+  await captureAtText(page, /Revisit \d+ jobs/, "review-selection");
 
-  await clickButton(page, /Revisit \d+ jobs/);
-  await captureState(page, "Plan revisits", "review-revisit-sheet");
+  await pressButton(page, /Revisit \d+ jobs/);
+  await captureAtText(page, "Plan revisits", "review-revisit-sheet");
+  await page.keyboard.press("Escape");
+
+  await pressButton(page, "Cancel selection");
+  await openSearchResult(page, "17 Linden Avenue");
+  await captureAtText(page, "Plan a revisit", "review-report-failed");
 });
 
-test("report", async ({ page }) => {
-  await openReview(page);
-  await clickButton(page, /^Lower reading/);
-  await clickButton(page, "24 Linden Avenue");
-  await captureState(page, "Lower than the last reading", "review-report");
+test("flagged report", async ({ page }) => {
+  await pressButton(page, /^Flagged/);
+  await pressButton(page, /24 Linden Avenue/);
+  await captureAtText(page, "Lower than the last reading", "review-report");
 
-  await clickButton(page, "Reopen with note");
-  await clickButton(page, "Reopen job");
-  await captureState(page, "Fill in this field.", "review-reopen-sheet");
+  await pressButton(page, "Reopen with note");
+  await pressButton(page, "Reopen job");
+  await captureAtText(page, "Fill in this field.", "review-reopen-sheet");
 });
 
 test("exceptional reports", async ({ page }) => {
-  await openReview(page);
-  await clickButton(page, "Replacement");
-  await captureState(page, "Open job", "review-report-replacement");
-  await clickButton(page, "Back");
+  await pressButton(page, /Replacement/);
+  await captureAtText(page, "Site history", "review-report-replacement");
+  await pressButton(page, "Back");
 
-  await clickButton(page, /^Photos missing/);
-  await clickButton(page, "flagged report");
-  await captureState(page, "not arrived yet", "review-report-photos-missing");
-  await clickButton(page, "Back");
-
-  await clickButton(page, /^Serial mismatch/);
-  await clickButton(page, "flagged report");
-  await captureState(page, "Expected serial", "review-report-serial-mismatch");
-  await clickButton(page, "Back");
-
-  await clickButton(page, /^All$/);
-  await page.getByRole("searchbox").fill("10 Dock Street");
-  await clickButton(page, "10 Dock Street");
-  await captureState(page, "Open job", "review-report-second");
+  for (const [flagName, text, name] of [
+    [/^Photos missing/, "not arrived yet", "review-report-photos-missing"],
+    [/^Serial mismatch/, "Expected serial", "review-report-serial-mismatch"],
+    [/^Second report/, "Both were kept", "review-report-second"],
+  ] as const) {
+    await pressButton(page, flagName);
+    await pressButton(page, /flagged report/);
+    await captureAtText(page, text, name);
+    await pressButton(page, "Back");
+  }
 });
 
 test("site history", async ({ page, context }) => {
-  await openReview(page);
-  await page.getByRole("searchbox").fill("24 Linden");
-  await clickButton(page, "24 Linden Avenue");
+  await openSearchResult(page, "4 Alder Street");
   await context.setOffline(true);
-  await clickButton(page, "Site history");
-  await captureState(page, "Only the visits saved", "site-history-offline");
+  await pressButton(page, /Site history/);
+  await captureAtText(page, "You are offline", "site-history-offline");
+
   await context.setOffline(false);
-  await clickButton(page, "Back");
-  await clickButton(page, "Back");
-
-  await page.getByRole("searchbox").fill("4 Alder");
-  await clickButton(page, "4 Alder Street");
-  await clickButton(page, "Site history");
-  await captureState(page, /\d visits/, "site-history");
-});
-
-test("conflict log", async ({ page }) => {
-  await openReview(page);
-  await clickButton(page, "Conflict log");
-  await captureState(page, "Last 30 days", "conflict-log");
-});
-
-test("review in a new company", async ({ page, server }) => {
-  const admin = { displayName: "Nora Blum", email: "nora@example.com" };
-  const { temporaryPassword } = await createCompany(server.context, {
-    name: "Blum Metering",
-    timeZone: "Europe/Rome",
-    admin,
-  });
-  await openReview(page, { ...admin, password: temporaryPassword, role: "admin" });
-  await captureState(page, "Nothing to review", "review-empty");
-
-  await clickButton(page, "Conflict log");
-  await captureState(page, "No conflicts", "conflict-log-empty");
+  await page.getByText(/\d visits/).waitFor();
+  await captureVariants(page, "site-history");
 });

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import {
   captureAtText,
   DEMO_LOGINS,
@@ -8,29 +7,17 @@ import {
   signIn,
   test,
 } from "./screenshotTest";
+import { closeNextStopOffline, findOpenJobId, openMyDay, pushRemoteItem } from "./technicianSteps";
 
-async function closeNextStopOffline(page: Page): Promise<void> {
-  await signIn(page, DEMO_LOGINS.technician);
-  await page.getByText("Synced", { exact: true }).waitFor();
-  await page.context().setOffline(true);
-  await pressButton(page, "Start");
-  await fillField(page, "Serial", "21WM408817");
-  await fillField(page, "Total reading", "5042");
-  await pressButton(page, "Add photo");
-  await pressButton(page, "Take photo");
-  await page.getByText("1 of 10").filter({ visible: true }).waitFor();
-  await pressButton(page, "Done");
-  await pressButton(page, "Close");
-  await page.getByText("Report closed").waitFor();
-  await pressButton(page, "Back");
-}
-
-test("settings", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.technician);
+test("settings", async ({ page, context }) => {
+  await openMyDay(page);
   await pressTab(page, "Sync");
   await captureAtText(page, "Nothing is waiting", "sync-empty");
   await pressTab(page, "Settings");
   await captureAtText(page, "Change password", "settings");
+  await pressButton(page, "Sign out");
+  await captureAtText(page, "Sign out?", "settings-sign-out");
+  await pressButton(page, "Stay signed in");
   await pressButton(page, /Language/);
   await captureAtText(page, "Italiano", "settings-language");
   await page.getByRole("radio", { name: "English" }).click();
@@ -38,9 +25,12 @@ test("settings", async ({ page }) => {
   await fillField(page, "New password", "short");
   await pressButton(page, "Save new password");
   await captureAtText(page, "Use at least 10 characters.", "settings-password");
+  await context.setOffline(true);
+  await captureAtText(page, "This needs a connection", "settings-password-offline");
 });
 
 test("unsent work", async ({ page, context, server }) => {
+  await openMyDay(page);
   await closeNextStopOffline(page);
   await pressTab(page, "Settings");
   await pressButton(page, "Sign out");
@@ -54,15 +44,39 @@ test("unsent work", async ({ page, context, server }) => {
   await captureAtText(page, "Needs your decision", "sync-refused");
   await pressButton(page, "Discard");
   await captureAtText(page, "Discard for good?", "sync-discard");
+  await pressButton(page, "Cancel");
+
+  await pressTab(page, "My Day");
+  await page.getByRole("link").click();
+  await captureAtText(page, "See why", "job-detail-rejected");
 });
 
-test("disabled account", async ({ page, context, server }) => {
+test("failed upload, draft and office notice", async ({ page, context, server }) => {
+  await openMyDay(page);
   await closeNextStopOffline(page);
-  await server.context.pool.query("UPDATE users SET active = false, disabled_at = now()");
-  await page.route("**/media", (route) => route.abort());
+  await pressButton(page, "Start");
+  await fillField(page, "Notes", "The owner is fetching the key.");
+  await pressButton(page, "Back");
+  await pushRemoteItem(page, server, DEMO_LOGINS.coordinator, {
+    entity: "job",
+    entityId: await findOpenJobId(server, "31 Quay Road"),
+    payload: { instructions: "Check the terminal cover only." },
+  });
+  await page.route("**/media", (route) =>
+    route.fulfill({ status: 503, headers: { "access-control-allow-origin": "*" } }),
+  );
+
   await context.setOffline(false);
-  await captureAtText(page, "left to send", "account-disabled");
-  await page.unroute("**/media");
-  await pressButton(page, "Try again");
-  await captureAtText(page, "Your account was disabled. Ask", "sign-in-after-disabling");
+  await pressTab(page, "Sync");
+  await captureAtText(page, "Next try", "sync-failed-upload");
+  await captureAtText(page, "The instructions were updated.", "sync-notices");
+});
+
+test("an admin's settings", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.admin);
+  await pressTab(page, "Team");
+  await pressButton(page, "Settings");
+  await captureAtText(page, "Last synced", "settings-admin");
+  await pressButton(page, /Sync Status/);
+  await captureAtText(page, "Nothing is waiting", "sync-admin");
 });

@@ -39,13 +39,14 @@ export function getVisitFields({
   startedAt,
 }: Omit<DraftOptions, "id">): Pick<
   ReportDraft,
-  "visitNumber" | "startedAt" | "expectedSerial" | "previousReadings"
+  "visitNumber" | "startedAt" | "expectedSerial" | "previousReadings" | "firstClosing"
 > {
   return {
     visitNumber: job.visitNumber,
     startedAt,
     expectedSerial: site.meterSerial,
     previousReadings: site.lastReadings,
+    firstClosing: undefined,
   };
 }
 

@@ -6,8 +6,10 @@ import {
   buildSite,
   buildUser,
 } from "../../../../test/support/builders";
+import { getVisitFields } from "./createDraft";
 import {
   buildCloseMutation,
+  buildCorrectionDraft,
   buildMeterIsHereMutation,
   buildSerialCorrectionMutation,
   buildStartMutation,
@@ -43,6 +45,31 @@ it("Close carries the date and type that the technician saw", () => {
   expect(buildCloseMutation({ draft, job, closedAt: TEST_NOW }).previousValues).toEqual({
     plannedDate: job.plannedDate,
     type: "reading",
+  });
+});
+
+describe("a corrected report", () => {
+  const laterFix = { lat: 46, lng: 12, accuracyM: 20 };
+  const laterTime = "2026-03-11T19:00:00.000Z";
+
+  function closeTwice(firstFix, draftChanges = {}) {
+    const firstMutation = buildCloseMutation({ draft, job, fix: firstFix, closedAt: TEST_NOW });
+    const correction = { ...buildCorrectionDraft(draft, firstMutation), ...draftChanges };
+    return buildCloseMutation({ draft: correction, job, fix: laterFix, closedAt: laterTime })
+      .payload;
+  }
+
+  it("keeps its first closing time and position", () => {
+    expect(closeTwice(fix)).toMatchObject({ closedAt: TEST_NOW, ...fix });
+  });
+
+  it("stays without a position if it was first closed without one", () => {
+    expect(closeTwice(null)).toMatchObject({ lat: null, lng: null, accuracyM: null });
+  });
+
+  it("takes the new time and position if it is used for a later visit", () => {
+    const visitFields = getVisitFields({ job, site, startedAt: laterTime });
+    expect(closeTwice(fix, visitFields)).toMatchObject({ closedAt: laterTime, ...laterFix });
   });
 });
 

@@ -32,13 +32,23 @@ export function buildCloseMutation({
       lat: fix?.lat ?? null,
       lng: fix?.lng ?? null,
       accuracyM: fix?.accuracyM ?? null,
-      startedAt: draft.startedAt,
       closedAt,
+      ...draft.firstClosing,
+      startedAt: draft.startedAt,
       expectedSerial: draft.expectedSerial,
       previousReadings: draft.previousReadings,
     },
     previousValues: { plannedDate: job.plannedDate, type: job.type },
   };
+}
+
+/** Returns the draft in which the report that `mutation` closed is corrected. */
+export function buildCorrectionDraft(
+  draft: ReportDraft,
+  mutation: MutationOf<"report">,
+): ReportDraft {
+  const { closedAt, lat, lng, accuracyM } = mutation.payload;
+  return { ...draft, firstClosing: { closedAt, lat, lng, accuracyM } };
 }
 
 export function buildStartMutation(job: Pick<Job, "id" | "visitNumber">): MutationOf<"job"> {

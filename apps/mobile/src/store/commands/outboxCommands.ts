@@ -1,4 +1,4 @@
-import { CodedError, isDraftUntouched } from "@meterway/domain";
+import { buildCorrectionDraft, CodedError, isDraftUntouched } from "@meterway/domain";
 import type { Mutation } from "@meterway/domain";
 import type { ChangeSet } from "../ChangeSet";
 import type { LocalStore } from "../LocalStore";
@@ -77,7 +77,7 @@ export function createOutboxCommands(store: LocalStore): OutboxCommands {
     editRejectedReport: (itemId) =>
       store.runTransaction((changes, state) => {
         const item = getRejectedItem(state, itemId);
-        if (!item.draft) {
+        if (item.entity !== "report" || !item.draft) {
           throw new CodedError("invalid_request", `Item ${itemId} was not closed from a draft`);
         }
         // No screen opens a draft without its job, which a report resent after a restore can lack.
@@ -89,7 +89,7 @@ export function createOutboxCommands(store: LocalStore): OutboxCommands {
           throw new CodedError("report_locked", `Job ${newerDraft.jobId} has a newer draft`);
         }
         removeItem(changes, item);
-        changes.putRow("draft", item.draft.jobId, item.draft);
+        changes.putRow("draft", item.draft.jobId, buildCorrectionDraft(item.draft, item));
       }),
 
     dismissNotices: (noticeIds) =>

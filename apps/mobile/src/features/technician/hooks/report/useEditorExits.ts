@@ -54,7 +54,7 @@ export function useEditorExits({
         commands.setLatestFix(fix);
       }
       haptics.playFeedback("success");
-      showToast(t(fix ? "closed" : "closedWithoutPosition"));
+      showToast(t(mutation.payload.lat === null ? "closedWithoutPosition" : "closed"));
       allowLeaving();
       openNextStop();
     }

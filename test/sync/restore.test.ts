@@ -5,6 +5,7 @@ import {
   buildMeterIsHereMutation,
   importResultSchema,
 } from "@meterway/domain";
+import { millisecondsInWeek } from "date-fns/constants";
 import {
   selectJobById,
   selectJobs,
@@ -161,6 +162,23 @@ it("resends an acknowledged edit before an unsent one that builds on it", async 
   await restoreBackup([phone, office]);
 
   expect((await syncUntilConverged()).jobs).toMatchObject([{ instructions: "Ring twice" }]);
+});
+
+it("resends the report of a user whom the restore signed out, and who returns a week later", async () => {
+  await phone.runtime.signOut();
+  await takeBackup();
+  await phone.signIn(company.technician);
+  await phone.sync();
+  const draft = await phone.closeJob(job);
+  await phone.sync();
+  await restoreBackup([phone, office]);
+  await phone.sync();
+
+  phone.services.device.advanceTime(millisecondsInWeek);
+  await phone.restartApp();
+  await phone.signIn(company.technician);
+
+  expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
 });
 
 it("keeps a report whose job is gone, from a user who signed out, and refuses to edit it", async () => {

@@ -1,4 +1,4 @@
-import type { StoredValues, TableName, TableRows } from "./schema";
+import type { StoredValues, TableName, TableRows, Tables } from "./schema";
 
 /** A null row is a removal. */
 export type RowChanges<Name extends TableName> = Map<string, TableRows[Name] | null>;
@@ -14,6 +14,18 @@ export class ChangeSet {
 
   removeRow(table: TableName, key: string | number): void {
     this.setRow(table, key, null);
+  }
+
+  removeMatchingRows<Name extends TableName>(
+    tables: Tables,
+    table: Name,
+    isMatch: (row: TableRows[Name], key: string) => boolean,
+  ): void {
+    tables[table].forEach((row, key) => {
+      if (isMatch(row, key)) {
+        this.removeRow(table, key);
+      }
+    });
   }
 
   setValues(values: Partial<StoredValues>): void {

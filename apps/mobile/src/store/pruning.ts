@@ -4,9 +4,7 @@ import type { ChangeSet } from "./ChangeSet";
 import type { LocalStore } from "./LocalStore";
 import { deleteUnreferencedFiles } from "./mediaFiles";
 import type { RootState } from "./reduxStore";
-import { TABLE_NAMES } from "./schema";
-import type { TableName, TableRows, Tables } from "./schema";
-import { selectUnsentUploads } from "./selectors/syncStatus";
+import type { Tables } from "./schema";
 import { removeJobs } from "./serverRecords";
 
 export const SENT_ITEM_RETENTION_MS = 3 * millisecondsInDay;
@@ -14,35 +12,19 @@ export const NOTICE_RETENTION_MS = 7 * millisecondsInDay;
 const UNTOUCHED_DRAFT_RETENTION_MS = millisecondsInDay;
 const CONFLICT_RETENTION_MS = 30 * millisecondsInDay;
 
-export function removeMatchingRows<Name extends TableName>(
-  changes: ChangeSet,
-  tables: Tables,
-  table: Name,
-  isMatch: (row: TableRows[Name], key: string) => boolean,
-): void {
-  tables[table].forEach((row, key) => {
-    if (isMatch(row, key)) {
-      changes.removeRow(table, key);
-    }
-  });
-}
-
 function removeExpiredRows(changes: ChangeSet, { tables }: RootState, nowMs: number): void {
   const getAgeMs = (timestamp: string): number => nowMs - Date.parse(timestamp);
-  removeMatchingRows(
-    changes,
+  changes.removeMatchingRows(
     tables,
     "conflict",
     ({ createdAt }) => getAgeMs(createdAt) > CONFLICT_RETENTION_MS,
   );
-  removeMatchingRows(
-    changes,
+  changes.removeMatchingRows(
     tables,
     "notice",
     ({ createdAt }) => getAgeMs(createdAt) > NOTICE_RETENTION_MS,
   );
-  removeMatchingRows(
-    changes,
+  changes.removeMatchingRows(
     tables,
     "draft",
     (draft) =>
@@ -52,11 +34,17 @@ function removeExpiredRows(changes: ChangeSet, { tables }: RootState, nowMs: num
   );
 }
 
-function removeExpiredSentItems(changes: ChangeSet, state: RootState, nowMs: number): void {
-  const uploadingReportIds = new Set(selectUnsentUploads(state).map((upload) => upload.reportId));
-  state.tables.sentItem.forEach(({ item, acknowledgedAtMs }, sequence) => {
-    const isExpired = nowMs - acknowledgedAtMs > SENT_ITEM_RETENTION_MS;
-    if (isExpired && !state.tables.outbox.has(sequence) && !uploadingReportIds.has(item.entityId)) {
+/** A report and its files expire together, a retention period after the last of them was sent. */
+function removeExpiredSentItems(changes: ChangeSet, { tables }: RootState, nowMs: number): void {
+  const isExpired = (sentAtMs: number): boolean => nowMs - sentAtMs > SENT_ITEM_RETENTION_MS;
+  const retainedReportIds = new Set(
+    [...tables.upload.values()]
+      .filter(({ remotePath, uploadedAtMs = 0 }) => remotePath === null || !isExpired(uploadedAtMs))
+      .map(({ reportId }) => reportId),
+  );
+  tables.sentItem.forEach(({ item, acknowledgedAtMs }, sequence) => {
+    const isInUse = tables.outbox.has(sequence) || retainedReportIds.has(item.entityId);
+    if (isExpired(acknowledgedAtMs) && !isInUse) {
       changes.removeRow("sentItem", sequence);
       item.draft?.media.forEach(({ id }) => changes.removeRow("upload", id));
     }
@@ -77,9 +65,9 @@ function removeOrphans(changes: ChangeSet, tables: Tables, pinnedIds: ReadonlySe
       referencedIds.add(report.id);
     }
   });
-  removeMatchingRows(changes, tables, "site", ({ id }) => !referencedIds.has(id));
-  removeMatchingRows(changes, tables, "report", ({ id }) => !referencedIds.has(id));
-  removeMatchingRows(changes, tables, "media", ({ reportId }) => !referencedIds.has(reportId));
+  changes.removeMatchingRows(tables, "site", ({ id }) => !referencedIds.has(id));
+  changes.removeMatchingRows(tables, "report", ({ id }) => !referencedIds.has(id));
+  changes.removeMatchingRows(tables, "media", ({ reportId }) => !referencedIds.has(reportId));
 }
 
 /**
@@ -97,19 +85,4 @@ export async function pruneStore(store: LocalStore, pinnedIds: ReadonlySet<strin
   if (store.getState().tables.upload !== uploadsBefore) {
     await deleteUnreferencedFiles(store);
   }
-}
-
-/** Removes everything except the retained items and files, which a restore may need. */
-export async function eraseStore(store: LocalStore): Promise<void> {
-  // The cursor goes first, so that an interrupted erasure is followed by a full sync.
-  await store.runTransaction((changes, { values }) => {
-    changes.setValues({ pullProgress: { ...values.pullProgress, cursor: null, lastSyncAt: null } });
-  });
-  await store.runTransaction((changes, { tables }) => {
-    for (const table of TABLE_NAMES.filter((name) => name !== "sentItem" && name !== "upload")) {
-      removeMatchingRows(changes, tables, table, () => true);
-    }
-    removeMatchingRows(changes, tables, "upload", (upload) => upload.remotePath === null);
-  });
-  await deleteUnreferencedFiles(store);
 }

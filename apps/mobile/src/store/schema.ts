@@ -42,6 +42,8 @@ export interface MediaUpload extends DraftMedia, RetryState {
   subject: string;
   /** Null until the server has the file. */
   remotePath: string | null;
+  /** By the server's clock, as of the pull before the upload. */
+  uploadedAtMs?: number;
 }
 
 /** An acknowledged item, kept so that it can be sent again to a restored server. */

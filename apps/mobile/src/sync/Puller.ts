@@ -3,7 +3,7 @@ import type { PullResponse } from "@meterway/domain";
 import { AppError } from "../shared/api";
 import type { ChangeSet } from "../store/ChangeSet";
 import { deleteUnreferencedFiles } from "../store/mediaFiles";
-import { pruneStore, removeMatchingRows } from "../store/pruning";
+import { pruneStore } from "../store/pruning";
 import type { RootState } from "../store/reduxStore";
 import {
   hasUnsentWork,
@@ -43,8 +43,7 @@ function removeUnlistedRows(changes: ChangeSet, state: RootState, listedIds: Set
     }
   });
   for (const table of SWAPPED_TABLES) {
-    removeMatchingRows(
-      changes,
+    changes.removeMatchingRows(
       state.tables,
       table,
       (_row, id) => !listedIds.has(id) && !keptIds.has(id),

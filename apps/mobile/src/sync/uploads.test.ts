@@ -93,6 +93,17 @@ it("keeps an unsent file beyond the retention period", async () => {
   expect(files.bytesByUri.size).toBe(1);
 });
 
+it("counts the retention period of a late file from its upload", async () => {
+  const { phone, api, files } = await createPhoneWithPhoto();
+  api.queueReplies(UPLOAD, SERVER_ERROR_REPLY);
+  await phone.sync();
+  jest.advanceTimersByTime(4 * DAY_MS);
+  await phone.sync();
+  jest.advanceTimersByTime(2 * DAY_MS);
+  await phone.sync();
+  expect(files.bytesByUri.size).toBe(1);
+});
+
 it("gives the local file as the source of a photo", async () => {
   const { phone, files, mediaId } = await createPhoneWithPhoto();
   const { uri } = await phone.commands.getMediaSource(mediaId);

@@ -62,7 +62,8 @@ async function attemptUpload(
   store.setStatus({ activeUpload: { mediaId: upload.id, fraction: 0 } });
   try {
     const remotePath = await sendFile(context, upload, signal);
-    return { ...upload, ...INITIAL_RETRY_STATE, remotePath };
+    const uploadedAtMs = store.getState().values.clock.lastContactAtMs;
+    return { ...upload, ...INITIAL_RETRY_STATE, remotePath, uploadedAtMs };
   } catch (error) {
     const details = getErrorDetails(error);
     return PERMANENT_ERROR_CODES.includes(details.code)

@@ -13,15 +13,22 @@ const storedSessionSchema = z.object({
   accountState: z.enum(["active", "disabled"]),
 });
 
+const closedStoreSchema = z.object({
+  account: accountSchema,
+  /** The store's clock when its session ended. */
+  clock: z.object({ offsetMs: z.number(), timeMs: z.number(), lastContactAtMs: z.number() }),
+});
+
 const deviceSettingsSchema = z.object({
   session: storedSessionSchema.nullable(),
   /** Kept for the sign-in screen, since a session can end in a background task. */
   sessionEndReason: z.enum(["expired", "revoked", "disabled"]).nullable(),
-  closedStores: z.array(z.object({ account: accountSchema, closedAtMs: z.number() })).catch([]),
+  closedStores: z.array(closedStoreSchema).catch([]),
   language: z.enum(LANGUAGES).nullable().catch(null),
 });
 
 export type StoredSession = z.infer<typeof storedSessionSchema>;
+export type ClosedStore = z.infer<typeof closedStoreSchema>;
 /** What belongs to the phone and not to one user. */
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 

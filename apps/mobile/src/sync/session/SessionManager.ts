@@ -5,8 +5,8 @@ import type { CoreServices } from "../../platform/CoreServices";
 import { getErrorCode, getErrorDetails, ignoreError, sendRequest } from "../../shared/api";
 import type { Language } from "../../shared/i18n/languages";
 import { advanceClock } from "../../store/clock";
+import { eraseStore } from "../../store/erasure";
 import { LocalStore } from "../../store/LocalStore";
-import { eraseStore } from "../../store/pruning";
 import { selectUnsyncedWorkCount } from "../../store/selectors/syncStatus";
 import { deleteExpiredStores, recordClosedStore } from "./closedStores";
 import { loadDeviceSettings, saveDeviceSettings } from "./DeviceSettings";
@@ -178,8 +178,7 @@ export class SessionManager {
     this.session = null;
     session.stop();
     await session.shiftTracker.endShift().catch(ignoreError);
-    const { account } = session.context.store.getState().values;
-    await recordClosedStore(this.services, account).catch(ignoreError);
+    await recordClosedStore(session.context.store).catch(ignoreError);
   }
 
   /**

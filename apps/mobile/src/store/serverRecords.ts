@@ -53,12 +53,12 @@ function getVersion(row: ServerRow): number {
   return "version" in row ? row.version : 0;
 }
 
-/** Stores the records that differ from the stored ones and are not older. */
+/** For records fetched outside a sync, which a push or pull may have overtaken. */
 export function mergeRecords(changes: ChangeSet, state: RootState, records: ServerRecords): void {
   putRecords(changes, state, records, (stored, row) => getVersion(row) >= getVersion(stored));
 }
 
-/** Ignores versions, which go back when the server is restored from a backup. */
+/** Pushes and pulls take turns, so each reply is the newest, also when a restore has lowered versions. */
 export function replaceRecords(changes: ChangeSet, state: RootState, records: ServerRecords): void {
   putRecords(changes, state, records, () => true);
 }

@@ -35,10 +35,10 @@ it("keeps unsent work on top of a pulled change", async () => {
   });
 });
 
-it("ignores an older version of a record", async () => {
+it("ignores a cached record that is older than the pulled one", async () => {
   const { phone, job, pullPages } = await createFakePhone();
   await pullPages({ jobs: [{ ...job, version: 3 }] });
-  await pullPages({ jobs: [{ ...job, version: 2 }] });
+  await phone.commands.cacheRecords({ jobs: [{ ...job, version: 2 }] });
   expect(selectJobById(phone.state, job.id).version).toBe(3);
 });
 

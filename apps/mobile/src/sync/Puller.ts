@@ -14,7 +14,7 @@ import {
 } from "../store/serverRecords";
 import type { ServerRecords } from "../store/serverRecords";
 import { addOfficeNotices } from "./notices";
-import { requeueSentItems, resetUnlistedVersions, retryDependentItems } from "./replay";
+import { requeueSentItems, retryDependentItems } from "./replay";
 import type { SyncContext } from "./SyncContext";
 
 /** A full sync between two pages. After a restart of the app it begins again. */
@@ -91,12 +91,7 @@ export class Puller {
 
   private async storePage(page: PullResponse, signal: AbortSignal): Promise<void> {
     const { store } = this.context;
-    const { syncEpoch } = store.getState().values.pullProgress;
-    const isServerRestored = syncEpoch !== null && syncEpoch !== page.syncEpoch;
     await this.preparePage(page);
-    if (isServerRestored && !page.hasMore) {
-      await store.runTransaction(requeueSentItems);
-    }
 
     const listedIds = this.fullSync?.listedIds ?? new Set<string>();
     visitRecords(page, (_table, id) => listedIds.add(id));
@@ -105,17 +100,13 @@ export class Puller {
       if (signal.aborted) {
         throw new AppError("network", "The pull was aborted");
       }
-      if (isServerRestored && !page.hasMore) {
-        resetUnlistedVersions(changes, state, listedIds);
-      }
       let { removedJobIds } = page;
       if (page.isFullSync && !page.hasMore) {
         const unlistedJobIds = [...state.tables.job.keys()].filter((id) => !listedIds.has(id));
         removedJobIds = [...removedJobIds, ...unlistedJobIds];
         removeUnlistedRows(changes, state, listedIds);
       }
-      const storeRecords = isServerRestored ? replaceRecords : mergeRecords;
-      storeRecords(changes, state, page);
+      replaceRecords(changes, state, page);
       for (const { id } of page.jobs.filter((job) => state.tables.removedJob.has(job.id))) {
         changes.removeRow("removedJob", id);
       }
@@ -135,7 +126,7 @@ export class Puller {
     this.fullSync = page.isFullSync && page.hasMore ? { cursor: page.cursor, listedIds } : null;
   }
 
-  /** Stores what must hold before the page's records are: the server's time, and a void cursor. */
+  /** Stores what must be on disk before the page: the server's time, a null cursor and the replay. */
   private async preparePage(page: PullResponse): Promise<void> {
     const { store, services } = this.context;
     const timeMs = Date.parse(page.serverTime);
@@ -144,11 +135,18 @@ export class Puller {
       lastContactAtMs: timeMs,
       offsetMs: timeMs - services.device.getTimeMs(),
     };
-    await store.runTransaction((changes, { values }) => {
+    await store.runTransaction((changes, state) => {
+      const { pullProgress } = state.values;
       changes.setValues({ clock });
       if (page.isFullSyncStart) {
         this.fullSync = null;
-        changes.setValues({ pullProgress: { ...values.pullProgress, cursor: null } });
+        changes.setValues({ pullProgress: { ...pullProgress, cursor: null } });
+      }
+      const isServerRestored =
+        pullProgress.syncEpoch !== null && pullProgress.syncEpoch !== page.syncEpoch;
+      if (isServerRestored && !page.hasMore) {
+        requeueSentItems(changes, state);
+        changes.setValues({ restoredAtMs: timeMs });
       }
     });
     store.updateToday();

@@ -5,7 +5,7 @@ import type { LocalStore } from "../store/LocalStore";
 import { isAttemptDue, markFailed, markRejected } from "../store/retryState";
 import type { SyncItem } from "../store/schema";
 import { selectPendingItems } from "../store/selectors/syncStatus";
-import { mergeRecords, removeJobs } from "../store/serverRecords";
+import { removeJobs, replaceRecords } from "../store/serverRecords";
 import { addOfficeNotices } from "./notices";
 import type { SyncContext } from "./SyncContext";
 
@@ -41,7 +41,7 @@ async function storeResults(
   await store.runTransaction((changes, state) => {
     // A job in the reply may also carry an edit by the office, which the next pull no longer shows.
     addOfficeNotices(changes, state, { ...reply, removedJobIds: [], conflicts: [] });
-    mergeRecords(changes, state, reply);
+    replaceRecords(changes, state, reply);
     removeJobs(changes, state, reply.removedJobIds);
     const acknowledgedAtMs = Date.parse(reply.serverTime);
     for (const item of batch) {

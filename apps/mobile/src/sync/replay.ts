@@ -1,4 +1,3 @@
-import { ENTITY_NAMES } from "@meterway/domain";
 import type { PullResponse } from "@meterway/domain";
 import { millisecondsInDay } from "date-fns/constants";
 import type { AppErrorCode } from "../shared/api";
@@ -20,8 +19,9 @@ function hasMissingDependency({ isRejected, lastError }: SyncItem): boolean {
  * Queues the retained items and files for a restored server. An item keeps its id, so the server
  * skips one that it knows, and its sequence, so it precedes the items that were never sent.
  */
-export function requeueSentItems(changes: ChangeSet, { tables, values }: RootState): void {
+export function requeueSentItems(changes: ChangeSet, { tables }: RootState): void {
   const sentItems = [...tables.sentItem.values()].map(({ item }) => item);
+  // The server has refused these for their outdated `syncEpoch`, which started a backoff.
   const pendingItems = [...tables.outbox.values()].filter((item) => !item.isRejected);
   for (const item of [...sentItems, ...pendingItems]) {
     changes.putRow("outbox", item.sequence, { ...item, ...INITIAL_RETRY_STATE });
@@ -29,22 +29,6 @@ export function requeueSentItems(changes: ChangeSet, { tables, values }: RootSta
   tables.upload.forEach((upload, id) => {
     changes.putRow("upload", id, { ...upload, ...INITIAL_RETRY_STATE, remotePath: null });
   });
-  changes.setValues({ restoredAtMs: values.clock.timeMs });
-}
-
-/** Lets any version replace the records that a restored server did not list. */
-export function resetUnlistedVersions(
-  changes: ChangeSet,
-  { tables }: RootState,
-  listedIds: ReadonlySet<string>,
-): void {
-  for (const entity of ENTITY_NAMES) {
-    for (const [id, record] of tables[entity]) {
-      if (!listedIds.has(id)) {
-        changes.putRow(entity, id, { ...record, version: 0 });
-      }
-    }
-  }
 }
 
 /** After a restore, queues again the rejected items whose dependency may have come with `page`. */

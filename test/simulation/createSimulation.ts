@@ -47,6 +47,7 @@ export async function createSimulation(server: TestServer) {
     technicians,
     phones,
     jobCount: INITIAL_JOB_COUNT,
+    skippedOperationCount: 0,
     getTimeMs: () => timeMs,
     advanceTime,
   };

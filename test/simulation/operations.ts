@@ -1,15 +1,12 @@
 import { getCalendarDate } from "@meterway/domain";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import fc from "fast-check";
-import {
-  selectHasCompletedFirstPull,
-  selectOutboxItems,
-  selectUnsentUploads,
-} from "../../apps/mobile/src/store";
+import { selectHasCompletedFirstPull } from "../../apps/mobile/src/store";
+import { renewSyncEpochs } from "../../apps/server/src/companies/companyQueries";
 import { buildUserEdit, disableUser, revokeSessions } from "../support/server/testActions";
-import { expectConverged } from "../support/sync/convergence";
 import { FAULT_NAMES } from "../support/sync/faultyTransport";
 import type { Simulation } from "./createSimulation";
+import { reconnectAndVerify } from "./invariants";
 import { allowErrorCodes } from "./SimulatedPhone";
 import type { SimulatedPhone } from "./SimulatedPhone";
 import { COORDINATOR_ACTIONS, pickItem, TECHNICIAN_ACTIONS } from "./userActions";
@@ -24,16 +21,7 @@ export function enableUsers({ company, technicians }: Simulation) {
   return company.admin.applyItems(...edits);
 }
 
-/** Also run between other operations, because the next full sync would hide a missed change. */
-export async function reconnectAndVerify(phone: SimulatedPhone, { server }: Simulation) {
-  await phone.reconnect();
-  if (phone.isSignedIn) {
-    expect([...selectOutboxItems(phone.state), ...selectUnsentUploads(phone.state)]).toEqual([]);
-    await expectConverged(phone.state, server.context);
-  }
-}
-
-const EVENTS: Record<string, UserAction> = {
+const EVENTS: Record<string, (...parameters: Parameters<UserAction>) => unknown> = {
   sync: (phone) => (phone.isSignedIn ? phone.commands.retryNow() : phone.sync()),
   syncAllPhones: (_phone, _choice, { phones }) => Promise.all(phones.map((phone) => phone.sync())),
   reconnect: (phone, _choice, simulation) => reconnectAndVerify(phone, simulation),
@@ -62,6 +50,8 @@ const EVENTS: Record<string, UserAction> = {
     disableUser(company, pickItem(technicians, choice).client),
   enableUsers: (_phone, _choice, simulation) => enableUsers(simulation),
   revokeSessions: (phone, _choice, { company }) => revokeSessions(company, phone.client),
+  // As after a restore from a backup that lacks nothing: the replay must change nothing.
+  renewSyncEpoch: (_phone, _choice, { server }) => renewSyncEpochs(server.context.pool),
 };
 
 const OPERATION_NAMES_BY_WEIGHT = {
@@ -71,11 +61,11 @@ const OPERATION_NAMES_BY_WEIGHT = {
   8: ["startJob", "editNewDraft", "editStoredDraft", "closeDraft", "toggleCrewMember"],
   6: ["markMeterPosition", "deleteJob", "approveJob", "reopenJob", "deliverDelayedRequests"],
   4: ["goOffline", "fillDisk", "signIn", "passMinutes", "enableUsers"],
-  2: ["passMidnight", "disableTechnician", "signOut", "setWrongClock"],
+  2: ["passMidnight", "disableTechnician", "signOut", "setWrongClock", "renewSyncEpoch"],
   1: ["passDaysOffline", "revokeSessions", "editInBulk"],
 };
 
-export const operationArbitrary = fc.noBias(
+const operationArbitrary = fc.noBias(
   fc.record({
     name: fc.oneof(
       ...Object.entries(OPERATION_NAMES_BY_WEIGHT).flatMap(([weight, names]) =>
@@ -95,13 +85,19 @@ export const operationArbitrary = fc.noBias(
   }),
 );
 
+export function generateOperations(seed: number, operationCount: number) {
+  return fc.sample(operationArbitrary, { seed, numRuns: operationCount });
+}
+
 async function runUserAction(phone: SimulatedPhone, operation, simulation: Simulation) {
   const { name, choice, isDuringSync } = operation;
-  if (!phone.isSignedIn || !selectHasCompletedFirstPull(phone.state)) {
+  const action = TECHNICIAN_ACTIONS[name] ?? COORDINATOR_ACTIONS[name];
+  const canAct = phone.isSignedIn && selectHasCompletedFirstPull(phone.state);
+  const result = canAct && action(phone, choice, simulation);
+  if (!result) {
+    simulation.skippedOperationCount += 1;
     return;
   }
-  const action = TECHNICIAN_ACTIONS[name] ?? COORDINATOR_ACTIONS[name];
-  const result = Promise.resolve(action(phone, choice, simulation));
   await Promise.all([
     result.catch(allowErrorCodes("storage_failed")),
     isDuringSync && phone.sync(),

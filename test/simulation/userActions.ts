@@ -16,8 +16,12 @@ const BULK_ITEM_COUNT = domain.MAX_PUSH_ITEM_COUNT + 20;
 const NEW_JOB_COUNT = 3;
 const MAX_PHOTO_BYTES = 20_000;
 
-/** `choice` is a generated number from which the action takes its job and its values. */
-export type UserAction = (phone: SimulatedPhone, choice: number, simulation: Simulation) => unknown;
+/** `choice` is a generated number that selects the job and the values. Undefined means no eligible job. */
+export type UserAction = (
+  phone: SimulatedPhone,
+  choice: number,
+  simulation: Simulation,
+) => Promise<void> | undefined;
 
 export function pickItem<Item>(items: Item[], choice: number) {
   return items[choice % items.length];

@@ -16,9 +16,11 @@ import type { UserAction } from "./userActions";
 const TIME_STEP_MS = 20 * millisecondsInMinute;
 const FAULTY_PATHS = ["/sync/push", "/sync/pull", "/media", "/auth/refresh"];
 
-export function enableUsers({ company, technicians }: Simulation) {
+export async function enableUsers({ server, company, technicians }: Simulation) {
   const edits = technicians.map(({ client }) => buildUserEdit(client, { active: true }));
-  return company.admin.applyItems(...edits);
+  await company.admin.applyItems(...edits);
+  // A disabled user's sign-ins count as failures, in a window that ignores the simulated clock.
+  await server.queryRows("DELETE FROM rate_limits");
 }
 
 const EVENTS: Record<string, (...parameters: Parameters<UserAction>) => unknown> = {

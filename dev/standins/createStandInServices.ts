@@ -16,7 +16,7 @@ import {
 import { StandInDocumentPicker } from "./StandInDocumentPicker";
 
 /** One simulated phone for a test that renders screens. */
-export interface StandInServices extends CoreStandIns, Omit<Services, keyof CoreStandIns> {
+interface StandInServices extends CoreStandIns, Omit<Services, keyof CoreStandIns> {
   camera: StandInCamera;
   clipboard: RecordingClipboard;
   documentPicker: StandInDocumentPicker;

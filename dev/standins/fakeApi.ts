@@ -14,7 +14,7 @@ import type {
 } from "../../apps/mobile/src/platform/transport/ServerTransport";
 import { FakeSocket } from "./fakeSocket";
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Such as `POST /sync/push`. */
   route: string;
   query: unknown;
@@ -22,8 +22,8 @@ export interface FakeRequest {
   authorization: unknown;
 }
 
-export type FakeReply = { status: number; data: unknown } | "offline";
-export type FakeResponder = FakeReply | ((request: FakeRequest) => FakeReply | Promise<FakeReply>);
+type FakeReply = { status: number; data: unknown } | "offline";
+type FakeResponder = FakeReply | ((request: FakeRequest) => FakeReply | Promise<FakeReply>);
 
 const NO_CHANGES: RecordChanges = {
   jobs: [],

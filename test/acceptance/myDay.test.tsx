@@ -40,10 +40,10 @@ describe("the list", () => {
   });
 
   it("acceptance check 3: an assigned job arrives as planned with no manual sync", async () => {
-    const { store } = (await launchMyDay(company)).getWorkspace();
-    await waitFor(() =>
-      expect(store.getState().status).toMatchObject({ isSocketConnected: true, isSyncing: false }),
-    );
+    const { store, commands } = (await launchMyDay(company)).getWorkspace();
+    await waitFor(() => expect(store.getState().status.isSocketConnected).toBe(true));
+    // Outlasts the sync that the connection started, so that only the socket can announce the job.
+    await act(() => commands.syncNow());
 
     await act(async () => {
       const job = await company.addJob({ crewId: null, assigneeId: company.technician.user.id });

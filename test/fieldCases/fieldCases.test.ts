@@ -71,10 +71,12 @@ it("duplicate delivery: a resent report and photo are stored once, in one versio
   network.setFaults("/sync/push", ["lostReply", "repeatedRequest"]);
   network.setFaults("/media", ["lostReply", "repeatedRequest"]);
 
-  while (selectUnsyncedCount(phone.state) > 0) {
+  // The first attempt loses the push's reply, and the second the upload's.
+  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex += 1) {
     await phone.commands.retryNow();
   }
 
+  expect(selectUnsyncedCount(phone.state)).toBe(0);
   expect(network.listReplyBodies("/sync/push")).toHaveLength(3);
   expect(network.listReplyBodies("/media")).toHaveLength(3);
   expect(await company.getJobView(job.id)).toMatchObject({

@@ -5,6 +5,7 @@ import {
   selectOfficeNotices,
   selectPositions,
 } from "../../apps/mobile/src/store";
+import { disableUser } from "../support/server/testActions";
 import { createTestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
 import { createFaultyTransport } from "../support/sync/faultyTransport";
@@ -98,29 +99,36 @@ it("regains a job that a push removed while the technician was briefly out of th
 it("uploads a disabled technician's work and then signs out", async () => {
   const { company, job, phone } = await createTechnicianPhone();
   await phone.closeJob(job, [createJpegBytes()]);
-  await company.admin.applyItems({
-    entity: "user",
-    entityId: company.technician.user.id,
-    payload: { active: false },
-  });
+  await disableUser(company, company.technician);
   await phone.sync();
   expect((await company.getJobView(job.id)).media).toHaveLength(1);
   expect(phone.runtime.getSessionState()).toEqual({ status: "signedOut", reason: "disabled" });
 });
 
-it("shows the office a technician's position until the shift ends", async () => {
-  const { company, phone } = await createTechnicianPhone();
-  const office = await signInPhone(company.coordinator);
-  await Promise.all([phone, office].map(connectSocket));
-  await phone.commands.startShift(TEST_NOTIFICATION);
-  await phone.runtime.reportLocationFixes([
-    { lat: 45, lng: 9, accuracyM: 5, timestampMs: Date.now() },
-  ]);
-  await office.waitUntil((state) => selectPositions(state).length === 1);
-  expect(selectPositions(office.state)).toMatchObject([{ lat: 45, lng: 9 }]);
+describe("a technician's position", () => {
+  async function sharePosition() {
+    const { company, phone } = await createTechnicianPhone();
+    const office = await signInPhone(company.coordinator);
+    await Promise.all([phone, office].map(connectSocket));
+    await phone.commands.startShift(TEST_NOTIFICATION);
+    await phone.runtime.reportLocationFixes([
+      { lat: 45, lng: 9, accuracyM: 5, timestampMs: Date.now() },
+    ]);
+    await office.waitUntil((state) => selectPositions(state).length === 1);
+    return { phone, office };
+  }
 
-  await phone.commands.endShift();
-  await office.waitUntil((state) => selectPositions(state).length === 0);
+  it("reaches the office", async () => {
+    const { office } = await sharePosition();
+    expect(selectPositions(office.state)).toMatchObject([{ lat: 45, lng: 9 }]);
+  });
+
+  it("leaves the office's phone when the shift ends", async () => {
+    const { phone, office } = await sharePosition();
+    await phone.commands.endShift();
+    await office.waitUntil((state) => selectPositions(state).length === 0);
+    expect(selectPositions(office.state)).toEqual([]);
+  });
 });
 
 it("clears hasTemporaryPassword after a password update", async () => {

@@ -7,7 +7,6 @@ import type {
 
 /** Adds an airplane mode to a transport. The reply to a request in flight is lost too. */
 export class SwitchableTransport implements ServerTransport {
-  readonly baseUrl: string;
   readonly http: AxiosInstance;
   isAirplaneMode = false;
   private readonly transport: ServerTransport;
@@ -15,7 +14,6 @@ export class SwitchableTransport implements ServerTransport {
 
   constructor(transport: ServerTransport) {
     this.transport = transport;
-    this.baseUrl = transport.baseUrl;
     this.http = transport.http;
     const passIfOnline = <Message>(message: Message): Message => {
       if (this.isAirplaneMode) {

@@ -1,7 +1,7 @@
 import type { Point, Viewport } from "./viewport";
 
 /** SVG paths in points, relative to the view's centre and before the grid's rotation. */
-export interface TownPaths {
+interface TownPaths {
   parks: string;
   streets: string;
   avenues: string;

@@ -29,7 +29,7 @@ const FAULTS = {
   captivePortal: () => CAPTIVE_PORTAL_REPLY,
 };
 
-export type Fault = keyof typeof FAULTS;
+type Fault = keyof typeof FAULTS;
 export const FAULT_NAMES = Object.keys(FAULTS) as Fault[];
 
 /** The app's transport to a real server, over a network that fails as a test dictates. */

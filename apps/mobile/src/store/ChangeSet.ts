@@ -1,7 +1,7 @@
 import type { StoredValues, TableName, TableRows, Tables } from "./schema";
 
 /** A null row is a removal. */
-export type RowChanges<Name extends TableName> = Map<string, TableRows[Name] | null>;
+type RowChanges<Name extends TableName> = Map<string, TableRows[Name] | null>;
 
 /** The writes of one transaction. */
 export class ChangeSet {

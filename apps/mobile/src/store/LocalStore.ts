@@ -16,7 +16,7 @@ import type { RuntimeStatus } from "./statusSlice";
 export type StoreServices = Pick<CoreServices, "storage" | "device" | "files">;
 
 /** Records writes in `changes`. It may return the new overlay, which is otherwise rebuilt. */
-export type Transaction = (
+type Transaction = (
   changes: ChangeSet,
   state: RootState,
 ) => Overlay | void | Promise<Overlay | void>;

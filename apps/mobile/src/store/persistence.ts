@@ -10,7 +10,7 @@ const VALUE_PREFIX = "value";
 /** No storage call both sets and removes, so a removal is first written as this value. */
 const TOMBSTONE = "null";
 
-export interface LoadedData {
+interface LoadedData {
   tables: Tables;
   values: Partial<StoredValues>;
 }

@@ -47,7 +47,7 @@ export interface MediaUpload extends DraftMedia, RetryState {
 }
 
 /** An acknowledged item, kept so that it can be sent again to a restored server. */
-export interface SentItem {
+interface SentItem {
   item: SyncItem;
   /** By the server's clock. */
   acknowledgedAtMs: number;
@@ -108,7 +108,7 @@ export interface Account {
   company: Company;
 }
 
-export interface PullProgress {
+interface PullProgress {
   cursor: string | null;
   syncEpoch: string | null;
   /** The server's time at the end of the last complete pull. */

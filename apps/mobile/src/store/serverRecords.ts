@@ -18,7 +18,7 @@ const REPLY_FIELDS = {
   contractProgress: "contractProgress",
 } as const satisfies Record<keyof ServerRows, keyof PullResponse>;
 
-export type ServerTableName = keyof ServerRows;
+type ServerTableName = keyof ServerRows;
 type ServerRow = ServerRows[ServerTableName];
 
 /** Records as a reply lists them. */

@@ -10,10 +10,9 @@ export interface RuntimeStatus {
   /** Whether the last pull reached the server. */
   connection: "unknown" | "online" | "offline";
   isSocketConnected: boolean;
-  isSyncing: boolean;
   /** Why the last sync failed; null if it succeeded. */
   syncErrorCode: AppErrorCode | null;
-  activeUpload: { mediaId: string; fraction: number } | null;
+  uploadingMediaId: string | null;
   isStorageLow: boolean;
   isTrackingLocation: boolean;
   latestFix: LocationFix | null;
@@ -23,9 +22,8 @@ const initialState: RuntimeStatus = {
   today: "",
   connection: "unknown",
   isSocketConnected: false,
-  isSyncing: false,
   syncErrorCode: null,
-  activeUpload: null,
+  uploadingMediaId: null,
   isStorageLow: false,
   isTrackingLocation: false,
   latestFix: null,

@@ -13,7 +13,7 @@ const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
-export interface RealtimeListeners {
+interface RealtimeListeners {
   onConnect: () => void;
   onJobChanged: () => void;
   /** The server refused or closed the socket. A sync finds the cause and refreshes the token. */

@@ -106,7 +106,6 @@ export class SyncEngine {
     if (signal.aborted) {
       return;
     }
-    store.setStatus({ isSyncing: true });
     await this.refreshDeviceState();
 
     let pushErrorCode = await captureErrorCode(this.pushItems(signal));
@@ -128,7 +127,6 @@ export class SyncEngine {
       });
       await this.updateSession(pullErrorCode);
     }
-    store.setStatus({ isSyncing: false });
   }
 
   private async pushItems(signal: AbortSignal): Promise<void> {

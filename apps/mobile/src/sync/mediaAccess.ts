@@ -4,7 +4,7 @@ import type { ApiRequest, AuthorizedSource } from "../shared/api";
 import { listLocalMedia } from "../store/mediaFiles";
 import type { SyncContext } from "./SyncContext";
 
-export interface FileDownload extends Pick<ApiRequest<unknown>, "path" | "query"> {
+interface FileDownload extends Pick<ApiRequest<unknown>, "path" | "query"> {
   fileName: string;
 }
 

@@ -21,7 +21,7 @@ const PERMANENT_ERROR_CODES: AppErrorCode[] = [
 const OUTAGE_ERROR_CODES: AppErrorCode[] = ["network", "invalid_response", "service_unavailable"];
 
 async function sendFile(
-  { store, api, services: { files } }: SyncContext,
+  { api, services: { files } }: SyncContext,
   upload: MediaUpload,
   signal: AbortSignal,
 ): Promise<string> {
@@ -42,12 +42,6 @@ async function sendFile(
     form,
     schema: mediaUploadResponseSchema,
     signal,
-    onUploadProgress: (fraction) => {
-      // A throttled progress event can arrive after the reply.
-      if (store.getState().status.activeUpload?.mediaId === upload.id) {
-        store.setStatus({ activeUpload: { mediaId: upload.id, fraction } });
-      }
-    },
   });
   return remotePath;
 }
@@ -59,7 +53,7 @@ async function attemptUpload(
   signal: AbortSignal,
 ): Promise<MediaUpload> {
   const { store } = context;
-  store.setStatus({ activeUpload: { mediaId: upload.id, fraction: 0 } });
+  store.setStatus({ uploadingMediaId: upload.id });
   try {
     const remotePath = await sendFile(context, upload, signal);
     const uploadedAtMs = store.getState().values.clock.lastContactAtMs;
@@ -70,7 +64,7 @@ async function attemptUpload(
       ? markRejected(upload, details)
       : markFailed(upload, details, store.getTimeMs());
   } finally {
-    store.setStatus({ activeUpload: null });
+    store.setStatus({ uploadingMediaId: null });
   }
 }
 

@@ -5,7 +5,7 @@ import type { CalendarDate, DateRange } from "../values/dates";
 
 export const EXPORT_PRESETS = ["this_week", "this_month", "last_month"] as const;
 
-export type ExportPreset = (typeof EXPORT_PRESETS)[number];
+type ExportPreset = (typeof EXPORT_PRESETS)[number];
 
 function getMonthStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfMonth(parseISO(date)));

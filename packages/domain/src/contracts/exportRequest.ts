@@ -5,7 +5,7 @@ import { countDaysInRange } from "../values/dates";
 import type { DateRange } from "../values/dates";
 import { calendarDateSchema } from "../values/fields";
 
-export const MAX_EXPORT_DAYS = 92;
+const MAX_EXPORT_DAYS = 92;
 
 /** With `semicolon`, numbers have a decimal comma. */
 export const EXPORT_SEPARATORS = ["comma", "semicolon"] as const;

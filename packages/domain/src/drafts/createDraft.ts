@@ -5,7 +5,7 @@ import type { Site } from "../records/site";
 import { hasValues } from "../rules/fieldConflicts";
 import type { DraftReading, ReportDraft } from "./reportDraft";
 
-export interface DraftOptions {
+interface DraftOptions {
   id: string;
   job: Pick<Job, "id" | "type" | "visitNumber">;
   site: Pick<Site, "meterSerial" | "lastReadings">;
@@ -21,7 +21,7 @@ const INITIAL_VALUES = {
   accessHint: "",
 } satisfies Partial<ReportDraft>;
 
-export function createBlankReading(): DraftReading {
+function createBlankReading(): DraftReading {
   return { register: "", valueText: "", unit: "" };
 }
 

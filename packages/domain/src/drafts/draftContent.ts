@@ -5,7 +5,7 @@ import type { Outcome, ReportContent } from "../records/report";
 import { parseReadingValue } from "./parseReadingValue";
 import type { DraftReading, ReportDraft } from "./reportDraft";
 
-export interface FilledRow {
+interface FilledRow {
   /** The row's index in the draft, where blank rows count too. */
   rowIndex: number;
   /** `value` is NaN unless the row's text is a valid reading. */

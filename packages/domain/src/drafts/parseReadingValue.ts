@@ -1,6 +1,6 @@
 import { readingValueSchema } from "../records/reading";
 
-export type ParsedReadingValue =
+type ParsedReadingValue =
   { status: "valid"; value: number } | { status: "blank" | "invalid" | "out_of_range" };
 
 const UNGROUPED_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;

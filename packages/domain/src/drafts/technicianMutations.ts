@@ -6,7 +6,7 @@ import type { Coordinates } from "../values/coordinates";
 import { buildReportContent } from "./draftContent";
 import type { ReportDraft } from "./reportDraft";
 
-export interface CloseOptions {
+interface CloseOptions {
   /** Must pass `validateDraft`. */
   draft: ReportDraft;
   job: Pick<Job, "plannedDate" | "type">;

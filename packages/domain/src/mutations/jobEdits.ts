@@ -8,7 +8,7 @@ import { getReferencedRecord } from "./context";
 import type { MutationContext } from "./context";
 import { buildJobConflict } from "./effects";
 
-export interface JobEditResult {
+interface JobEditResult {
   job: Job;
   conflicts: ConflictDetails[];
 }

@@ -8,7 +8,7 @@ import type { MutationContext } from "./context";
 import { reviseSite } from "./effects";
 import type { PayloadOf } from "./mutation";
 
-export interface JobTransition {
+interface JobTransition {
   job: Job;
   changedSites: Site[];
 }

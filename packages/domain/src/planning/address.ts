@@ -1,6 +1,6 @@
 import { compactText } from "./search";
 
-export interface ParsedAddress {
+interface ParsedAddress {
   /** As written, without the house number. */
   street: string;
   houseNumber: number | null;

@@ -6,14 +6,14 @@ export interface Point {
   y: number;
 }
 
-const METRES_PER_DEGREE = 111_320;
+const METERS_PER_DEGREE = 111_320;
 
 /** Projects to metres east and north of `origin`. Accurate enough within one service area. */
 export function projectCoordinates({ lat, lng }: Coordinates, origin: Coordinates): Point {
   const degreesEast = ((lng - origin.lng + 540) % 360) - 180;
   return {
-    x: degreesEast * METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    y: (lat - origin.lat) * METRES_PER_DEGREE,
+    x: degreesEast * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    y: (lat - origin.lat) * METERS_PER_DEGREE,
   };
 }
 

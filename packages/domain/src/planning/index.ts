@@ -9,7 +9,6 @@ export {
 export * from "./planAutomatically";
 export { createJobMatcher, createSiteMatcher, normalizeSearchText } from "./search";
 export { MAX_ROUTE_JOB_COUNT, shortenRoute } from "./shortenRoute";
-export type { ShortenedRoute } from "./shortenRoute";
 export { groupByKey, sortByKey } from "./sorting";
 export * from "./workday";
 export * from "./planDates";

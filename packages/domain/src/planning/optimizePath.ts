@@ -4,7 +4,7 @@ import type { PathNode } from "./localSearch";
 import { createSeededRandom } from "./random";
 import { selectSmallest, sortByKey } from "./sorting";
 
-export interface PathOptions {
+interface PathOptions {
   /** A fixed point before the first stop. Without one, the path starts at any stop. */
   start?: Point;
   /** A fixed point after the last stop. Without one, the path ends at any stop. */

@@ -1,7 +1,7 @@
 import type { Job } from "../records/job";
 import type { Site } from "../records/site";
 
-export type SearchableJob = Pick<Job, "clientReference">;
+type SearchableJob = Pick<Job, "clientReference">;
 export type SearchableSite = Pick<Site, "address" | "meterSerial" | "supplyPointId">;
 
 const NON_ASCII_PATTERN = /[^ -~]/;

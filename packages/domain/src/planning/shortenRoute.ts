@@ -17,7 +17,7 @@ import type { PlanningJob } from "./workday";
 /** The time to order a route grows with the square of its length. */
 export const MAX_ROUTE_JOB_COUNT = 1000;
 
-export interface ShortenedRoute {
+interface ShortenedRoute {
   jobs: PlanningJob[];
   distanceBeforeM: number;
   distanceAfterM: number;

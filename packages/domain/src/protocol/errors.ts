@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   "invalid_request",
   "invalid_credentials",
   "wrong_current_password",

@@ -25,7 +25,6 @@ export const shiftRequestSchema = z.object({ onShift: z.boolean() });
 
 export type Position = z.infer<typeof positionSchema>;
 export type PositionRequest = z.infer<typeof positionRequestSchema>;
-export type PositionsResponse = z.infer<typeof positionsResponseSchema>;
 
 export interface ServerEvents {
   /** Something in the receiver's scope changed; the receiver pulls. */

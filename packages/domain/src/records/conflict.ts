@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema, timestampSchema } from "../values/fields";
 import { ENTITY_NAMES } from "./entities";
 
-export const CONFLICT_KINDS = [
+const CONFLICT_KINDS = [
   // Another user changed `field` first; `keptValue` stays.
   "field_changed",
   // A Start, Approve or Reopen no longer fits the job's status or visit.

@@ -19,10 +19,8 @@ export const mediaSchema = mediaFieldsSchema.extend({
 
 export const mediaUploadResponseSchema = mediaSchema.pick({ remotePath: true });
 
-export type MediaFields = z.infer<typeof mediaFieldsSchema>;
 export type Media = z.infer<typeof mediaSchema>;
 export type MediaKind = Media["kind"];
-export type MediaUploadResponse = z.infer<typeof mediaUploadResponseSchema>;
 
 export function getMediaRemotePath(mediaId: string): string {
   return `/media/${mediaId}`;

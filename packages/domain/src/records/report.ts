@@ -73,7 +73,6 @@ export const reportSchema = reportFieldsSchema.extend({
 export type Outcome = (typeof OUTCOMES)[number];
 export type NoAccessReason = (typeof NO_ACCESS_REASONS)[number];
 export type ReviewFlag = (typeof REVIEW_FLAGS)[number];
-export type InstalledMeter = z.infer<typeof installedMeterSchema>;
 export type ReportContent = z.infer<typeof reportContentSchema>;
 export type ReportFields = z.infer<typeof reportFieldsSchema>;
 export type Report = z.infer<typeof reportSchema>;

@@ -9,7 +9,7 @@ export interface FieldConflict {
   discardedValue: unknown;
 }
 
-export interface FieldMerge<Fields> {
+interface FieldMerge<Fields> {
   acceptedFields: Partial<Fields>;
   fieldConflicts: FieldConflict[];
 }

@@ -17,7 +17,7 @@ export interface ReportIssue {
   readingIndex?: number;
 }
 
-export type ValidatedReportFields = Pick<
+type ValidatedReportFields = Pick<
   ReportFields,
   "outcome" | "scannedSerial" | "expectedSerial" | "readings" | "installedMeter" | "notes"
 >;

@@ -7,12 +7,12 @@ import { compareReadings } from "./readings";
 import { compareSerials } from "./serialMatch";
 
 /** A report is flagged when it was closed farther than this, plus its fix's accuracy, from the meter. */
-export const MAX_CLOSING_DISTANCE_M = 100;
+const MAX_CLOSING_DISTANCE_M = 100;
 
 const MAX_CLOSING_AGE_MS = 365 * millisecondsInDay;
 const MAX_CLOSING_LEAD_MS = millisecondsInDay;
 
-export type ReportAssessment = Pick<
+type ReportAssessment = Pick<
   Report,
   "serialMatch" | "reviewFlags" | "distanceFromMeterM" | "startedAt" | "closedAt"
 >;

@@ -3,7 +3,7 @@ export function normalizeSerial(serial: string): string {
 }
 
 /** `unknown` means that one of the serials is missing: a mismatch needs both. */
-export type SerialComparison = "match" | "mismatch" | "unknown";
+type SerialComparison = "match" | "mismatch" | "unknown";
 
 /** Compares two serials, ignoring case and spaces. */
 export function compareSerials(

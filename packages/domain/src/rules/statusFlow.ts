@@ -1,7 +1,7 @@
 import type { Assignment, Job, JobStatus } from "../records/job";
 import type { Outcome } from "../records/report";
 
-export type JobProgress = Pick<Job, "status" | "visitNumber">;
+type JobProgress = Pick<Job, "status" | "visitNumber">;
 
 const STATUS_RANKS: Record<JobStatus, number> = {
   unassigned: 0,

@@ -1,10 +1,10 @@
 import type { SerialCandidate } from "./rankSerialCandidates";
 
-export const OTHER_SLOT_COUNT = 3;
+const OTHER_SLOT_COUNT = 3;
 /** A slot is cleared once its candidate has been absent from this many consecutive frames. */
 export const MAX_ABSENT_FRAME_COUNT = 4;
 
-export interface CandidateSlot {
+interface CandidateSlot {
   candidate: SerialCandidate;
   absentFrameCount: number;
 }

@@ -1,4 +1,4 @@
 export * from "./candidateSlots";
 export * from "./findJobsBySerial";
 export * from "./rankSerialCandidates";
-export { MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";
+export { MAX_SERIAL_LENGTH, hasSerialFormat } from "./serialFormat";

@@ -1,4 +1,4 @@
-export const MIN_SERIAL_LENGTH = 6;
+const MIN_SERIAL_LENGTH = 6;
 export const MAX_SERIAL_LENGTH = 20;
 
 const SERIAL_PATTERN = /^[A-Z0-9]+(-[A-Z0-9]+)*$/i;
@@ -9,7 +9,7 @@ const MISREAD_DIGIT_PATTERN = /(?<=\d)[OI](?![A-Z])|(?<=\d{3})[SBZ](?=\d)/g;
 const LOOK_ALIKE_DIGITS: Record<string, string> = { O: "0", I: "1", S: "5", B: "8", Z: "2" };
 
 /** Hyphens stay in a serial but do not count towards its length. */
-export function getSerialLength(serial: string): number {
+function getSerialLength(serial: string): number {
   return serial.replace(/-/g, "").length;
 }
 

@@ -10,7 +10,7 @@ interface FixServices {
   device: Pick<Device, "getTimeMs">;
 }
 
-export interface FixOptions extends WatchOptions {
+interface FixOptions extends WatchOptions {
   timeoutMs: number;
   /** A fix at least this accurate ends the search. */
   targetAccuracyM?: number;

@@ -6,7 +6,6 @@ export type RealtimeSocket = Socket<ServerEvents, ClientEvents>;
 
 /** The connection to the Meterway server. */
 export interface ServerTransport {
-  baseUrl: string;
   http: AxiosInstance;
   /** Returns a socket that is not yet connected. `getAccessToken` runs on every connection attempt. */
   createSocket(getAccessToken: () => Promise<string>): RealtimeSocket;

@@ -6,7 +6,6 @@ const MAX_RECONNECTION_DELAY_MS = 60_000;
 
 export function createServerTransport(baseUrl: string): ServerTransport {
   return {
-    baseUrl,
     // No default content type: a JSON one would make axios serialize multipart forms as JSON.
     http: axios.create({ baseURL: baseUrl }),
     createSocket: (getAccessToken) =>

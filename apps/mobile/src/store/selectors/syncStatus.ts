@@ -8,7 +8,7 @@ import type { RuntimeStatus } from "../statusSlice";
 import { listNewestFirst, selectDrafts, selectRecord } from "./records";
 
 export type JobSyncState = "synced" | "pending" | "failed";
-export type UploadState = "pending" | "uploading" | "done" | "error";
+type UploadState = "pending" | "uploading" | "done" | "error";
 
 export function getMutationJobId(mutation: Mutation): string | null {
   if (mutation.entity === "report") {
@@ -51,16 +51,12 @@ export const selectSendableUploads = createSelector(
     uploads.filter((upload) => !upload.isRejected && !queuedReportIds.has(upload.reportId)),
 );
 
-export function selectActiveUpload(state: RootState): RuntimeStatus["activeUpload"] {
-  return state.status.activeUpload;
-}
-
 /** Derived, so that a killed app leaves no file stuck in `uploading`. */
 export function selectUploadState(state: RootState, upload: MediaUpload): UploadState {
   if (upload.remotePath !== null) {
     return "done";
   }
-  if (state.status.activeUpload?.mediaId === upload.id) {
+  if (state.status.uploadingMediaId === upload.id) {
     return "uploading";
   }
   return upload.lastError ? "error" : "pending";
@@ -124,10 +120,6 @@ export function selectConnection(state: RootState): RuntimeStatus["connection"] 
 
 export function selectIsOffline(state: RootState): boolean {
   return state.status.connection === "offline";
-}
-
-export function selectIsSyncing(state: RootState): boolean {
-  return state.status.isSyncing;
 }
 
 export function selectSyncErrorCode(state: RootState): AppErrorCode | null {

@@ -21,7 +21,7 @@ const REFRESH_REFUSALS: Partial<Record<AppErrorCode, SessionEndReason>> = {
   account_disabled: "disabled",
 };
 
-export type Tokens = Pick<SignInResponse, "accessToken" | "refreshToken">;
+type Tokens = Pick<SignInResponse, "accessToken" | "refreshToken">;
 
 /** One session's tokens. The keychain is read on demand, because it is unavailable at times. */
 export class TokenManager implements AccessTokenSource {

@@ -124,5 +124,7 @@ export async function runOperation(simulation: Simulation, operation) {
   phone.network.setFaults(faultyPath, faults);
   const isKilled = killedWriteOrdinal !== null && name !== "reconnect";
   await (isKilled ? phone.killBeforeWrite(killedWriteOrdinal, runAction) : runAction());
+  // A launch can start uploads, which would change the server while another phone is compared with it.
+  await phone.network.waitUntilIdle();
   await phone.runtime.waitUntilReady();
 }

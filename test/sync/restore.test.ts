@@ -13,6 +13,7 @@ import {
   selectSiteById,
   selectUnsyncedCount,
 } from "../../apps/mobile/src/store";
+import { buildJobEdit } from "../support/server/testActions";
 import { createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { expectConverged, readServerRecords } from "../support/sync/convergence";
@@ -135,6 +136,21 @@ it("accepts an unsent report for a job that was assigned and taken away after th
   expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
 });
 
+it("accepts a report once an assignment that no phone resent is repeated", async () => {
+  const unassignedJob = await company.addJob({ crewId: null });
+  await takeBackup();
+  await company.admin.applyItems(buildJobEdit(unassignedJob, { crewId: company.crew.id }));
+  await syncPhones();
+  const draft = await phone.closeJob(unassignedJob);
+  await syncPhones();
+  await restoreBackup([phone, office]);
+  await syncPhones();
+
+  await editJob(unassignedJob.id, { assigneeId: company.technician.user.id });
+
+  expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
+});
+
 it("recovers the plan and the report of an import once that is repeated", async () => {
   await takeBackup();
   await importMeterList();
@@ -181,17 +197,23 @@ it("resends the report of a user whom the restore signed out, and who returns a 
   expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
 });
 
-it("keeps a report whose job is gone, from a user who signed out, and refuses to edit it", async () => {
-  await takeBackup();
-  await phone.closeJob(await createJob());
-  await phone.sync();
-  await phone.runtime.signOut();
-  await restoreBackup([phone]);
+describe("a report whose job the backup lacks, after its author's sign-out", () => {
+  beforeEach(async () => {
+    await takeBackup();
+    await phone.closeJob(await createJob());
+    await phone.sync();
+    await phone.runtime.signOut();
+    await restoreBackup([phone]);
+    await phone.signIn(company.technician);
+    await phone.sync();
+  });
 
-  await phone.signIn(company.technician);
-  await phone.sync();
+  it("stays in the outbox", () => {
+    expect(selectOutboxItems(phone.state)).toMatchObject([{ entity: "report", isRejected: true }]);
+  });
 
-  const [item] = selectOutboxItems(phone.state);
-  expect(item).toMatchObject({ entity: "report", isRejected: true });
-  await expect(phone.commands.editRejectedReport(item.id)).rejects.toThrow("is not in the store");
+  it("cannot become a draft", async () => {
+    const [item] = selectOutboxItems(phone.state);
+    await expect(phone.commands.editRejectedReport(item.id)).rejects.toThrow("is not in the store");
+  });
 });

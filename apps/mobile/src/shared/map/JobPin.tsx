@@ -30,10 +30,12 @@ export function JobPin({ marker }: JobPinProps): ReactElement {
 
   return (
     <G strokeLinejoin="round">
-      {marker.isSelected && (
-        <Path d={PIN_PATH} stroke={MARKER_COLORS.selection} strokeWidth={5.5} />
-      )}
-      <Path d={PIN_PATH} fill={fillColor} stroke={MARKER_COLORS.contrast} strokeWidth={2.6} />
+      <Path
+        d={PIN_PATH}
+        fill={fillColor}
+        stroke={MARKER_COLORS.contrast}
+        strokeWidth={isExact ? 2.6 : 5.2}
+      />
       {!isExact && (
         <Path
           d={PIN_PATH}

@@ -21,13 +21,13 @@ export interface ClusterMarker extends BaseMarker {
   statusCounts: Partial<Record<JobStatus, number>>;
 }
 
-export interface TechnicianMarker extends BaseMarker {
+interface TechnicianMarker extends BaseMarker {
   kind: "technician";
   initials: string;
   isStale: boolean;
 }
 
-export interface OwnPositionMarker extends BaseMarker {
+interface OwnPositionMarker extends BaseMarker {
   kind: "ownPosition";
 }
 

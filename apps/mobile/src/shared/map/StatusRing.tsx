@@ -10,6 +10,8 @@ const RING_RADIUS = 19;
 const RING_WIDTH = 5.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const GAP_LENGTH = 1.5;
+/** In degrees. A circle's stroke starts at its right. */
+const TOP_ANGLE = -90;
 /** Keeps one failed job among hundreds visible. */
 const MIN_ARC_LENGTH = 5;
 
@@ -31,11 +33,11 @@ export function StatusRing({ marker: { count, statusCounts } }: StatusRingProps)
 
   function getStartAngle(index: number): number {
     const length = statuses.slice(0, index).reduce((sum, status) => sum + getArcLength(status), 0);
-    return (360 * length) / RING_LENGTH;
+    return TOP_ANGLE + (360 * length) / RING_LENGTH;
   }
 
   return (
-    <G transform="rotate(-90 24 24)">
+    <G>
       <Circle cx={24} cy={24} r={24} fill={MARKER_COLORS.contrast} />
       {statuses.map((status, index) => (
         <Circle

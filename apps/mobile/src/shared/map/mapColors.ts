@@ -29,7 +29,6 @@ export const MARKER_COLORS = {
   technician: fixedColors.operatorMarker,
   staleTechnician: "#64748b",
   ownPosition: "#2563eb",
-  selection: "#2dd4bf",
   accuracyCircle: "rgba(59, 110, 246, 0.16)",
 };
 

@@ -1,6 +1,6 @@
 import type { MapMarker } from "./MapMarker";
 
-export interface MarkerLayout {
+interface MarkerLayout {
   /** The edge of the square graphic, in points. */
   size: number;
   /** The point that lies on the coordinates, as a fraction of the height from the top. */

@@ -11,7 +11,7 @@ export type BoundingBox = [west: number, south: number, east: number, north: num
 export const METERS_PER_LATITUDE_DEGREE = 111_320;
 const STREET_LEVEL_SPAN_M = 300;
 /** Controls cover a map's top and bottom, but not its sides. */
-const FIT_PADDING_FACTORS = { lat: 1.4, lng: 1.15 };
+const FIT_PADDING_FACTORS = { lat: 1.4, lng: 1.25 };
 export const TILE_SIZE = 256;
 
 /** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */

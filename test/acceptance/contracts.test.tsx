@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addCalendarDays } from "@meterway/domain";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   createContract,
   launchContractDetail,
@@ -8,6 +8,7 @@ import {
 } from "../support/app/contractActions";
 import { fillField, pressButton } from "../support/app/userActions";
 import { buildReportItem, createTestCompany } from "../support/server/testCompany";
+import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
 
 const server = setUpTestServer();
@@ -60,24 +61,46 @@ it("requires a client name and a code", async () => {
   expect(await screen.findAllByText("Fill in this field.")).toHaveLength(2);
 });
 
-it("keeps a colleague's change that arrives during an edit", async () => {
-  const company = await createTestCompany(server);
-  const phone = await launchContractDetail(company);
-  await pressButton("Contract options");
-  await pressButton("Edit contract");
-  await fillField("Client name", "Riverside Utilities");
+describe("an edit of the client name", () => {
+  async function saveAfterColleague(company: TestCompany, payload: object) {
+    const phone = await launchContractDetail(company);
+    await pressButton("Contract options");
+    await pressButton("Edit contract");
+    await fillField("Client name", "Riverside Utilities");
+    await company.admin.applyItems({ entity: "contract", entityId: company.contract.id, payload });
+    await phone.syncNow();
+    await pressButton("Save");
+    await phone.syncNow();
+  }
 
-  await company.admin.applyItems({
-    entity: "contract",
-    entityId: company.contract.id,
-    payload: { code: "RW-Q2" },
+  it("keeps a colleague's change to another field", async () => {
+    const company = await createTestCompany(server);
+
+    await saveAfterColleague(company, { code: "RW-Q2" });
+
+    const { contracts } = await company.coordinator.pullChanges();
+    expect(contracts).toMatchObject([{ clientName: "Riverside Utilities", code: "RW-Q2" }]);
   });
-  await phone.syncNow();
-  await pressButton("Save");
-  await phone.syncNow();
 
-  const { contracts } = await company.coordinator.pullChanges();
-  expect(contracts).toMatchObject([{ clientName: "Riverside Utilities", code: "RW-Q2" }]);
+  it("says when a colleague changed the same field first", async () => {
+    await saveAfterColleague(await createTestCompany(server), { clientName: "Riverside Ltd" });
+
+    expect(await screen.findByText(/Their values were kept/)).toBeOnTheScreen();
+  });
+});
+
+it("shows how far a contract is behind schedule", async () => {
+  const company = await createTestCompany(server);
+  const contract = await company.addContract({
+    code: "RW-Q2",
+    startDate: addCalendarDays(company.getToday(), -7),
+    endDate: addCalendarDays(company.getToday(), 6),
+  });
+  await company.addJob({ contractId: contract.id });
+
+  await launchContractsTab(company);
+
+  expect(await screen.findByText("5 days behind")).toBeVisible();
 });
 
 it("shows a contract's completed and failed jobs", async () => {
@@ -133,7 +156,7 @@ describe("the job list", () => {
     await phone.syncNow();
 
     expect(await screen.findByText("7 Dock Street")).toBeVisible();
-    expect(screen.queryByText("18 Alder Street")).toBeNull();
+    await waitFor(() => expect(screen.queryAllByText("18 Alder Street")).toHaveLength(0));
   });
 
   it("continues with older jobs from the server", async () => {

@@ -4,6 +4,7 @@ import { format, parseISO, setDate, subMonths } from "date-fns";
 import Papa from "papaparse";
 import supertest from "supertest";
 import { launchContractDetail } from "../support/app/contractActions";
+import { signOut } from "../support/app/signOut";
 import type { TestPhone } from "../support/app/testPhone";
 import { pressButton, pressControl } from "../support/app/userActions";
 import { buildJobEdit } from "../support/server/testActions";
@@ -120,6 +121,20 @@ it("pushes an unsynced approval before exporting", async () => {
   await pressButton("Export");
 
   expect(await exportCsv(phone)).toMatchObject([{ Status: "approved" }]);
+});
+
+it("deletes the exported file at sign-out", async () => {
+  const company = await createTestCompany(server);
+  await addCompletedJob(company);
+  const phone = await launchContractDetail(company);
+  await pressButton("Export");
+  await exportCsv(phone);
+  await pressButton("Back");
+
+  await signOut();
+
+  const { files, shareSheet } = phone.services;
+  expect(await files.getByteCount(shareSheet.sharedFiles[0].uri)).toBeNull();
 });
 
 it("reports a download that fails after the count", async () => {

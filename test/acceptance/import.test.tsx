@@ -19,6 +19,12 @@ async function previewFile(content: string | Uint8Array) {
   return { phone, pullRecords: () => act(() => company.coordinator.pullChanges()) };
 }
 
+async function mapSerialColumn(columnName: RegExp) {
+  await pressButton("Show 13 more fields");
+  await pressButton("Meter serial: Not imported");
+  await pressControl("radio", columnName);
+}
+
 async function confirmImport(jobCountText = "1 job") {
   await pressButton(`Import ${jobCountText}`);
   await screen.findByText(`${jobCountText} imported`);
@@ -44,12 +50,32 @@ it("lists the confirmed jobs in the contract", async () => {
 it("imports a column that the user maps", async () => {
   const { pullRecords } = await previewFile("Address,Plate\n2 Mill Lane,21WM40");
 
-  await pressButton("Show 13 more fields");
-  await pressButton("Meter serial: Not imported");
-  await pressControl("radio", /21WM40/);
+  await mapSerialColumn(/21WM40/);
   await confirmImport();
 
   expect((await pullRecords()).sites).toMatchObject([{ meterSerial: "21WM40" }]);
+});
+
+it("remembers the mapping for the contract's next file", async () => {
+  const { phone } = await previewFile("Address,Plate\n2 Mill Lane,21WM40");
+  await mapSerialColumn(/21WM40/);
+  await confirmImport();
+  await pressButton("Done");
+
+  await pickImportFile(phone, "Address,Plate\n4 Mill Lane,21WM41");
+
+  expect(await screen.findByRole("button", { name: "Meter serial: Plate" })).toBeVisible();
+});
+
+it("finds nothing new in a file that is imported twice", async () => {
+  const content = "Address\n2 Mill Lane";
+  const { phone } = await previewFile(content);
+  await confirmImport();
+  await pressButton("Done");
+
+  await pickImportFile(phone, content);
+
+  expect(await screen.findByText("Nothing new to import")).toBeVisible();
 });
 
 it("joins a second column to the address", async () => {

@@ -1,10 +1,15 @@
-import { addCalendarDays, comparePlannedOrder } from "@meterway/domain";
+import { addCalendarDays } from "@meterway/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { chooseAssignee, findBoardGroup, openWorkday } from "../support/app/planningActions";
+import { chooseOption } from "../support/app/jobActions";
+import {
+  chooseAssignee,
+  expectTodayAddresses,
+  findBoardGroup,
+  openWorkday,
+} from "../support/app/planningActions";
 import { createTestPhone } from "../support/app/testPhone";
 import type { TestPhone } from "../support/app/testPhone";
 import { fillField, pressButton, pressControl } from "../support/app/userActions";
-import { buildJobEdit } from "../support/server/testActions";
 import { buildReportItem, buildStartItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
@@ -28,19 +33,6 @@ function addUnassignedJob(address: string) {
 
 function openPlanning() {
   return phone.launchSignedIn(company.coordinator);
-}
-
-/** Today's addresses in planned order, as the server gives them to a technician. */
-async function listTodayAddresses(technician = company.technician) {
-  const { jobs, sites } = await technician.pullChanges();
-  return jobs
-    .filter((job) => job.plannedDate === company.getToday())
-    .sort(comparePlannedOrder)
-    .map((job) => sites.find((site) => site.id === job.siteId)?.address);
-}
-
-function expectTodayAddresses(expected: string[], technician = company.technician) {
-  return waitFor(async () => expect(await listTodayAddresses(technician)).toEqual(expected));
 }
 
 async function assignAllJobs(assigneeName: string) {
@@ -75,6 +67,24 @@ describe("board", () => {
     expect((await findBoardGroup("North")).getByText("1 Dock Street")).toBeVisible();
   });
 
+  it("marks a past day that has unfinished jobs", async () => {
+    await addJob("1 Dock Street", { plannedDate: addCalendarDays(company.getToday(), -7) });
+    await openPlanning();
+
+    await pressButton("Previous week");
+
+    expect(await screen.findByHintText("Has overdue jobs")).toBeSelected();
+  });
+
+  it("shows an unfinished job of a past day as overdue", async () => {
+    await addJob("1 Dock Street", { plannedDate: addCalendarDays(company.getToday(), -7) });
+    await openPlanning();
+
+    await pressButton("Previous week");
+
+    expect(await screen.findByRole("button", { name: /^1 Dock Street.*Overdue$/ })).toBeVisible();
+  });
+
   it("re-plans overdue jobs for today", async () => {
     await addJob("1 Dock Street", { plannedDate: addCalendarDays(company.getToday(), -3) });
     await openPlanning();
@@ -83,7 +93,7 @@ describe("board", () => {
     await pressButton("Re-plan 1 job");
     await pressButton(/^Keep crew or technician/);
 
-    await expectTodayAddresses(["1 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street"]);
   });
 });
 
@@ -96,7 +106,7 @@ describe("picker", () => {
     await pressButton("Back");
 
     expect((await findBoardGroup(assigneeName)).getByText("1 Dock Street")).toBeVisible();
-    await expectTodayAddresses(["1 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street"]);
   });
 
   it("counts the jobs of a technician's crew as their load", async () => {
@@ -119,7 +129,7 @@ describe("picker", () => {
 
     await phone.setAirplaneMode(false);
 
-    await expectTodayAddresses(["1 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street"]);
   });
 });
 
@@ -136,21 +146,21 @@ describe("workday", () => {
     await pressControl("checkbox", "Select 3 Dock Street");
     await pressButton("Unassign");
 
-    await expectTodayAddresses(["1 Dock Street", "2 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street", "2 Dock Street"]);
   });
 
   it("moves a job up", async () => {
     await pressButton("Reorder");
     await pressButton("Move 3 Dock Street up");
 
-    await expectTodayAddresses(["3 Dock Street", "1 Dock Street", "2 Dock Street"]);
+    await expectTodayAddresses(company, ["3 Dock Street", "1 Dock Street", "2 Dock Street"]);
   });
 
   it("shortens the route and names the distance saved", async () => {
     await pressButton("Shorten route");
 
     await screen.findByText("Route shortened by 1.1 km, to 2.2 km");
-    await expectTodayAddresses(["1 Dock Street", "2 Dock Street", "3 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street", "2 Dock Street", "3 Dock Street"]);
   });
 
   it("moves the whole day to another technician in its order", async () => {
@@ -160,18 +170,22 @@ describe("workday", () => {
     await pressButton("Move the day");
     await chooseAssignee("Luca Moretti");
 
-    await expectTodayAddresses(["1 Dock Street", "3 Dock Street", "2 Dock Street"], substitute);
+    await expectTodayAddresses(
+      company,
+      ["1 Dock Street", "3 Dock Street", "2 Dock Street"],
+      substitute,
+    );
   });
 
   it("undoes a move to tomorrow", async () => {
     await pressButton("Move the day");
     await pressButton("Tomorrow");
     await chooseAssignee("North");
-    await expectTodayAddresses([]);
+    await expectTodayAddresses(company, []);
 
     await pressButton("Undo");
 
-    await expectTodayAddresses(["1 Dock Street", "3 Dock Street", "2 Dock Street"]);
+    await expectTodayAddresses(company, ["1 Dock Street", "3 Dock Street", "2 Dock Street"]);
   });
 });
 
@@ -185,7 +199,29 @@ describe("search", () => {
     await pressButton("Assign 2 jobs");
     await chooseAssignee("North");
 
-    await expectTodayAddresses(["9 Dock Street", "10 Dock Street"]);
+    await expectTodayAddresses(company, ["9 Dock Street", "10 Dock Street"]);
+  });
+
+  it("tells the jobs at one address apart by their serials", async () => {
+    await company.addJob({ site: { meterSerial: "21WM000001" } });
+    await company.addJob({ site: { meterSerial: "21WM000002" } });
+    await openPlanning();
+
+    await pressButton("Search jobs");
+
+    expect(await screen.findByRole("button", { name: /21WM000002/ })).toBeVisible();
+  });
+
+  it("finds the jobs of a technician's crew under their name", async () => {
+    await addJob("1 Dock Street");
+    await addUnassignedJob("4 Kiln Close");
+    await openPlanning();
+    await pressButton("Search jobs");
+
+    await chooseOption("Crew", "Ana Ruiz");
+
+    expect(screen.getByText("1 Dock Street")).toBeVisible();
+    expect(screen.queryByText("4 Kiln Close")).toBeNull();
   });
 
   it("deletes the results of a query except a started job", async () => {
@@ -198,58 +234,12 @@ describe("search", () => {
 
     await pressButton("Search jobs");
     await fillField("Address, serial or reference", "dock");
+    await waitFor(() => expect(screen.queryAllByText("4 Kiln Close")).toHaveLength(0));
     await pressButton("Select all");
     await pressButton("Delete");
     await screen.findByText("1 job is kept, because work on it has begun.");
     await pressButton("Delete job");
 
-    await expectTodayAddresses(["4 Kiln Close", "2 Dock Street"]);
-  });
-});
-
-describe("automatic plan", () => {
-  const ADDRESSES = ["1 Dock Street", "2 Dock Street", "3 Dock Street"];
-  let jobs: { id: string }[];
-
-  beforeEach(async () => {
-    jobs = await Promise.all(ADDRESSES.map(addUnassignedJob));
-    await openPlanning();
-    await pressButton("Plan automatically");
-    await pressButton("Sat");
-    await pressButton("Sun");
-    await pressButton("Preview plan");
-    await screen.findByLabelText("3 To plan");
-  });
-
-  it("changes nothing before it is applied", async () => {
-    await phone.syncNow();
-
-    await expectTodayAddresses([]);
-  });
-
-  it("gives the crew an ordered day", async () => {
-    await pressButton("Apply plan");
-
-    await expectTodayAddresses(ADDRESSES);
-  });
-
-  it("can be undone", async () => {
-    await pressButton("Apply plan");
-    await screen.findByText("Unassigned · 0");
-
-    await pressButton("Undo");
-
-    expect(await screen.findByText("Unassigned · 3")).toBeVisible();
-  });
-
-  it("is computed again if someone else has assigned one of its jobs", async () => {
-    await act(() =>
-      company.admin.applyItems(buildJobEdit(jobs[0], { assigneeId: company.technician.user.id })),
-    );
-    await phone.syncNow();
-
-    await pressButton("Apply plan");
-
-    expect(await screen.findByLabelText("2 To plan")).toBeVisible();
+    await expectTodayAddresses(company, ["4 Kiln Close", "2 Dock Street"]);
   });
 });

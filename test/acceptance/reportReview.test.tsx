@@ -11,8 +11,9 @@ import {
   launchReportReview,
   launchReviewTab,
 } from "../support/app/reviewActions";
+import { signOut } from "../support/app/signOut";
 import { fillField, pressButton } from "../support/app/userActions";
-import { buildJobEdit } from "../support/server/testActions";
+import { addPendingMedia, buildJobEdit } from "../support/server/testActions";
 import { TEST_SERIAL, buildReportItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
@@ -84,6 +85,36 @@ it("counts the photos that have not arrived", async () => {
   await launchReportReview(company, "2 Mill Lane");
 
   expect(await screen.findByText("2 photos have not arrived yet.")).toBeVisible();
+});
+
+describe("an attachment", () => {
+  async function openAttachment() {
+    const media = await addPendingMedia(company, { kind: "file" });
+    await company.technician.uploadMedia({
+      ...media,
+      name: "Permit.pdf",
+      content: Buffer.from("permit"),
+    });
+    const { files, shareSheet } = (await launchReportReview(company, "18 Alder Street")).services;
+    await pressButton(/Permit\.pdf/);
+    await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+    return { files, uri: shareSheet.sharedFiles[0].uri };
+  }
+
+  it("opens in the share sheet", async () => {
+    const { files, uri } = await openAttachment();
+
+    expect(Buffer.from(files.readBytes(uri)).toString()).toBe("permit");
+  });
+
+  it("is deleted at sign-out", async () => {
+    const { files, uri } = await openAttachment();
+    await pressButton("Back");
+
+    await signOut();
+
+    expect(await files.getByteCount(uri)).toBeNull();
+  });
 });
 
 it("shows both meters of a replacement", async () => {

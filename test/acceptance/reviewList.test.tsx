@@ -49,6 +49,7 @@ it("searches by address", async () => {
   await addClosedJob(company, "New Mill Lane");
   await launchReviewTab(company);
 
+  await pressButton("Search reports");
   await fillField("Address, serial or technician", " mill OLD");
 
   expect(listShownAddresses()).toEqual(["Old Mill Lane"]);

@@ -18,7 +18,7 @@ interface SavedEdit {
   mutations: Mutation[];
 }
 
-interface EditorExit extends Pick<EditorState, "discardSheetProps"> {
+interface EditorExit extends ReturnType<typeof useDiscardGuard> {
   /** Leaves the editor and shows `message`, or that another user's change took precedence. */
   finishEditing: (message: string, edit: SavedEdit) => void;
 }
@@ -38,6 +38,7 @@ export function useEditorExit(hasUnsavedChanges: boolean): EditorExit {
 
   return {
     discardSheetProps,
+    allowLeaving,
     finishEditing(message, edit) {
       showToast(hasFieldConflicts(edit) ? t("editor.conflict") : message);
       allowLeaving();

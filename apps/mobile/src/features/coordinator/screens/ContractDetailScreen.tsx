@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommandRunner } from "../../../connected/requests/useCommandRunner";
-import { useAppSelector } from "../../../connected/runtime";
+import { useAppSelector, useCommands } from "../../../connected/runtime";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Banner, Button, Screen, StackHeader, useKeyboardVisible } from "../../../shared/ui";
 import { selectContractById } from "../../../store";
@@ -11,14 +11,14 @@ import { ContractMenu } from "../components/contracts/ContractMenu";
 import { MissingContract } from "../components/contracts/MissingContract";
 import { NoJobsState } from "../components/contracts/NoJobsState";
 import { ExportSheet } from "../components/exporting/ExportSheet";
-import { useContractCommands } from "../hooks/contracts/useContractCommands";
+import { buildContractEditMutations } from "../hooks/contracts/contractMutations";
 import { selectJobTotals } from "../selectors/contractSummaries";
 
 export function ContractDetailScreen({ route }: ScreenPropsOf<"ContractDetail">): ReactElement {
   const { contractId } = route.params;
   const { t } = useTranslation("contracts");
   const runCommand = useCommandRunner();
-  const { updateContract } = useContractCommands();
+  const { submitMutations } = useCommands();
   const contract = useAppSelector((state) => selectContractById(state, contractId));
   const hasJobs = useAppSelector((state) => selectJobTotals(state, contractId).totalCount > 0);
   const isKeyboardVisible = useKeyboardVisible();
@@ -29,7 +29,8 @@ export function ContractDetailScreen({ route }: ScreenPropsOf<"ContractDetail">)
   }
 
   const reopenContract = (): void => {
-    void runCommand(() => updateContract(contract, { status: "open" }));
+    const mutations = buildContractEditMutations(contract, { status: "open" });
+    void runCommand(() => submitMutations(mutations));
   };
 
   return (

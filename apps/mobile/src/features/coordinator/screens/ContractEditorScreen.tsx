@@ -5,12 +5,24 @@ import { selectContractById } from "../../../store";
 import { ContractForm } from "../components/contracts/ContractForm";
 import { MissingContract } from "../components/contracts/MissingContract";
 
-export function ContractEditorScreen({ route }: ScreenPropsOf<"ContractEditor">): ReactElement {
-  const { contractId, returnsToCaller = false } = route.params;
+export function ContractEditorScreen({
+  navigation,
+  route,
+}: ScreenPropsOf<"ContractEditor">): ReactElement {
+  const { contractId, returnsToCaller } = route.params;
   const contract = useAppSelector((state) => selectContractById(state, contractId));
+
+  function leaveEditor(createdContractId: string): void {
+    if (returnsToCaller) {
+      navigation.goBack();
+    } else {
+      navigation.replace("ContractDetail", { contractId: createdContractId });
+    }
+  }
+
   return contractId !== undefined && !contract ? (
     <MissingContract />
   ) : (
-    <ContractForm contract={contract} returnsToCaller={returnsToCaller} />
+    <ContractForm contract={contract} onCreated={leaveEditor} />
   );
 }

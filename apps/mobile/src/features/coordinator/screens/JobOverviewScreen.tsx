@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Button, EqualColumns, Screen, StackHeader, StatusChip } from "../../../shared/ui";
+import { WrappingColumns } from "../components/WrappingColumns";
 import { DeleteJobButton } from "../components/jobs/DeleteJobButton";
 import { JobFactsCard } from "../components/jobs/JobFactsCard";
 import { JobNotices } from "../components/jobs/JobNotices";
@@ -58,7 +59,7 @@ export function JobOverviewScreen({
         <ReportRow key={report.id} report={report} />
       ))}
       <SiteFactsCard site={site} />
-      <EqualColumns>
+      <WrappingColumns>
         {canMoveJob(job) && hasAssignment(job) && (
           <Button
             variant="tonal"
@@ -68,7 +69,7 @@ export function JobOverviewScreen({
           />
         )}
         {canDeleteJob(job.status) && <DeleteJobButton job={job} address={site.address} />}
-      </EqualColumns>
+      </WrappingColumns>
     </Screen>
   );
 }

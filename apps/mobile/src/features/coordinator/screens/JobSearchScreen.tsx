@@ -1,17 +1,18 @@
 import { MAX_ADDRESS_LENGTH } from "@meterway/domain";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../connected/runtime";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import { Screen, SearchField, StackHeader } from "../../../shared/ui";
-import { selectToday } from "../../../store";
+import { selectToday, selectUsersById } from "../../../store";
 import { AssignButton } from "../components/assignment/AssignButton";
 import { SearchFilterChips } from "../components/planning/SearchFilterChips";
 import { SearchResultList } from "../components/planning/SearchResultList";
 import { SelectAllChip } from "../components/planning/SelectAllChip";
 import { SelectionActions } from "../components/planning/SelectionActions";
 import { useJobSelection } from "../hooks/planning/useJobSelection";
+import { useDebouncedFilters } from "../hooks/useDebouncedValue";
 import { selectJobEntries } from "../selectors/planningEntries";
 import { NO_FILTERS, searchJobs } from "../selectors/planningSearch";
 import type { SearchFilters } from "../selectors/planningSearch";
@@ -20,11 +21,12 @@ export function JobSearchScreen({ route }: ScreenPropsOf<"JobSearch">): ReactEle
   const { t } = useTranslation("planning");
   const entries = useAppSelector(selectJobEntries);
   const today = useAppSelector(selectToday);
+  const users = useAppSelector(selectUsersById);
   const [filters, setFilters] = useState({ ...NO_FILTERS, category: route.params.filter ?? null });
-  const appliedFilters = useDeferredValue(filters);
+  const appliedFilters = useDebouncedFilters(filters);
   const results = useMemo(
-    () => searchJobs(entries, appliedFilters, today),
-    [entries, appliedFilters, today],
+    () => searchJobs(entries, appliedFilters, { today, users }),
+    [entries, appliedFilters, today, users],
   );
   const selection = useJobSelection(results.jobs);
   const updateFilters = (changes: Partial<SearchFilters>): void =>

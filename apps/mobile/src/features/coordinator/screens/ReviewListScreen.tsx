@@ -1,22 +1,20 @@
 import { useCallback, useState } from "react";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppSelector, useAppStore, useCommands } from "../../../connected/runtime";
 import { FirstSyncGate } from "../../../connected/status/FirstSyncGate";
 import { useAppNavigation } from "../../../shared/navigation";
-import { ItemList, Screen, SearchField, usePressGuard } from "../../../shared/ui";
+import { ItemList, Screen, useKeyboardVisible, usePressGuard } from "../../../shared/ui";
 import { BulkRevisitActions } from "../components/review/BulkRevisitActions";
 import { ReviewEmptyState } from "../components/review/ReviewEmptyState";
+import { ReviewFilters } from "../components/review/ReviewFilters";
 import { ReviewHeader } from "../components/review/ReviewHeader";
 import { ReviewListActions } from "../components/review/ReviewListActions";
 import { ReviewRow } from "../components/review/ReviewRow";
-import { TagFilter } from "../components/review/TagFilter";
 import { useRevisitSelection } from "../hooks/review/useRevisitSelection";
 import { selectFilteredReviewEntries } from "../selectors/reviewEntries";
 import type { ReviewFilter, ReviewStatus } from "../selectors/reviewEntries";
 
 export function ReviewListScreen(): ReactElement {
-  const { t } = useTranslation("review");
   const navigation = useAppNavigation();
   const store = useAppStore();
   const refresh = usePressGuard(useCommands().syncNow);
@@ -24,6 +22,8 @@ export function ReviewListScreen(): ReactElement {
   const [filter, setFilter] = useState<ReviewFilter>({ status: "completed", tag: null, query: "" });
   const entries = useAppSelector((state) => selectFilteredReviewEntries(state, filter));
   const [firstEntry] = entries;
+  // The summary would push the search results behind the keyboard.
+  const isSummaryVisible = !useKeyboardVisible();
 
   // Reads the store instead of `entries`, so that a change to one job re-renders no other row.
   const openReport = useCallback(
@@ -69,15 +69,10 @@ export function ReviewListScreen(): ReactElement {
         onRefresh={refresh.handlePress}
         ListHeaderComponent={
           <>
-            <ReviewHeader selectedStatus={filter.status} onSelectStatus={selectStatus} />
-            {(entries.length > 0 || filter.query !== "") && (
-              <SearchField
-                placeholder={t("list.search")}
-                value={filter.query}
-                onChangeText={(query) => setFilter({ ...filter, query })}
-              />
+            {isSummaryVisible && (
+              <ReviewHeader selectedStatus={filter.status} onSelectStatus={selectStatus} />
             )}
-            <TagFilter filter={filter} onSelectTag={(tag) => setFilter({ ...filter, tag })} />
+            <ReviewFilters filter={filter} onChange={setFilter} />
           </>
         }
         ListEmptyComponent={

@@ -13,7 +13,7 @@ import {
 } from "../../../store";
 import type { RootState } from "../../../store";
 
-export interface DailyCounts {
+interface DailyCounts {
   doneTodayCount: number;
   toReviewCount: number;
   failedTodayCount: number;

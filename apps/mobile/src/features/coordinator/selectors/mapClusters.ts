@@ -25,13 +25,13 @@ const WORLD: BoundingBox = [-180, -90, 180, 90];
 /** The pins in one cell of a grid. */
 type Cell = [MapPin, ...MapPin[]];
 
-export interface MapViewport {
+interface MapViewport {
   region: MapRegion;
   /** In points. */
   width: number;
 }
 
-export interface PinCluster {
+interface PinCluster {
   id: string;
   coordinates: Coordinates;
   count: number;

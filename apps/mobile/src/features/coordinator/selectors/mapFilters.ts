@@ -1,10 +1,4 @@
-import {
-  addCalendarDays,
-  getWeekStart,
-  hasCoordinates,
-  isAssignedTo,
-  isDateInRange,
-} from "@meterway/domain";
+import { addCalendarDays, getWeekStart, hasCoordinates, isDateInRange } from "@meterway/domain";
 import type {
   CalendarDate,
   Coordinates,
@@ -14,14 +8,15 @@ import type {
   Site,
   User,
 } from "@meterway/domain";
+import { createAssigneeMatcher } from "./assigneeFilter";
 
 export const DATE_PRESETS = ["today", "tomorrow", "week", "all"] as const;
-export type DatePreset = (typeof DATE_PRESETS)[number];
+type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** A null filter matches every job. */
 export interface MapFilters {
   dates: DatePreset | DateRange;
-  /** The id of a crew, or of a technician, whose jobs include those of their crews. */
+  /** The id of a crew or of a technician. */
   assignedTo: string | null;
   status: JobStatus | null;
 }
@@ -41,7 +36,7 @@ export interface MapJobs {
   unmappedEntries: MapEntry[];
 }
 
-export interface MapRecords {
+interface MapRecords {
   jobs: readonly Job[];
   sites: ReadonlyMap<string, Site>;
   users: ReadonlyMap<string, User>;
@@ -71,12 +66,11 @@ export function filterMapJobs(
   { dates, assignedTo, status }: MapFilters,
 ): MapJobs {
   const dateRange = getDateRange(dates, today);
-  const assignee =
-    assignedTo && (users.get(assignedTo) ?? { id: assignedTo, crewIds: [assignedTo] });
+  const matchesAssignee = createAssigneeMatcher(assignedTo, users);
   const matchingJobs = jobs.filter(
     (job) =>
       (!dateRange || isDateInRange(job.plannedDate, dateRange)) &&
-      (!assignee || isAssignedTo(job, assignee)) &&
+      matchesAssignee(job) &&
       (!status || job.status === status),
   );
 

@@ -8,8 +8,6 @@ import {
 import type { CalendarDate, Job, PlanningJob, User, Workday } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import {
-  selectContracts,
-  selectCurrentUser,
   selectJobs,
   selectSiteById,
   selectToday,
@@ -19,10 +17,6 @@ import {
 import type { RootState } from "../../../store";
 
 const NO_JOBS: readonly Job[] = [];
-
-export const selectActiveTechnicians = createSelector([selectUsers], (users) =>
-  users.filter((user) => user.role === "technician" && user.active),
-);
 
 const selectJobsByDate = createSelector([selectJobs], (jobs) =>
   groupByKey(jobs, (job) => job.plannedDate),
@@ -69,6 +63,14 @@ export const selectOverdueJobs = createSelector(
     ),
 );
 
+/** Whether a date has overdue jobs, else any assigned job. Null if it has neither. */
+export const selectDateMark = createSelector([selectDateJobs, selectToday], (jobs, today) => {
+  if (jobs.some((job) => isJobOverdue(job, today))) {
+    return "overdue";
+  }
+  return jobs.some(hasAssignment) ? "assigned" : null;
+});
+
 /** The users who hold jobs on any of `dates` without a crew, by name. */
 export function selectIndividualAssignees(
   state: RootState,
@@ -89,11 +91,3 @@ export function selectPlanningJobs(state: RootState, jobs: readonly Job[]): Plan
     return site ? [{ job, site }] : [];
   });
 }
-
-export function selectIsAdmin(state: RootState): boolean {
-  return selectCurrentUser(state).role === "admin";
-}
-
-export const selectOpenContracts = createSelector([selectContracts], (contracts) =>
-  contracts.filter((contract) => contract.status === "open"),
-);

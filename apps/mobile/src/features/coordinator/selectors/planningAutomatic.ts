@@ -3,7 +3,8 @@ import type { AutomaticPlan, AutomaticPlanRequest } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectJobById, selectJobs } from "../../../store";
 import type { RootState } from "../../../store";
-import { selectOpenContracts, selectPlanningJobs } from "./planning";
+import { selectOpenContracts } from "./company";
+import { selectPlanningJobs } from "./planning";
 
 export interface PlanOptions extends Pick<
   AutomaticPlanRequest,

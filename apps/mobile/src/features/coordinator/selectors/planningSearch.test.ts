@@ -1,4 +1,9 @@
-import { buildJob, buildSite, TEST_TODAY } from "../../../../../../test/support/builders";
+import {
+  buildJob,
+  buildSite,
+  buildUser,
+  TEST_TODAY,
+} from "../../../../../../test/support/builders";
 import { NO_FILTERS, searchJobs } from "./planningSearch";
 
 function buildEntry(streetKey: string, overrides: Parameters<typeof buildJob>[0]) {
@@ -10,6 +15,10 @@ const unassigned = buildEntry("dock", { crewId: null, status: "unassigned" });
 const overdue = buildEntry("dock", { plannedDate: "2026-03-10", contractId: "gas" });
 const repair = buildEntry("kiln", { crewId: null, assigneeId: "ana", type: "repair" });
 const entries = [unassigned, overdue, repair];
+const context = {
+  today: TEST_TODAY,
+  users: new Map([["ana", buildUser({ id: "ana", crewIds: [] })]]),
+};
 
 it.each([
   [{ category: "unassigned" }, unassigned],
@@ -20,13 +29,11 @@ it.each([
   [{ type: "repair" }, repair],
   [{ query: "KILN" }, repair],
 ] as const)("filters by %j", (filters, expected) => {
-  expect(searchJobs(entries, { ...NO_FILTERS, ...filters }, TEST_TODAY).jobs).toEqual([
-    expected.job,
-  ]);
+  expect(searchJobs(entries, { ...NO_FILTERS, ...filters }, context).jobs).toEqual([expected.job]);
 });
 
 it("lists each street before its jobs", () => {
-  expect(searchJobs(entries, NO_FILTERS, TEST_TODAY).items).toEqual([
+  expect(searchJobs(entries, NO_FILTERS, context).items).toEqual([
     { streetKey: "dock", entries: [unassigned, overdue] },
     unassigned,
     overdue,

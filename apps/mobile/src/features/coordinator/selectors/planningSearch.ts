@@ -1,5 +1,6 @@
 import { createJobMatcher, isJobOverdue, needsAssignment } from "@meterway/domain";
-import type { CalendarDate, Job, JobType } from "@meterway/domain";
+import type { CalendarDate, Job, JobType, User } from "@meterway/domain";
+import { createAssigneeMatcher } from "./assigneeFilter";
 import type { JobEntry } from "./planningSort";
 
 /** A null filter matches every job. */
@@ -17,7 +18,12 @@ export interface StreetItem {
   entries: [JobEntry, ...JobEntry[]];
 }
 
-export interface SearchResults {
+interface SearchContext {
+  today: CalendarDate;
+  users: ReadonlyMap<string, User>;
+}
+
+interface SearchResults {
   jobs: Job[];
   /** Each street, followed by its jobs. */
   items: (StreetItem | JobEntry)[];
@@ -35,15 +41,16 @@ export const NO_FILTERS: SearchFilters = {
 export function searchJobs(
   entries: readonly JobEntry[],
   { query, category, contractId, assignedTo, type }: SearchFilters,
-  today: CalendarDate,
+  { today, users }: SearchContext,
 ): SearchResults {
   const matchesQuery = createJobMatcher(query);
+  const matchesAssignee = createAssigneeMatcher(assignedTo, users);
   const matches = entries.filter(
     ({ job, site }) =>
       (category !== "unassigned" || needsAssignment(job)) &&
       (category !== "overdue" || isJobOverdue(job, today)) &&
       (contractId === null || job.contractId === contractId) &&
-      (assignedTo === null || job.crewId === assignedTo || job.assigneeId === assignedTo) &&
+      matchesAssignee(job) &&
       (type === null || job.type === type) &&
       (query === "" || matchesQuery(job, site)),
   );

@@ -39,7 +39,7 @@ export interface ReviewFilter {
   query: string;
 }
 
-export interface TagCount {
+interface TagCount {
   tag: ReviewTag;
   entryCount: number;
 }

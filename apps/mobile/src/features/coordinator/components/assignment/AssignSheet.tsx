@@ -2,7 +2,9 @@ import { canMoveJob, hasAssignment } from "@meterway/domain";
 import type { CalendarDate, Job } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
 import { Button, Sheet } from "../../../../shared/ui";
+import { selectSiteById } from "../../../../store";
 import { useJobChanges } from "../../hooks/assignment/useJobChanges";
 import { AssignOptions } from "./AssignOptions";
 
@@ -26,6 +28,8 @@ export function AssignSheet({
 }: AssignSheetProps): ReactElement {
   const { t } = useTranslation("planning");
   const { assignJobs, rescheduleJobs, unassignJobs } = useJobChanges();
+  const singleJob = jobs.length === 1 ? jobs[0] : undefined;
+  const address = useAppSelector((state) => selectSiteById(state, singleJob?.siteId)?.address);
   const canUnassign = jobs.some((job) => canMoveJob(job) && hasAssignment(job));
 
   async function finishChange(saveResult: Promise<boolean>): Promise<void> {
@@ -40,7 +44,7 @@ export function AssignSheet({
       visible={visible}
       body="fixed"
       title={t("assign.title", { count: jobs.length })}
-      subtitle={t("assign.subtitle")}
+      subtitle={address ?? t("assign.subtitle")}
       onClose={onClose}
       footer={
         canUnassign && (

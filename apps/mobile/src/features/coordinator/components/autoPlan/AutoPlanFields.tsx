@@ -2,18 +2,13 @@ import { listWeekDates, MAX_ROUTE_JOB_COUNT } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
-import { joinDetails, useFormatters } from "../../../../shared/format";
-import {
-  Card,
-  DateField,
-  EqualColumns,
-  FormField,
-  FormTextField,
-  SelectField,
-} from "../../../../shared/ui";
+import { useFormatters } from "../../../../shared/format";
+import { Card, DateField, FormField, FormTextField, SelectField } from "../../../../shared/ui";
 import { selectCrews, selectToday } from "../../../../store";
 import type { AutoPlanForm } from "../../hooks/autoPlan/useAutoPlanForm";
-import { selectOpenContracts } from "../../selectors/planning";
+import { formatContractName } from "../../hooks/contracts/formatContractName";
+import { selectOpenContracts } from "../../selectors/company";
+import { MIN_DATE_FIELD_WIDTH, WrappingColumns } from "../WrappingColumns";
 import { ChipsField } from "./ChipsField";
 
 interface AutoPlanFieldsProps {
@@ -28,10 +23,7 @@ export function AutoPlanFields({ control }: AutoPlanFieldsProps): ReactElement {
   const contracts = useAppSelector(selectOpenContracts);
   const contractOptions = [
     { value: null, label: t("form.allContracts") },
-    ...contracts.map(({ id, clientName, code }) => ({
-      value: id,
-      label: joinDetails(clientName, code),
-    })),
+    ...contracts.map((contract) => ({ value: contract.id, label: formatContractName(contract) })),
   ];
   const crewOptions = crews.map(({ id, name }) => ({ value: id, label: name }));
   const weekdayOptions = listWeekDates(today).map((date, index) => ({
@@ -77,7 +69,7 @@ export function AutoPlanFields({ control }: AutoPlanFieldsProps): ReactElement {
         />
       </Card>
       <Card>
-        <EqualColumns>
+        <WrappingColumns minColumnWidth={MIN_DATE_FIELD_WIDTH}>
           <FormField
             control={control}
             name="from"
@@ -92,7 +84,7 @@ export function AutoPlanFields({ control }: AutoPlanFieldsProps): ReactElement {
               <DateField {...binding} label={t("form.lastDay")} today={today} minDate={today} />
             )}
           />
-        </EqualColumns>
+        </WrappingColumns>
         <FormField
           control={control}
           name="weekdays"

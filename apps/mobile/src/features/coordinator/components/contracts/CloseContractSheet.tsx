@@ -2,8 +2,9 @@ import type { Contract } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSubmission } from "../../../../connected/requests/useSubmission";
+import { useCommands } from "../../../../connected/runtime";
 import { Banner, ConfirmSheet } from "../../../../shared/ui";
-import { useContractCommands } from "../../hooks/contracts/useContractCommands";
+import { buildContractEditMutations } from "../../hooks/contracts/contractMutations";
 import { useContractProgress } from "../../hooks/contracts/useContractProgress";
 
 interface CloseContractSheetProps {
@@ -13,12 +14,13 @@ interface CloseContractSheetProps {
 
 export function CloseContractSheet({ contract, onClose }: CloseContractSheetProps): ReactElement {
   const { t } = useTranslation("contracts");
-  const { updateContract } = useContractCommands();
+  const { submitMutations } = useCommands();
   const { runCommand, errorMessage } = useSubmission();
   const { remainingJobCount } = useContractProgress(contract).pace;
 
   async function closeContract(): Promise<void> {
-    if (await runCommand(() => updateContract(contract, { status: "closed" }))) {
+    const mutations = buildContractEditMutations(contract, { status: "closed" });
+    if (await runCommand(() => submitMutations(mutations))) {
       onClose();
     }
   }

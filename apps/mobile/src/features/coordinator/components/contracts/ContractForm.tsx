@@ -1,77 +1,30 @@
-import {
-  contractFieldsSchema,
-  isContractPeriodValid,
-  MAX_LABEL_LENGTH,
-  MAX_NAME_LENGTH,
-} from "@meterway/domain";
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from "@meterway/domain";
 import type { Contract } from "@meterway/domain";
-import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useSubmission } from "../../../../connected/requests/useSubmission";
 import { useAppSelector } from "../../../../connected/runtime";
-import { useAppNavigation } from "../../../../shared/navigation";
-import {
-  Card,
-  DateField,
-  FormField,
-  FormTextField,
-  useDiscardGuard,
-  useSchemaForm,
-} from "../../../../shared/ui";
+import { Card, DateField, FormField, FormTextField } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
-import { useContractCommands } from "../../hooks/contracts/useContractCommands";
-import type { ContractDetails } from "../../hooks/contracts/useContractCommands";
+import { useContractForm } from "../../hooks/contracts/useContractForm";
 import { EditorFrame } from "../EditorFrame";
 
 interface ContractFormProps {
   /** Undefined creates a contract. */
   contract: Contract | undefined;
-  returnsToCaller: boolean;
+  onCreated: (contractId: string) => void;
 }
 
-export function ContractForm({ contract, returnsToCaller }: ContractFormProps): ReactElement {
+export function ContractForm({ contract, onCreated }: ContractFormProps): ReactElement {
   const { t } = useTranslation(["contracts", "common"]);
-  const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const { createContract, updateContract } = useContractCommands();
-  const { runCommand, errorMessage } = useSubmission();
-  // The edit is built against the values that the form opened with, so a colleague's change stays.
-  const [initialContract] = useState(contract);
-
-  const schema = contractFieldsSchema.omit({ status: true }).refine(isContractPeriodValid, {
-    path: ["endDate"],
-    message: t("common:errors.invalid_date_range"),
-  });
-  const { control, formState, handleSubmit, setFocus } = useSchemaForm(
-    schema,
-    initialContract ?? { clientName: "", code: "", startDate: today, endDate: null },
-  );
-  const { discardSheetProps, allowLeaving } = useDiscardGuard(formState.isDirty);
-
-  async function saveContract(details: ContractDetails): Promise<void> {
-    if (initialContract) {
-      await updateContract(initialContract, details);
-      allowLeaving();
-      navigation.goBack();
-      return;
-    }
-    const contractId = await createContract(details);
-    allowLeaving();
-    if (returnsToCaller) {
-      navigation.goBack();
-    } else {
-      navigation.replace("ContractDetail", { contractId });
-    }
-  }
-
-  const submitForm = handleSubmit((details) => runCommand(() => saveContract(details)));
+  const editor = useContractForm(contract, onCreated);
+  const { control, setFocus } = editor.form;
 
   return (
     <EditorFrame
       title={t(contract ? "actions.edit" : "actions.create")}
       submitLabel={t(contract ? "common:actions.save" : "editor.create")}
-      editor={{ errorMessage, discardSheetProps, submitForm }}
+      editor={editor}
     >
       <Card>
         <FormTextField

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { Button, EqualColumns, IconTile, ListRow } from "../../../../shared/ui";
+import { Button, IconTile, ListRow } from "../../../../shared/ui";
+import { useAddJobActions } from "../../hooks/contracts/useAddJobActions";
 import { selectUnassignedJobCount } from "../../selectors/contractSummaries";
+import { WrappingColumns } from "../WrappingColumns";
 
 interface ContractJobActionsProps {
   contractId: string;
@@ -12,24 +14,15 @@ interface ContractJobActionsProps {
 export function ContractJobActions({ contractId }: ContractJobActionsProps): ReactElement {
   const { t } = useTranslation("contracts");
   const navigation = useAppNavigation();
+  const { importAction, createAction } = useAddJobActions(contractId);
   const unassignedJobCount = useAppSelector((state) => selectUnassignedJobCount(state, contractId));
 
   return (
     <>
-      <EqualColumns>
-        <Button
-          variant="tonal"
-          icon="upload-file"
-          label={t("actions.import")}
-          onPress={() => navigation.navigate("JobImport", { contractId })}
-        />
-        <Button
-          variant="tonal"
-          icon="add"
-          label={t("actions.newJob")}
-          onPress={() => navigation.navigate("JobEditor", { contractId })}
-        />
-      </EqualColumns>
+      <WrappingColumns>
+        <Button variant="tonal" {...importAction} />
+        <Button variant="tonal" {...createAction} />
+      </WrappingColumns>
       {unassignedJobCount > 0 && (
         <ListRow
           chevron

@@ -1,5 +1,5 @@
 import type { Contract } from "@meterway/domain";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +13,7 @@ import {
   usePressGuard,
 } from "../../../../shared/ui";
 import { useContractJobs } from "../../hooks/contracts/useContractJobs";
+import { useDebouncedFilters } from "../../hooks/useDebouncedValue";
 import { EMPTY_JOB_FILTER } from "../../selectors/contractJobs";
 import { ContractJobActions } from "./ContractJobActions";
 import { ContractJobFilters } from "./ContractJobFilters";
@@ -28,11 +29,9 @@ export function ContractJobList({ contract }: ContractJobListProps): ReactElemen
   const { t } = useTranslation("contracts");
   const refresh = usePressGuard(useCommands().syncNow);
   const [filter, setFilter] = useState(EMPTY_JOB_FILTER);
-  const { entries, firstHistoryIndex, history } = useContractJobs(
-    contract,
-    useDeferredValue(filter),
-  );
-  const isSearching = filter.query !== "";
+  const appliedFilter = useDebouncedFilters(filter);
+  const { entries, firstHistoryIndex, history } = useContractJobs(contract, appliedFilter);
+  const isSearching = appliedFilter.query !== "";
   // The summary would push the search field and its results behind the keyboard.
   const isSummaryVisible = !useKeyboardVisible() && !isSearching;
 

@@ -11,13 +11,13 @@ export const ContractJobRow = memo(function ContractJobRow({
 }: ContractJobEntry): ReactElement {
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const date = formatDate(job.plannedDate);
 
   return (
     <JobRow
       job={job}
       site={site}
-      details={job.clientReference ? `${date}\n${job.clientReference}` : date}
+      details={formatDate(job.plannedDate)}
+      identifier={job.clientReference ?? site.meterSerial}
       onPress={() => navigation.navigate("JobOverview", { jobId: job.id })}
     />
   );

@@ -6,6 +6,12 @@ import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
 import { useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { CountTile, EqualColumns, HeaderCard, IconButton } from "../../../../shared/ui";
+import {
+  selectContracts,
+  selectIsOffline,
+  selectSyncErrorCode,
+  selectUnsyncedCount,
+} from "../../../../store";
 import { selectDailyCounts } from "../../selectors/contractSummaries";
 
 interface ContractsHeaderProps {
@@ -21,31 +27,38 @@ export function ContractsHeader({
   const { formatCount } = useFormatters();
   const navigation = useAppNavigation();
   const counts = useAppSelector(selectDailyCounts, shallowEqual);
+  const hasContracts = useAppSelector((state) => selectContracts(state).length > 0);
+  const isSynced = useAppSelector(
+    (state) =>
+      selectUnsyncedCount(state) === 0 && !selectIsOffline(state) && !selectSyncErrorCode(state),
+  );
 
   return (
     <HeaderCard
-      eyebrow={t("list.open", { count: openContractCount })}
+      eyebrow={hasContracts ? t("list.open", { count: openContractCount }) : t("common:appName")}
       title={t("common:tabs.contracts")}
       actions={
         <>
-          <SyncCountChip />
+          {!isSynced && <SyncCountChip />}
           <IconButton icon="add" variant="primary" label={t("actions.create")} onPress={onCreate} />
         </>
       }
     >
-      <EqualColumns>
-        <CountTile value={formatCount(counts.doneTodayCount)} label={t("list.doneToday")} />
-        <CountTile
-          value={formatCount(counts.toReviewCount)}
-          label={t("list.toReview")}
-          onPress={() => navigation.navigate("OfficeHome", { screen: "ReviewTab" })}
-        />
-        <CountTile
-          value={formatCount(counts.failedTodayCount)}
-          label={t("list.failedToday")}
-          tone={counts.failedTodayCount > 0 ? "error" : "neutral"}
-        />
-      </EqualColumns>
+      {hasContracts && (
+        <EqualColumns>
+          <CountTile value={formatCount(counts.doneTodayCount)} label={t("list.doneToday")} />
+          <CountTile
+            value={formatCount(counts.toReviewCount)}
+            label={t("list.toReview")}
+            onPress={() => navigation.navigate("OfficeHome", { screen: "ReviewTab" })}
+          />
+          <CountTile
+            value={formatCount(counts.failedTodayCount)}
+            label={t("list.failedToday")}
+            tone={counts.failedTodayCount > 0 ? "error" : "neutral"}
+          />
+        </EqualColumns>
+      )}
     </HeaderCard>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../../../../shared/theme";
-import { Chip, Row, TitleBlock } from "../../../../shared/ui";
+import { AppText, Chip, Row } from "../../../../shared/ui";
 
 const PACE_TONES: Record<PaceStatus, Tone> = {
   not_started: "info",
@@ -25,22 +25,28 @@ interface PaceTitleProps {
 export function PaceTitle({ title, subtitle, contractStatus, pace }: PaceTitleProps): ReactElement {
   const { t } = useTranslation("contracts");
   return (
-    <Row>
-      <TitleBlock title={title} subtitle={subtitle} titleLineCount={2} />
-      <View style={styles.chip}>
-        {contractStatus === "closed" ? (
-          <Chip label={t("closed")} icon="lock-outline" />
-        ) : (
-          <Chip
-            label={t(`pace.${pace.status}`, { count: pace.behindDayCount })}
-            tone={PACE_TONES[pace.status]}
-          />
-        )}
-      </View>
-    </Row>
+    <View>
+      <Row>
+        <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.chip}>
+          {contractStatus === "closed" ? (
+            <Chip label={t("closed")} icon="lock-outline" />
+          ) : (
+            <Chip
+              label={t(`pace.${pace.status}`, { count: pace.behindDayCount })}
+              tone={PACE_TONES[pace.status]}
+            />
+          )}
+        </View>
+      </Row>
+      <AppText variant="secondary">{subtitle}</AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: "45%" },
+  title: { flex: 1 },
+  chip: { maxWidth: "55%" },
 });

@@ -2,7 +2,8 @@ import { EXPORT_PRESETS, getExportPresetRange } from "@meterway/domain";
 import type { CalendarDate, DateRange, ErrorCode } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ChipRow, DateField, EqualColumns, FieldError, FilterChip } from "../../../../shared/ui";
+import { ChipRow, DateField, FieldError, FilterChip } from "../../../../shared/ui";
+import { MIN_DATE_FIELD_WIDTH, WrappingColumns } from "../WrappingColumns";
 
 interface ExportRangeFieldProps {
   range: DateRange;
@@ -33,7 +34,7 @@ export function ExportRangeField({
           );
         })}
       </ChipRow>
-      <EqualColumns>
+      <WrappingColumns minColumnWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
           hideLabel
           label={t("export.from")}
@@ -48,7 +49,7 @@ export function ExportRangeField({
           today={today}
           onChange={(to) => onChange({ to })}
         />
-      </EqualColumns>
+      </WrappingColumns>
       {errorCode && <FieldError message={t(`common:errors.${errorCode}`)} />}
     </>
   );

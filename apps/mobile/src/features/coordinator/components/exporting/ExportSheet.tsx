@@ -4,7 +4,6 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector, useLanguage } from "../../../../connected/runtime";
-import { joinDetails } from "../../../../shared/format";
 import type { Language } from "../../../../shared/i18n";
 import {
   Banner,
@@ -15,6 +14,7 @@ import {
   SwitchRow,
 } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
+import { formatContractName } from "../../hooks/contracts/formatContractName";
 import { useExportCount } from "../../hooks/exporting/useExportCount";
 import { useExportFile } from "../../hooks/exporting/useExportFile";
 import { ExportCountBanner } from "./ExportCountBanner";
@@ -53,7 +53,7 @@ export function ExportSheet({ contract, onClose }: ExportSheetProps): ReactEleme
     <Sheet
       visible
       title={t("actions.export")}
-      subtitle={joinDetails(contract.clientName, contract.code)}
+      subtitle={formatContractName(contract)}
       onClose={onClose}
       footer={
         <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { FilterChip, Row, TitleBlock } from "../../../../shared/ui";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../shared/theme";
+import { AppText, FilterChip } from "../../../../shared/ui";
 
 interface ChoiceRowProps {
   label: string;
@@ -11,20 +12,24 @@ interface ChoiceRowProps {
 /** A label beside a chip that opens a picker. */
 export function ChoiceRow({ label, valueText, onPress }: ChoiceRowProps): ReactElement {
   return (
-    <Row>
-      <TitleBlock title={label} titleVariant="body" />
-      <Row style={styles.value}>
-        <FilterChip
-          dropdown
-          label={valueText}
-          aria-label={`${label}: ${valueText}`}
-          onPress={onPress}
-        />
-      </Row>
-    </Row>
+    <View style={styles.row}>
+      <AppText>{label}</AppText>
+      <FilterChip
+        dropdown
+        label={valueText}
+        aria-label={`${label}: ${valueText}`}
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: "56%" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });

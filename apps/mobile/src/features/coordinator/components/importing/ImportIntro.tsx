@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RequestFailureBanner } from "../../../../connected/requests/RequestFailureBanner";
 import { useAppSelector, useCommands } from "../../../../connected/runtime";
-import { joinDetails, useFormatters } from "../../../../shared/format";
+import { useFormatters } from "../../../../shared/format";
 import {
   AppText,
   Banner,
@@ -19,6 +19,7 @@ import {
 } from "../../../../shared/ui";
 import type { PressHandler } from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
+import { formatContractName } from "../../hooks/contracts/formatContractName";
 
 interface ImportIntroProps {
   contract: Contract;
@@ -40,12 +41,7 @@ export function ImportIntro({
 
   return (
     <Screen
-      header={
-        <StackHeader
-          title={t("title")}
-          subtitle={joinDetails(contract.clientName, contract.code)}
-        />
-      }
+      header={<StackHeader title={t("title")} subtitle={formatContractName(contract)} />}
       actionBar={
         <>
           {isClosed && <Banner tone="warning" message={t("common:errors.contract_closed")} />}

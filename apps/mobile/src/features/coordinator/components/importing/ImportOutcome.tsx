@@ -1,9 +1,9 @@
 import type { Contract, ImportResult } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { joinDetails } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { Button, EmptyState, Screen, StackHeader } from "../../../../shared/ui";
+import { formatContractName } from "../../hooks/contracts/formatContractName";
 import { ImportCounts } from "./ImportCounts";
 import { RowErrorList } from "./RowErrorList";
 
@@ -19,12 +19,7 @@ export function ImportOutcome({ contract, result }: ImportOutcomeProps): ReactEl
   return (
     <Screen
       body="fixed"
-      header={
-        <StackHeader
-          title={t("title")}
-          subtitle={joinDetails(contract.clientName, contract.code)}
-        />
-      }
+      header={<StackHeader title={t("title")} subtitle={formatContractName(contract)} />}
       actionBar={
         <>
           <Button

@@ -8,7 +8,7 @@ import { Banner } from "../../../../shared/ui";
 import { useJobForm } from "../../hooks/jobs/useJobForm";
 import type { NewJobDefaults } from "../../hooks/jobs/useJobForm";
 import type { LoadedJobRecords } from "../../hooks/jobs/useJobRecords";
-import { selectOpenContracts } from "../../selectors/planning";
+import { selectOpenContracts } from "../../selectors/company";
 import { EditorFrame } from "../EditorFrame";
 import { JobSiteFields } from "./JobSiteFields";
 import { ScheduleFieldsCard } from "./ScheduleFieldsCard";

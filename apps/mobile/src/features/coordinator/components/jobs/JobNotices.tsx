@@ -1,11 +1,12 @@
-import { canMoveJob, isJobOverdue } from "@meterway/domain";
+import { canMoveJob } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { Banner } from "../../../../shared/ui";
-import { selectIsOffline, selectJobSyncState, selectToday } from "../../../../store";
+import { selectIsOffline, selectJobSyncState } from "../../../../store";
+import { OVERDUE_APPEARANCE, useIsOverdue } from "../../hooks/planning/useIsOverdue";
 
 interface JobNoticesProps {
   job: Job;
@@ -14,7 +15,7 @@ interface JobNoticesProps {
 export function JobNotices({ job }: JobNoticesProps): ReactElement {
   const { t } = useTranslation(["jobs", "common"]);
   const navigation = useAppNavigation();
-  const today = useAppSelector(selectToday);
+  const isOverdue = useIsOverdue(job);
   const isOffline = useAppSelector(selectIsOffline);
   const syncState = useAppSelector((state) => selectJobSyncState(state, job.id));
 
@@ -41,9 +42,7 @@ export function JobNotices({ job }: JobNoticesProps): ReactElement {
           message={job.reopenNote}
         />
       )}
-      {isJobOverdue(job, today) && (
-        <Banner tone="error" icon="history" message={t("overview.overdue")} />
-      )}
+      {isOverdue && <Banner {...OVERDUE_APPEARANCE} message={t("overview.overdue")} />}
     </>
   );
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
-import { joinDetails } from "../../../../shared/format";
 import { Card, FormField, FormTextField, SelectField } from "../../../../shared/ui";
 import { selectContracts } from "../../../../store";
+import { formatContractName } from "../../hooks/contracts/formatContractName";
 import type { JobFormValues } from "../../hooks/jobs/jobFormSchema";
 import { useJobTypeOptions } from "../../hooks/jobs/useJobTypeOptions";
 
@@ -19,7 +19,7 @@ export function WorkFieldsCard({ currentContractId }: WorkFieldsCardProps): Reac
   const { control } = useFormContext<JobFormValues>();
   const contractOptions = useAppSelector(selectContracts)
     .filter(({ id, status }) => status === "open" || id === currentContractId)
-    .map(({ id, clientName, code }) => ({ value: id, label: joinDetails(clientName, code) }));
+    .map((contract) => ({ value: contract.id, label: formatContractName(contract) }));
   const typeOptions = useJobTypeOptions();
 
   return (

@@ -126,12 +126,13 @@ export function JobMap({
           </Card>
         )}
       </MapOverlay>
-      <MapJobsSheet
-        visible={listedPins.length > 0}
-        title={t("jobsHere", { count: listedPins.length })}
-        entries={listedPins}
-        onClose={closeList}
-      />
+      {listedPins.length > 0 && (
+        <MapJobsSheet
+          title={t("jobsHere", { count: listedPins.length })}
+          entries={listedPins}
+          onClose={closeList}
+        />
+      )}
     </>
   );
 }

@@ -36,6 +36,7 @@ export const MapJobRow = memo(function MapJobRow({
       job={job}
       site={site}
       details={details}
+      identifier={site.meterSerial}
       variant={variant}
       onPress={onOpen && (() => onOpen(job.id))}
     />

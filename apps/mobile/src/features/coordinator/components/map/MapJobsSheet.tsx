@@ -1,27 +1,51 @@
+import { useCallback, useMemo } from "react";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useAppNavigation } from "../../../../shared/navigation";
 import { spacing } from "../../../../shared/theme";
-import { Sheet } from "../../../../shared/ui";
+import { ItemList, Sheet } from "../../../../shared/ui";
 import type { MapEntry } from "../../selectors/mapFilters";
-import { MapJobList } from "./MapJobList";
+import { sortEntriesByAddress } from "../../selectors/mapSort";
+import { MapJobRow } from "./MapJobRow";
+
+/** A virtualized list needs a full-height sheet, which hides the map. */
+const MIN_VIRTUALIZED_ROW_COUNT = 10;
 
 interface MapJobsSheetProps {
-  visible: boolean;
   title: string;
   subtitle?: string;
   entries: readonly MapEntry[];
   onClose: () => void;
 }
 
-export function MapJobsSheet({ entries, ...sheetProps }: MapJobsSheetProps): ReactElement {
+/** Lists jobs by address. It is open while it is mounted. */
+export function MapJobsSheet({ entries, onClose, ...titles }: MapJobsSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  const sortedEntries = useMemo(() => sortEntriesByAddress(entries), [entries]);
+  const isVirtualized = entries.length >= MIN_VIRTUALIZED_ROW_COUNT;
+
+  const openJob = useCallback(
+    (jobId: string) => {
+      onClose();
+      navigation.navigate("JobOverview", { jobId });
+    },
+    [navigation, onClose],
+  );
+
   return (
-    <Sheet {...sheetProps} body="fixed">
-      <MapJobList
-        entries={entries}
-        rowVariant="inset"
-        onNavigate={sheetProps.onClose}
-        contentContainerStyle={styles.list}
-      />
+    <Sheet visible {...titles} body={isVirtualized ? "fixed" : "scroll"} onClose={onClose}>
+      {isVirtualized ? (
+        <ItemList
+          data={sortedEntries}
+          keyExtractor={({ job }) => job.id}
+          renderItem={({ item }) => <MapJobRow {...item} variant="inset" onOpen={openJob} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        sortedEntries.map((entry) => (
+          <MapJobRow key={entry.job.id} {...entry} variant="inset" onOpen={openJob} />
+        ))
+      )}
     </Sheet>
   );
 }

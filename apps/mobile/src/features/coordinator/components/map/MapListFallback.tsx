@@ -1,17 +1,26 @@
 import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { FirstSyncGate } from "../../../../connected/status/FirstSyncGate";
 import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
 import { useServices } from "../../../../platform/ServicesProvider";
-import { Banner, EmptyState, HeaderCard, Screen, SectionLabel } from "../../../../shared/ui";
+import { useAppNavigation } from "../../../../shared/navigation";
+import {
+  Banner,
+  EmptyState,
+  HeaderCard,
+  ItemList,
+  Screen,
+  SectionLabel,
+} from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
 import { useEmptyMapContent } from "../../hooks/map/useEmptyMapContent";
+import { sortEntriesByAddress } from "../../selectors/mapSort";
 import type { MapContentProps } from "./JobMap";
 import { MapFilterChips } from "./MapFilterChips";
-import { MapJobList } from "./MapJobList";
+import { MapJobRow } from "./MapJobRow";
 import { TechnicianRow } from "./TechnicianRow";
 
 /** The Map tab as a list, for a build without a Maps key and for when nothing has a position. */
@@ -24,11 +33,19 @@ export function MapListFallback({
 }: MapContentProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { map } = useServices();
+  const navigation = useAppNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const isOffline = useAppSelector(selectIsOffline);
   const emptyContent = useEmptyMapContent(onClearFilters);
-  const entries = useMemo(() => [...pins, ...unmappedEntries], [pins, unmappedEntries]);
+  const entries = useMemo(
+    () => sortEntriesByAddress([...pins, ...unmappedEntries]),
+    [pins, unmappedEntries],
+  );
   const hasJobs = entries.length > 0;
+  const openJob = useCallback(
+    (jobId: string) => navigation.navigate("JobOverview", { jobId }),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -37,7 +54,7 @@ export function MapListFallback({
       header={
         <>
           <HeaderCard
-            eyebrow={t("jobCount", { count: entries.length })}
+            eyebrow={hasJobs ? t("jobCount", { count: entries.length }) : t("common:appName")}
             title={t("common:tabs.map")}
             actions={<SyncCountChip />}
           />
@@ -45,12 +62,13 @@ export function MapListFallback({
         </>
       }
     >
-      <MapJobList
-        entries={entries}
-        rowVariant="surface"
+      <ItemList
+        data={entries}
+        keyExtractor={({ job }) => job.id}
+        renderItem={({ item }) => <MapJobRow {...item} variant="surface" onOpen={openJob} />}
         ListHeaderComponent={
           <>
-            {isOffline && <Banner tone="info" icon="cloud-off" message={t("offline")} />}
+            {isOffline && hasJobs && <Banner tone="info" icon="cloud-off" message={t("offline")} />}
             {hasJobs && (
               <Banner
                 tone="info"

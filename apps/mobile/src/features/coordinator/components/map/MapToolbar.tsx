@@ -29,7 +29,7 @@ export function MapToolbar({
   const techniciansLabel = t("technicians.title", { technicianCount: technicians.length });
 
   return (
-    <Row style={styles.toolbar}>
+    <Row gap={0} align="flex-end" style={styles.toolbar}>
       <View style={styles.chips}>
         {unmappedEntries.length > 0 && (
           <FilterChip
@@ -47,13 +47,14 @@ export function MapToolbar({
         )}
       </View>
       <FilterChip iconOnly icon="zoom-out-map" label={t("fitAll")} onPress={onFitAll} />
-      <MapJobsSheet
-        visible={openSheet === "unmapped"}
-        title={unmappedLabel}
-        subtitle={t("unmapped.hint")}
-        entries={unmappedEntries}
-        onClose={closeSheet}
-      />
+      {openSheet === "unmapped" && (
+        <MapJobsSheet
+          title={unmappedLabel}
+          subtitle={t("unmapped.hint")}
+          entries={unmappedEntries}
+          onClose={closeSheet}
+        />
+      )}
       <Sheet
         visible={openSheet === "technicians"}
         title={techniciansLabel}
@@ -81,7 +82,8 @@ const styles = StyleSheet.create({
   chips: {
     flex: 1,
     flexDirection: "row",
-    gap: spacing.sm,
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
     pointerEvents: "box-none",
   },
 });

@@ -29,9 +29,11 @@ export function CrewColumn({ date }: CrewColumnProps): ReactElement {
         renderItem={({ item }) => <WorkdayCard assignee={item} date={date} />}
         ListEmptyComponent={NoCrewsCard}
         ListFooterComponent={
-          <AppText variant="secondary" align="center">
-            {t("board.dragHint")}
-          </AppText>
+          assignees.length > 0 ? (
+            <AppText variant="secondary" align="center">
+              {t("board.dragHint")}
+            </AppText>
+          ) : null
         }
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}

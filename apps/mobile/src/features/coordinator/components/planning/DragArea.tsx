@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useServices } from "../../../../platform/ServicesProvider";
 import type { DropTarget } from "../../hooks/planning/DragController";
 import { useDragController } from "../../hooks/planning/useDrag";
+import { waitForPaint } from "../../hooks/waitForPaint";
 import { DragOverlay } from "./DragOverlay";
 
 const LONG_PRESS_DURATION_MS = 350;
@@ -28,6 +29,8 @@ export function DragArea({ onDrop, style, children }: DragAreaProps): ReactEleme
   const [position] = useState(() => new Animated.ValueXY());
 
   async function dropJob(): Promise<void> {
+    // The held job stays disabled until its own release has been handled, or that would open it.
+    await waitForPaint();
     const drop = await controller.finishDrag();
     if (drop) {
       haptics.playFeedback("success");

@@ -15,6 +15,7 @@ import {
 } from "../../../../shared/theme";
 import { AppText, Icon, Row, Touchable } from "../../../../shared/ui";
 import { useDragRegion } from "../../hooks/planning/useDrag";
+import { OVERDUE_APPEARANCE, useIsOverdue } from "../../hooks/planning/useIsOverdue";
 import { useJobAddress } from "../../hooks/planning/useJobAddress";
 import { JobLabel } from "./JobLabel";
 
@@ -26,12 +27,13 @@ interface JobTileProps {
 
 /** A job on the board. A press opens it, and a long press drags it. */
 export const JobTile = memo(function JobTile({ job, variant }: JobTileProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "planning"]);
   const { colors, tones } = useAppTheme();
   const navigation = useAppNavigation();
   const address = useJobAddress(job);
   const { viewRef, isDragged } = useDragRegion({ job });
-  const { icon, tone } = STATUS_APPEARANCE[job.status];
+  const isOverdue = useIsOverdue(job);
+  const { icon, tone } = isOverdue ? OVERDUE_APPEARANCE : STATUS_APPEARANCE[job.status];
   const backgroundColor = {
     column: colors.surface,
     card: colors.surfaceVariant,
@@ -41,7 +43,12 @@ export const JobTile = memo(function JobTile({ job, variant }: JobTileProps): Re
   return (
     <View ref={viewRef} collapsable={false} style={isDragged && styles.dragged}>
       <Touchable
-        aria-label={joinDetails(address, t(`jobType.${job.type}`), t(`jobStatus.${job.status}`))}
+        aria-label={joinDetails(
+          address,
+          t(`jobType.${job.type}`),
+          t(`jobStatus.${job.status}`),
+          isOverdue && t("planning:search.overdue"),
+        )}
         disabled={isDragged}
         onPress={() => navigation.navigate("JobOverview", { jobId: job.id })}
         style={[styles.tile, variant === "cell" && styles.cell, { backgroundColor }]}

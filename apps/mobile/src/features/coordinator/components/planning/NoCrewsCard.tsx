@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { AppText, Button, Card } from "../../../../shared/ui";
-import { selectIsAdmin } from "../../selectors/planning";
+import { selectIsAdmin } from "../../selectors/company";
 
 export function NoCrewsCard(): ReactElement {
   const { t } = useTranslation("planning");

@@ -45,7 +45,7 @@ export function PlanningBoard({ date, onDateChange }: PlanningBoardProps): React
       <Screen
         fullWidth
         body="fixed"
-        header={<PlanningHeader date={date} hasWeekStrip={!isTablet} onDateChange={onDateChange} />}
+        header={<PlanningHeader date={date} isTablet={isTablet} onDateChange={onDateChange} />}
       >
         <DragArea onDrop={handleDrop} style={styles.columns}>
           <UnassignedColumn />

@@ -4,36 +4,36 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
-import { SyncCountChip } from "../../../../connected/status/SyncCountChip";
 import { WarningBanners } from "../../../../connected/status/WarningBanners";
 import { useFormatters } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { spacing } from "../../../../shared/theme";
-import { Chip, ChipRow, FilterChip, HeaderCard, IconButton, Row } from "../../../../shared/ui";
+import { ChipRow, HeaderCard, IconButton, Row } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
-import { selectOverdueJobs } from "../../selectors/planning";
+import { PlanningChips } from "./PlanningChips";
 import { WeekStrip } from "./WeekStrip";
 
 interface PlanningHeaderProps {
   date: CalendarDate;
-  /** The week grid has its own strip above its columns. */
-  hasWeekStrip: boolean;
+  /** A tablet has room for the chips beside the title, and its grid has its own week strip. */
+  isTablet: boolean;
   onDateChange: (date: CalendarDate) => void;
 }
 
 export function PlanningHeader({
   date,
-  hasWeekStrip,
+  isTablet,
   onDateChange,
 }: PlanningHeaderProps): ReactElement {
   const { t } = useTranslation(["planning", "common"]);
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const overdueCount = useAppSelector((state) => selectOverdueJobs(state).length);
+  const chips = <PlanningChips date={date} onDateChange={onDateChange} />;
 
   const actions = (
     <>
+      {isTablet && chips}
       <Row gap={0}>
         <IconButton
           variant="plain"
@@ -66,28 +66,9 @@ export function PlanningHeader({
         title={t("common:tabs.planning")}
         actions={actions}
       >
-        {hasWeekStrip && <WeekStrip date={date} onDateChange={onDateChange} style={styles.strip} />}
+        {!isTablet && <WeekStrip date={date} onDateChange={onDateChange} style={styles.strip} />}
       </HeaderCard>
-      <ChipRow overflow="scroll">
-        <FilterChip
-          iconOnly
-          icon="search"
-          label={t("search.title")}
-          onPress={() => navigation.navigate("JobSearch", {})}
-        />
-        {date !== today && (
-          <FilterChip label={t("common:calendar.today")} onPress={() => onDateChange(today)} />
-        )}
-        {overdueCount > 0 && (
-          <Chip
-            tone="error"
-            icon="history"
-            label={t("board.overdue", { count: overdueCount })}
-            onPress={() => navigation.navigate("JobSearch", { filter: "overdue" })}
-          />
-        )}
-        <SyncCountChip />
-      </ChipRow>
+      {!isTablet && <ChipRow overflow="scroll">{chips}</ChipRow>}
       <WarningBanners />
     </>
   );

@@ -1,4 +1,3 @@
-import { isJobOverdue } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,10 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails } from "../../../../shared/format";
 import { useAppNavigation } from "../../../../shared/navigation";
-import { DISABLED_OPACITY, radius, spacing, useAppTheme } from "../../../../shared/theme";
+import {
+  DISABLED_OPACITY,
+  radius,
+  spacing,
+  typography,
+  useAppTheme,
+} from "../../../../shared/theme";
 import { AppText, Chip, Row, StatusChip, Touchable } from "../../../../shared/ui";
-import { selectToday } from "../../../../store";
-import { useJobAddress } from "../../hooks/planning/useJobAddress";
+import { selectSiteById } from "../../../../store";
+import { OVERDUE_APPEARANCE, useIsOverdue } from "../../hooks/planning/useIsOverdue";
 
 interface PlanningJobRowProps {
   job: Job;
@@ -33,8 +38,8 @@ export function PlanningJobRow({
   const { t } = useTranslation(["planning", "common"]);
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
-  const address = useJobAddress(job);
-  const isOverdue = useAppSelector((state) => isJobOverdue(job, selectToday(state)));
+  const site = useAppSelector((state) => selectSiteById(state, job.siteId));
+  const isOverdue = useIsOverdue(job);
   const colorStyle = {
     backgroundColor: colors.surface,
     borderColor: isHighlighted ? colors.primary : colors.surface,
@@ -49,11 +54,20 @@ export function PlanningJobRow({
       >
         {leading}
         <View style={styles.text}>
-          <AppText variant="rowTitle">{address}</AppText>
+          <View style={styles.title}>
+            <AppText variant="rowTitle" numberOfLines={3} style={styles.shrinking}>
+              {site?.address}
+            </AppText>
+            {site?.meterSerial ? (
+              <AppText variant="secondary" style={styles.serial}>
+                {site.meterSerial}
+              </AppText>
+            ) : null}
+          </View>
           <Row wrap gap={6}>
             <StatusChip status={job.status} />
-            {isOverdue && <Chip tone="error" icon="history" label={t("search.overdue")} />}
-            <AppText variant="secondary" style={styles.details}>
+            {isOverdue && <Chip {...OVERDUE_APPEARANCE} label={t("search.overdue")} />}
+            <AppText variant="secondary" style={styles.shrinking}>
               {joinDetails(t(`common:jobType.${job.type}`), details)}
             </AppText>
           </Row>
@@ -77,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.banner,
   },
   text: { flex: 1, gap: spacing.xs },
-  details: { flexShrink: 1 },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
+  serial: { fontFamily: typography.mono.fontFamily },
+  shrinking: { flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -9,7 +9,7 @@ import {
   selectActiveTechnicians,
   selectIsAdmin,
   selectOpenContracts,
-} from "../../selectors/planning";
+} from "../../selectors/company";
 import { SetupStep } from "./SetupStep";
 
 interface Step {

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   planButton: {
     alignItems: "center",
     gap: spacing.xxs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingVertical: spacing.sm,
     borderRadius: radius.tile,
   },

@@ -1,12 +1,14 @@
 import type { CalendarDate } from "@meterway/domain";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useFormatters } from "../../../../shared/format";
-import { radius, sizes, useAppTheme } from "../../../../shared/theme";
+import { radius, sizes, spacing, useAppTheme } from "../../../../shared/theme";
 import { AppText, Touchable } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
 import { useDragRegion } from "../../hooks/planning/useDrag";
+import { selectDateMark } from "../../selectors/planning";
 
 const MAX_FONT_SCALE = 1.2;
 
@@ -18,13 +20,16 @@ interface WeekDayProps {
 
 /** One day of the week strip. A past day accepts no drop. */
 export function WeekDay({ date, isSelected, onPress }: WeekDayProps): ReactElement {
+  const { t } = useTranslation("planning");
   const { colors } = useAppTheme();
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
+  const mark = useAppSelector((state) => selectDateMark(state, date));
   const { viewRef, isHovered } = useDragRegion({
     target: date < today ? undefined : { kind: "date", date },
   });
   const isFilled = isSelected && !isHovered;
+  const markColor = mark === "overdue" ? colors.error : colors.primary;
   const textProps = {
     color: isFilled ? colors.onPrimary : undefined,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -35,6 +40,7 @@ export function WeekDay({ date, isSelected, onPress }: WeekDayProps): ReactEleme
       <Touchable
         aria-label={formatDate(date, "weekdayDayMonth")}
         aria-selected={isSelected}
+        accessibilityHint={mark ? t(`board.dateMark.${mark}`) : undefined}
         onPress={onPress}
         style={[
           styles.day,
@@ -49,6 +55,12 @@ export function WeekDay({ date, isSelected, onPress }: WeekDayProps): ReactEleme
         <AppText variant="rowTitle" {...textProps}>
           {formatDate(date, "day")}
         </AppText>
+        <View
+          style={[
+            styles.mark,
+            mark && { backgroundColor: isFilled ? colors.onPrimary : markColor },
+          ]}
+        />
       </Touchable>
     </View>
   );
@@ -59,8 +71,12 @@ const styles = StyleSheet.create({
   day: {
     alignItems: "center",
     justifyContent: "center",
-    height: sizes.control,
+    minHeight: sizes.control,
+    paddingVertical: spacing.xs,
+    borderWidth: 2,
+    borderColor: "transparent",
     borderRadius: radius.banner,
   },
-  hovered: { borderWidth: 2, borderStyle: "dashed" },
+  hovered: { borderStyle: "dashed" },
+  mark: { width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -33,8 +33,7 @@ export function JobLinksCard({ job }: JobLinksCardProps): ReactElement {
         title={t("links.openJob")}
         subtitle={joinDetails(
           t(`common:jobType.${job.type}`),
-          contract?.clientName,
-          job.clientReference,
+          job.clientReference ?? contract?.clientName,
         )}
         leading={<IconTile icon="assignment" tone="primary" />}
         onPress={() => navigation.navigate("JobOverview", { jobId: job.id })}

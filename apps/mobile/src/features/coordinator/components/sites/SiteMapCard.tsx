@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { SiteMiniMap } from "../../../../connected/map/SiteMiniMap";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { spacing } from "../../../../shared/theme";
-import { Button, Card, EqualColumns } from "../../../../shared/ui";
+import { Button, Card } from "../../../../shared/ui";
+import { WrappingColumns } from "../WrappingColumns";
 
 interface SiteMapCardProps {
   site: Site;
@@ -20,7 +21,7 @@ export function SiteMapCard({ site, status }: SiteMapCardProps): ReactElement {
     <Card style={styles.card}>
       <SiteMiniMap site={site} status={status} />
       <View style={styles.actions}>
-        <EqualColumns>
+        <WrappingColumns>
           <Button
             variant="tonal"
             icon="edit-location-alt"
@@ -33,7 +34,7 @@ export function SiteMapCard({ site, status }: SiteMapCardProps): ReactElement {
             label={t("site.history")}
             onPress={() => navigation.navigate("SiteHistory", { siteId: site.id })}
           />
-        </EqualColumns>
+        </WrappingColumns>
       </View>
     </Card>
   );

@@ -5,7 +5,8 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails } from "../../../../shared/format";
 import type { Option } from "../../../../shared/ui";
 import { selectCrews } from "../../../../store";
-import { selectActiveTechnicians, selectWorkdayLoad } from "../../selectors/planning";
+import { selectActiveTechnicians } from "../../selectors/company";
+import { selectWorkdayLoad } from "../../selectors/planning";
 
 /** `value` is the id of the crew or technician. */
 export interface AssigneeOption extends Option<string> {

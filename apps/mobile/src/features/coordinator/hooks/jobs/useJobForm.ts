@@ -9,7 +9,7 @@ import type { AppErrorCode } from "../../../../shared/api";
 import type { OfficeRoutes } from "../../../../shared/navigation";
 import { useSchemaForm } from "../../../../shared/ui";
 import { selectJobs, selectToday } from "../../../../store";
-import { selectOpenContracts } from "../../selectors/planning";
+import { selectOpenContracts } from "../../selectors/company";
 import { useEditorExit } from "../useEditorExit";
 import type { EditorState } from "../useEditorExit";
 import { buildCreationMutations, buildUpdateMutations } from "./jobFormMutations";

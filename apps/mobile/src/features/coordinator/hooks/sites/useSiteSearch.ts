@@ -6,13 +6,13 @@ import {
   sortByKey,
 } from "@meterway/domain";
 import type { Site, SiteSearchResponse } from "@meterway/domain";
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useOnlineQuery } from "../../../../connected/requests/useOnlineQuery";
 import { useAppSelector } from "../../../../connected/runtime";
 import type { ApiRequest } from "../../../../shared/api";
 import { selectIsOffline, selectSites, selectSitesById } from "../../../../store";
+import { useDebouncedValue } from "../useDebouncedValue";
 
-const DEBOUNCE_DELAY_MS = 300;
 const MAX_STORED_RESULT_COUNT = 200;
 
 export interface SiteSearch {
@@ -21,15 +21,6 @@ export interface SiteSearch {
   isTruncated: boolean;
   serverStatus: "done" | "searching" | "offline" | "failed";
   retry: () => void;
-}
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
 }
 
 function buildSearchRequest(query: string): ApiRequest<SiteSearchResponse> | null {
@@ -51,16 +42,15 @@ export function useSiteSearch(query: string): SiteSearch {
   const storedSites = useAppSelector(selectSites);
   const storedSitesById = useAppSelector(selectSitesById);
   const isOffline = useAppSelector(selectIsOffline);
-  const deferredQuery = useDeferredValue(query);
-  const debouncedQuery = useDebouncedText(query);
+  const debouncedQuery = useDebouncedValue(query);
   const request = useMemo(
     () => (isOffline ? null : buildSearchRequest(debouncedQuery)),
     [debouncedQuery, isOffline],
   );
   const { data, errorCode, isLoading, retry } = useOnlineQuery(request);
   const storedMatches = useMemo(
-    () => storedSites.filter(createSiteMatcher(deferredQuery)),
-    [deferredQuery, storedSites],
+    () => storedSites.filter(createSiteMatcher(debouncedQuery)),
+    [debouncedQuery, storedSites],
   );
   const isDebouncing = query !== debouncedQuery;
   const serverMatches = isDebouncing ? [] : (data?.sites ?? []);
@@ -77,7 +67,7 @@ export function useSiteSearch(query: string): SiteSearch {
 
   return {
     sites: [
-      ...rankSites(storedMatches.slice(0, MAX_STORED_RESULT_COUNT), deferredQuery),
+      ...rankSites(storedMatches.slice(0, MAX_STORED_RESULT_COUNT), debouncedQuery),
       ...serverMatches.filter((site) => !storedSitesById.has(site.id)),
     ],
     isTruncated: storedMatches.length > MAX_STORED_RESULT_COUNT,

@@ -82,6 +82,7 @@ export const de: typeof en = {
     endDate: "Enddatum",
     endDateHint: "Optional. Mit einem Enddatum sehen Sie, ob die Arbeit im Plan liegt.",
     create: "Vertrag anlegen",
+    saved: "Vertrag gespeichert",
   },
   closing: {
     title: "{{code}} schließen?",

@@ -77,6 +77,7 @@ export const en = {
     endDate: "End date",
     endDateHint: "Optional. With an end date, you see whether the work is on track.",
     create: "Create contract",
+    saved: "Contract saved",
   },
   closing: {
     title: "Close {{code}}?",

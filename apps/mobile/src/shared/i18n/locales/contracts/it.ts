@@ -82,6 +82,7 @@ export const it: typeof en = {
     endDate: "Data di fine",
     endDateHint: "Facoltativa. Con una data di fine vedi se il lavoro è nei tempi.",
     create: "Crea contratto",
+    saved: "Contratto salvato",
   },
   closing: {
     title: "Chiudere {{code}}?",

@@ -48,7 +48,7 @@ export const de: typeof en = {
   },
   counts: {
     created: "Neu",
-    existing: "Vorhanden",
+    existing: "Schon da",
     faulty_one: "Problem",
     faulty_other: "Probleme",
   },

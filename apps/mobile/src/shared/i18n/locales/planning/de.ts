@@ -20,6 +20,10 @@ export const de: typeof en = {
     dropToUnassign: "Zuteilung aufheben",
     dragHint:
       "Halten Sie einen Auftrag und ziehen Sie ihn auf einen Trupp oder Tag, oder lassen Sie los, um aus einer Liste zu wählen.",
+    dateMark: {
+      assigned: "Mit Aufträgen",
+      overdue: "Mit überfälligen Aufträgen",
+    },
   },
   setup: {
     eyebrow: "Erste Schritte",

@@ -17,6 +17,10 @@ export const en = {
     dropToAssign: "Drop to assign",
     dropToUnassign: "Drop to unassign",
     dragHint: "Hold a job and drag it to a crew or a day, or let go to choose from a list.",
+    dateMark: {
+      assigned: "Has jobs",
+      overdue: "Has overdue jobs",
+    },
   },
   setup: {
     eyebrow: "Getting started",

@@ -20,6 +20,10 @@ export const it: typeof en = {
     dropToUnassign: "Rilascia per togliere l’assegnazione",
     dragHint:
       "Tieni premuto un intervento e trascinalo su una squadra o un giorno, oppure rilascia per scegliere da un elenco.",
+    dateMark: {
+      assigned: "Ha interventi",
+      overdue: "Ha interventi in ritardo",
+    },
   },
   setup: {
     eyebrow: "Per iniziare",

@@ -62,6 +62,7 @@ export const de: typeof en = {
       approved:
         "Hier stehen freigegebene Aufträge dieser und der letzten Woche. Ältere finden Sie im Vertrag.",
     },
+    openSearch: "Berichte suchen",
   },
   bulkApproval: {
     open: "Unauffällige freigeben ({{reportCount, number}})",
@@ -138,8 +139,7 @@ export const de: typeof en = {
     visitCount_one: "{{count, number}} Besuch",
     visitCount_other: "{{count, number}} Besuche",
     offline: "Sie sind offline. Sie sehen nur die auf diesem Telefon gespeicherten Besuche.",
-    incomplete:
-      "Der ganze Verlauf wurde nicht geladen. Sie sehen nur die auf diesem Telefon gespeicherten Besuche.",
+    incomplete: "Ältere Besuche nicht geladen.",
     emptyTitle: "Noch keine Besuche",
     emptyMessage: "Besuche und Verbrauch erscheinen, sobald hier ein Auftrag abgeschlossen wird.",
   },

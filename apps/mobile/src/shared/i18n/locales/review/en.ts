@@ -58,6 +58,7 @@ export const en = {
       approved:
         "Approved jobs of this week and last appear here. Older ones are in their contract.",
     },
+    openSearch: "Search reports",
   },
   bulkApproval: {
     open: "Approve all unflagged ({{reportCount, number}})",
@@ -132,7 +133,7 @@ export const en = {
     visitCount_one: "{{count, number}} visit",
     visitCount_other: "{{count, number}} visits",
     offline: "You are offline. Only the visits saved on this phone are shown.",
-    incomplete: "The full history did not load. Only the visits saved on this phone are shown.",
+    incomplete: "Older visits did not load.",
     emptyTitle: "No visits yet",
     emptyMessage: "Visits and consumption appear once a job is closed at this site.",
   },

@@ -62,6 +62,7 @@ export const it: typeof en = {
       approved:
         "Qui trovi gli interventi approvati di questa settimana e della scorsa. I precedenti sono nel loro contratto.",
     },
+    openSearch: "Cerca rapportini",
   },
   bulkApproval: {
     open: "Approva i non segnalati ({{reportCount, number}})",
@@ -138,8 +139,7 @@ export const it: typeof en = {
     visitCount_one: "{{count, number}} visita",
     visitCount_other: "{{count, number}} visite",
     offline: "Sei offline. Vedi solo le visite salvate su questo telefono.",
-    incomplete:
-      "Lo storico completo non è stato caricato. Vedi solo le visite salvate su questo telefono.",
+    incomplete: "Visite meno recenti non caricate.",
     emptyTitle: "Ancora nessuna visita",
     emptyMessage: "Visite e consumi compaiono quando qui viene chiuso un intervento.",
   },

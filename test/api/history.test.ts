@@ -76,6 +76,28 @@ describe("GET /sites", () => {
 
     expect((await fetchBody("/sites", { query })).sites).toHaveLength(siteCount);
   });
+
+  it("finds a site by the serial that a replacement installed", async () => {
+    const job = await company.addJob({ type: "replacement" });
+    const installedMeter = {
+      serial: "NEW123456",
+      readings: [{ register: "", value: 1, unit: "" }],
+    };
+    await company.technician.applyItems(buildReportItem(job, { installedMeter }));
+
+    const { sites } = await fetchBody("/sites", { query: "new1234" });
+
+    expect(sites).toMatchObject([{ id: job.siteId }]);
+  });
+
+  it("lists an address that holds the whole query first", async () => {
+    await company.addJob({ site: { address: "7 Via Po" } });
+    await company.addJob({ site: { address: "Via Po 7, Torino" } });
+
+    const { sites } = await fetchBody("/sites", { query: "via po 7" });
+
+    expect(sites).toMatchObject([{ address: "Via Po 7, Torino" }, { address: "7 Via Po" }]);
+  });
 });
 
 describe("GET /sites/:id/history", () => {

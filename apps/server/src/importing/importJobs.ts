@@ -1,27 +1,21 @@
-import { setImmediate } from "node:timers/promises";
 import { CodedError, getCalendarDate, MAX_LISTED_ROW_ERROR_COUNT } from "@meterway/domain";
 import type { Contract, ImportOptions, ImportQuestion, ImportResult } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
 import type { DatabaseContext } from "../context";
-import type { Queryable } from "../db/pool";
 import { readSnapshot } from "../db/transactions";
 import { runCompanyWrite } from "../records/runCompanyWrite";
+import type { CompanyWrite } from "../records/runCompanyWrite";
 import { saveRecords } from "../records/saveRecords";
-import { sitesTable } from "../records/tables";
+import { iterateBatches } from "./batches";
 import { toSavedMapping } from "./columns/mapping";
 import {
   getOpenContract,
   insertImportedRows,
-  selectExistingJobs,
-  selectIndexedSites,
-  selectRowKeysByJobId,
   selectSavedMapping,
   upsertSavedMapping,
 } from "./importQueries";
-import { buildImportRecords } from "./matching/buildImportRecords";
 import type { ImportRecords, ImportTarget } from "./matching/buildImportRecords";
-import { createIdFactory } from "./matching/derivedIds";
-import { matchRows } from "./matching/matchRows";
+import { prepareRecords } from "./matching/prepareRecords";
 import { parseImportFile } from "./parseImportFile";
 import type { ParsedFile } from "./parseImportFile";
 
@@ -66,26 +60,18 @@ function buildTarget({ user, timeZone }: Caller, contract: Contract, now: string
   return { actor: user, contract, now, today: getCalendarDate(now, timeZone) };
 }
 
-async function prepareRecords(
-  client: Queryable,
-  { rows }: ParsedFile,
-  target: ImportTarget,
-): Promise<ImportRecords> {
-  const { contract } = target;
-  const rowKeysByJobId = await selectRowKeysByJobId(client, contract);
-  const jobs = await selectExistingJobs(client, contract, rowKeysByJobId);
-  const indexedSites = await selectIndexedSites(client, contract.companyId);
-  const siteIds = indexedSites.map(({ id }) => id);
-  const createSiteId = createIdFactory(contract.companyId, new Set(siteIds));
-  const newRows = matchRows(rows, jobs, indexedSites, createSiteId);
-  // Lets the event loop serve other requests between two long computations.
-  await setImmediate();
-
-  const usedSiteIds = new Set(newRows.map(({ siteId }) => siteId));
-  const reusedSiteIds = siteIds.filter((id) => usedSiteIds.has(id));
-  const reusedSites = await sitesTable.selectByIds(client, contract.companyId, reusedSiteIds);
-  const createJobId = createIdFactory(contract.id, new Set(rowKeysByJobId.keys()));
-  return buildImportRecords(newRows, reusedSites, target, createJobId);
+async function saveImportRecords(
+  write: CompanyWrite,
+  contract: Contract,
+  { sites, importedRows }: ImportRecords,
+): Promise<void> {
+  for await (const batch of iterateBatches(sites)) {
+    await saveRecords(write, { site: batch });
+  }
+  for await (const batch of iterateBatches(importedRows)) {
+    await saveRecords(write, { job: batch.map(({ job }) => job) });
+    await insertImportedRows(write.client, contract, batch);
+  }
 }
 
 function buildResult(
@@ -93,8 +79,8 @@ function buildResult(
   records: ImportRecords,
 ): ImportResult {
   return {
-    createdCount: records.jobs.length,
-    existingCount: rows.length - records.jobs.length,
+    createdCount: records.importedRows.length,
+    existingCount: rows.length - records.importedRows.length,
     rowErrorCount: rowErrors.length,
     rowErrors: rowErrors.slice(0, MAX_LISTED_ROW_ERROR_COUNT),
     ...layout,
@@ -110,7 +96,7 @@ export async function previewImport(
   const parsedFile = await parseRequestFile(context, request);
   const target = buildTarget(request.caller, request.contract, context.getNow().toISOString());
   const records = await readSnapshot(context.pool, (client) =>
-    prepareRecords(client, parsedFile, target),
+    prepareRecords(client, parsedFile.rows, target),
   );
   return buildResult(parsedFile, records);
 }
@@ -128,9 +114,8 @@ export async function importJobs(
     // The contract may have been closed while the file was parsed.
     const contract = await getOpenContract(write.client, write.companyId, request.contract.id);
     const target = buildTarget(request.caller, contract, write.now);
-    const records = await prepareRecords(write.client, parsedFile, target);
-    await saveRecords(write, { site: records.sites, job: records.jobs });
-    await insertImportedRows(write.client, contract, records);
+    const records = await prepareRecords(write.client, parsedFile.rows, target);
+    await saveImportRecords(write, contract, records);
     await upsertSavedMapping(write.client, contract, savedMapping);
     return buildResult(parsedFile, records);
   });

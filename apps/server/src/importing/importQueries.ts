@@ -1,21 +1,16 @@
 import { CodedError } from "@meterway/domain";
 import type { Contract } from "@meterway/domain";
+import { getContract } from "../contracts/contractQueries";
 import type { Queryable } from "../db/pool";
-import { contractsTable } from "../records/tables";
 import type { SavedMapping } from "./columns/mapping";
-import type { ImportRecords } from "./matching/buildImportRecords";
-import type { ExistingJob } from "./matching/matchRows";
-import type { IndexedSite } from "./matching/SiteIndex";
+import type { ImportedRow } from "./matching/buildImportRecords";
 
 export async function getOpenContract(
   client: Queryable,
   companyId: string,
   contractId: string,
 ): Promise<Contract> {
-  const [contract] = await contractsTable.selectByIds(client, companyId, [contractId]);
-  if (!contract) {
-    throw new CodedError("not_found", `No contract with id ${contractId} exists in the company`);
-  }
+  const contract = await getContract(client, companyId, contractId);
   if (contract.status === "closed") {
     throw new CodedError("contract_closed", `Contract ${contractId} is closed and takes no jobs`);
   }
@@ -46,55 +41,19 @@ export async function upsertSavedMapping(
   );
 }
 
-/** Covers every job that an import into `contract` created, also if it was deleted or moved since. */
-export async function selectRowKeysByJobId(
-  client: Queryable,
-  contract: Contract,
-): Promise<Map<string, string>> {
-  const { rows } = await client.query<{ jobId: string; rowKey: string }>(
-    `SELECT job_id AS "jobId", row_key AS "rowKey" FROM imported_rows
-     WHERE company_id = $1 AND contract_id = $2`,
-    [contract.companyId, contract.id],
-  );
-  return new Map(rows.map(({ jobId, rowKey }) => [jobId, rowKey]));
-}
-
-/** Joins in memory: right after an import, stale statistics can make the SQL join quadratic. */
-export async function selectExistingJobs(
-  client: Queryable,
-  contract: Contract,
-  rowKeysByJobId: Map<string, string>,
-): Promise<ExistingJob[]> {
-  const { rows } = await client.query<Omit<ExistingJob, "rowKey"> & { id: string }>(
-    `SELECT id, site_id AS "siteId", type, planned_date AS "plannedDate",
-       client_reference AS "clientReference"
-     FROM jobs WHERE company_id = $1 AND contract_id = $2 AND deleted_at IS NULL`,
-    [contract.companyId, contract.id],
-  );
-  return rows.map((job) => ({ ...job, rowKey: rowKeysByJobId.get(job.id) ?? null }));
-}
-
-export async function selectIndexedSites(
-  client: Queryable,
-  companyId: string,
-): Promise<IndexedSite[]> {
-  const { rows } = await client.query<IndexedSite>(
-    `SELECT id, address, supply_point_id AS "supplyPointId", meter_serial AS "meterSerial",
-       access_notes AS "accessNotes"
-     FROM sites WHERE company_id = $1`,
-    [companyId],
-  );
-  return rows;
-}
-
 export async function insertImportedRows(
   client: Queryable,
   contract: Contract,
-  { jobs, rowKeys }: ImportRecords,
+  rows: ImportedRow[],
 ): Promise<void> {
   await client.query(
     `INSERT INTO imported_rows (company_id, contract_id, job_id, row_key)
      SELECT $1, $2, * FROM unnest($3::uuid[], $4::text[])`,
-    [contract.companyId, contract.id, jobs.map(({ id }) => id), rowKeys],
+    [
+      contract.companyId,
+      contract.id,
+      rows.map(({ job }) => job.id),
+      rows.map(({ rowKey }) => rowKey),
+    ],
   );
 }

@@ -27,6 +27,12 @@ describe("file layout", () => {
     });
   });
 
+  it("keeps the row of a customer named Total", async () => {
+    const { rows } = await parseFile("Customer;Address\nTotal;Via Roma 1");
+
+    expect(rows).toMatchObject([{ address: "Via Roma 1" }]);
+  });
+
   it("keeps unquoted commas in a file of one column", async () => {
     const { rows } = await parseFile("Indirizzo\nVia Roma 1, Verona");
 
@@ -143,12 +149,19 @@ describe("row values", () => {
     expect((await parseFile(`${header}\n${row}`)).rows).toMatchObject([{ address }]);
   });
 
+  it("reports missing_address for a house number and a town without a street", async () => {
+    const { rowErrors } = await parseFile("Via;Civico;Interno;Comune\n;5;2;Roma");
+
+    expect(rowErrors).toMatchObject([{ code: "missing_address" }]);
+  });
+
   it.each([
     ["Tipo", "Sostituzione", { type: "replacement" }],
     ["Auftragsart", "PRUEFUNG", { type: "inspection" }],
     ["Type", "", { type: "repair" }],
     ["Zaehlernummer", "1 EBZ01 0050", { meterSerial: "1 EBZ01 0050" }],
     ["POD", "N/A", { supplyPointId: null }],
+    ["POD", "#NAME?", { supplyPointId: null }],
     ["Lat;Lon", "45,438;-10.991", { lat: 45.438, lng: -10.991 }],
     ["Lat;Lon", "0;0", { lat: null, lng: null }],
     ["Reading (m³)", "12", { lastReadings: [{ register: "", value: 12, unit: "m³" }] }],

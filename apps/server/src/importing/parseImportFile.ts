@@ -1,10 +1,11 @@
-import { setImmediate } from "node:timers/promises";
-import type { ImportOptions, ImportResult, ImportRowError } from "@meterway/domain";
+import type { ImportColumn, ImportOptions, ImportResult, ImportRowError } from "@meterway/domain";
+import { forEachInBatches } from "./batches";
 import { chooseTable } from "./columns/findTable";
-import type { Table } from "./columns/findTable";
-import { assertColumnsExist, proposeMapping } from "./columns/mapping";
+import { isLayoutRow } from "./columns/layoutRows";
+import { assertColumnsExist, getMappedColumns, proposeMapping } from "./columns/mapping";
 import type { SavedMapping } from "./columns/mapping";
 import { readSheets } from "./files/readSheets";
+import type { SheetRow } from "./files/sheet";
 import { mergeDuplicateRows } from "./matching/mergeDuplicateRows";
 import { CellError } from "./values/CellError";
 import { DATE_NOTATION } from "./values/dates";
@@ -12,9 +13,6 @@ import { inferConvention } from "./values/notation";
 import { NUMBER_NOTATION } from "./values/numbers";
 import { createRowReader } from "./values/rowReader";
 import type { ListedJob, RowOptions } from "./values/rowReader";
-
-/** The event loop serves other requests between batches of this many rows. */
-const ROW_BATCH_SIZE = 1000;
 
 interface ParsedRows {
   rows: ListedJob[];
@@ -34,14 +32,15 @@ const UNPARSED_FILE: ParsedFile = {
   rowErrors: [],
 };
 
-async function readRows({ columns, dataRows }: Table, options: RowOptions): Promise<ParsedRows> {
+async function readRows(
+  columns: ImportColumn[],
+  dataRows: SheetRow[],
+  options: RowOptions,
+): Promise<ParsedRows> {
   const readRow = createRowReader(columns, options);
   const validRows: ListedJob[] = [];
   const cellErrors: ImportRowError[] = [];
-  for (const [rowIndex, dataRow] of dataRows.entries()) {
-    if (rowIndex % ROW_BATCH_SIZE === 0) {
-      await setImmediate();
-    }
+  await forEachInBatches(dataRows, (dataRow) => {
     try {
       validRows.push(readRow(dataRow));
     } catch (error) {
@@ -50,8 +49,8 @@ async function readRows({ columns, dataRows }: Table, options: RowOptions): Prom
       }
       cellErrors.push(error.toRowError(dataRow.rowNumber));
     }
-  }
-  const { rows, rowErrors: duplicateErrors } = mergeDuplicateRows(validRows);
+  });
+  const { rows, rowErrors: duplicateErrors } = await mergeDuplicateRows(validRows);
   const rowErrors = [...cellErrors, ...duplicateErrors];
   return { rows, rowErrors: rowErrors.sort((first, second) => first.rowNumber - second.rowNumber) };
 }
@@ -68,7 +67,7 @@ export async function parseImportFile(
   }
 
   const table = chooseTable(content.sheets, options.sheetName, savedMapping);
-  const { sheetName, columns, dataRows } = table;
+  const { sheetName, columns } = table;
   const mapping = options.mapping ?? proposeMapping(columns, savedMapping);
   assertColumnsExist(columns, mapping);
   const sheetNames = content.sheets.flatMap(({ name }) => name ?? []);
@@ -77,13 +76,15 @@ export async function parseImportFile(
     return { ...UNPARSED_FILE, ...layout };
   }
 
+  const addressColumns = getMappedColumns(columns, mapping.address);
+  const dataRows = table.dataRows.filter((row) => !isLayoutRow(row, columns, addressColumns));
   const dates = options.dateOrder
     ? { convention: options.dateOrder }
-    : inferConvention(DATE_NOTATION, dataRows, mapping.plannedDate);
+    : await inferConvention(DATE_NOTATION, dataRows, mapping.plannedDate);
   const numbers = options.decimalSeparator
     ? { convention: options.decimalSeparator }
-    : inferConvention(NUMBER_NOTATION, dataRows, mapping.lastReading);
-  const parsedRows = await readRows(table, {
+    : await inferConvention(NUMBER_NOTATION, dataRows, mapping.lastReading);
+  const parsedRows = await readRows(columns, dataRows, {
     ...options,
     mapping,
     dateOrder: dates.convention,

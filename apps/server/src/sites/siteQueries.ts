@@ -16,11 +16,16 @@ export async function searchSites(
   companyId: string,
   query: string,
 ): Promise<Site[]> {
+  const wordPatterns = query.split(/\s+/).map(toContainsPattern);
+  // `LIKE ALL` cannot use the trigram index, so each word has its own condition and parameter.
+  const conditions = wordPatterns.map((_, index) => `search_text LIKE lower($${index + 3})`);
+  const ranking = "lower(address) LIKE lower($2) DESC, length(address), address, id";
   const { rows } = await client.query<Site>(
-    `SELECT ${sitesTable.selectList} FROM sites
-     WHERE company_id = $1 AND concat_ws(' ', address, meter_serial, supply_point_id) ILIKE ALL($2)
-     ORDER BY address ILIKE $3 DESC, length(address), address, id LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
-    [companyId, query.split(/\s+/).map(toContainsPattern), toContainsPattern(query)],
+    `SELECT ${sitesTable.selectList} FROM sites WHERE company_id = $1 AND id = ANY(ARRAY(
+       SELECT site_id AS id FROM site_lookups WHERE company_id = $1 AND ${conditions.join(" AND ")}
+       ORDER BY ${ranking} LIMIT ${MAX_SEARCH_RESULT_COUNT}
+     )) ORDER BY ${ranking}`,
+    [companyId, toContainsPattern(query), ...wordPatterns],
   );
   return rows;
 }

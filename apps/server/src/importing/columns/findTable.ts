@@ -1,30 +1,17 @@
-import {
-  CodedError,
-  MAX_IMPORT_COLUMN_COUNT,
-  MAX_IMPORT_ROW_COUNT,
-  MAX_NAME_LENGTH,
-} from "@meterway/domain";
+import { CodedError, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@meterway/domain";
 import type { ImportColumn } from "@meterway/domain";
-import { formatCell, hasContent } from "../files/sheet";
-import type { Cell, Sheet, SheetRow } from "../files/sheet";
+import { formatCell, formatLabel, hasContent } from "../files/sheet";
+import type { Sheet, SheetRow } from "../files/sheet";
 import { findAddressSegmentIndex, isKnownHeader } from "./mapping";
 import type { SavedMapping } from "./mapping";
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
-const TOTAL_LABEL_PATTERN = /^((grand |sub)?totale?|summe|gesamt):?$/i;
 
 export interface Table {
   sheetName: string | null;
   columns: ImportColumn[];
   dataRows: SheetRow[];
   knownHeaderCount: number;
-}
-
-/** Returns a short, single-line and storable form of `cell`. */
-export function formatLabel(cell: Cell | undefined): string {
-  return formatCell(cell)
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ");
 }
 
 /** One match alone may be a title or a value such as "Reading", unless it names the address. */
@@ -69,14 +56,6 @@ export function findTable({ name, rows }: Sheet, savedMapping: SavedMapping): Ta
   return { sheetName: name, columns, dataRows, knownHeaderCount };
 }
 
-/** Printed reports repeat the header on each page and end with totals. */
-function isLayoutRow({ cells }: SheetRow, columns: ImportColumn[]): boolean {
-  return (
-    columns.every(({ index, header }) => formatLabel(cells[index]) === header) ||
-    TOTAL_LABEL_PATTERN.test(formatCell(cells.find(hasContent)))
-  );
-}
-
 /** Returns the table of `sheetName`, or else the one with the most known headers. */
 export function chooseTable(
   sheets: Sheet[],
@@ -100,5 +79,5 @@ export function chooseTable(
       `File has more than ${MAX_IMPORT_ROW_COUNT} data rows`,
     );
   }
-  return { ...table, dataRows: table.dataRows.filter((row) => !isLayoutRow(row, table.columns)) };
+  return table;
 }

@@ -80,6 +80,18 @@ export const FIELD_HEADERS: Record<Exclude<ImportField, "address">, string[]> = 
 /** These also head row counters, so they count only beside a street that has no number. */
 export const VAGUE_NUMBER_HEADERS = listLabels("numero, number, nummer, num, nr, no, n");
 
+export const HOUSE_NUMBER_HEADERS = [
+  ...listLabels(
+    "house number, house no, street number, civico, numero civico, n civico",
+    "hausnummer, hausnr, hnr, numéro de rue, numéro de voie",
+  ),
+  ...VAGUE_NUMBER_HEADERS,
+];
+export const NUMBER_SUFFIX_HEADERS = listLabels(
+  "suffix, esponente, zusatz, hausnummernzusatz, suffixe, rep",
+);
+export const FLAT_HEADERS = listLabels("flat, apartment, interno");
+
 /**
  * The segments of an address in written order, each with the headers of its parts. The language
  * of a header decides the order: "Via Roma 5, 20100 Milano", but "5 High Street, York, YO1 7HH".
@@ -91,14 +103,8 @@ export const ADDRESS_SEGMENTS: string[][][] = [
       "indirizzo, indirizzo fornitura, indirizzo di fornitura, via, strada",
       "adresse, anschrift, straße, str, straßenname, straße und hausnummer, straße hausnummer, straße nr",
     ),
-    [
-      ...listLabels(
-        "house number, house no, street number, civico, numero civico, n civico",
-        "hausnummer, hausnr, hnr, numéro de rue, numéro de voie",
-      ),
-      ...VAGUE_NUMBER_HEADERS,
-    ],
-    listLabels("suffix, esponente, zusatz, hausnummernzusatz, suffixe, rep"),
+    HOUSE_NUMBER_HEADERS,
+    NUMBER_SUFFIX_HEADERS,
     listLabels(
       "address, full address, site address, service address, supply address, property address",
       "street address, address 1, address line 1, street, street name, road",
@@ -106,9 +112,11 @@ export const ADDRESS_SEGMENTS: string[][][] = [
     ),
   ],
   [
-    listLabels(
-      "address 2, address line 2, flat, apartment, interno, adresszusatz, complément d'adresse",
-    ),
+    [
+      ...listLabels("address 2, address line 2"),
+      ...FLAT_HEADERS,
+      ...listLabels("adresszusatz, complément d'adresse"),
+    ],
   ],
   [listLabels("address 3, address line 3")],
   [

@@ -3,7 +3,10 @@ import type { ImportColumn, ImportField, ImportMapping } from "@meterway/domain"
 import {
   ADDRESS_SEGMENTS,
   FIELD_HEADERS,
+  FLAT_HEADERS,
+  HOUSE_NUMBER_HEADERS,
   normalizeLabel,
+  NUMBER_SUFFIX_HEADERS,
   REGISTER_NAMES,
   VAGUE_NUMBER_HEADERS,
 } from "./headerNames";
@@ -39,6 +42,12 @@ export function findRegisterName(header: string): string | undefined {
 export function findAddressSegmentIndex(header: string): number {
   const label = normalizeLabel(header);
   return ADDRESS_SEGMENTS.findIndex((parts) => parts.some((labels) => labels.includes(label)));
+}
+
+/** False for an address column that is known to hold another part, such as the number or the town. */
+export function canHoldStreet(header: string): boolean {
+  const numberHeaders = [...HOUSE_NUMBER_HEADERS, ...NUMBER_SUFFIX_HEADERS, ...FLAT_HEADERS];
+  return findAddressSegmentIndex(header) <= 1 && !numberHeaders.includes(normalizeLabel(header));
 }
 
 /** Returns the column that has the earliest of `labels`, as a list of at most one. */

@@ -1,3 +1,4 @@
+import { utils, write as writeXlsx } from "@e965/xlsx";
 import { MAX_IMPORT_UNPACKED_BYTES } from "@meterway/domain";
 import writeExcelFile from "write-excel-file/universal";
 import type { SheetData } from "write-excel-file/universal";
@@ -45,6 +46,16 @@ it("reads the chosen sheet", async () => {
   expect((await parseWorkbook(sheets, "South")).rows).toMatchObject([{ address: "Via Po 2" }]);
 });
 
+it("ignores a hidden sheet", async () => {
+  const workbook = utils.book_new(utils.aoa_to_sheet([["Via Po 2"]]), "Last year");
+  utils.book_append_sheet(workbook, utils.aoa_to_sheet([["Via Roma 1"]]), "Jobs");
+  utils.book_set_sheet_visibility(workbook, "Last year", utils.consts.SHEET_HIDDEN);
+
+  const sheets = await readWorkbook(writeXlsx(workbook, { type: "buffer" }));
+
+  expect(sheets).toMatchObject([{ name: "Jobs" }]);
+});
+
 it("reads date and number cells without a question", async () => {
   const parsedFile = await parseWorkbook({
     Jobs: [
@@ -57,6 +68,47 @@ it("reads date and number cells without a question", async () => {
     questions: [],
     rows: [{ plannedDate: "2027-04-03", lastReadings: [{ value: 1.234 }] }],
   });
+});
+
+it.each([
+  ["00000000", "00041123"],
+  ["000\\-000", "041-123"],
+  ['"MT"000000', "MT041123"],
+  ["0#####", "041123"],
+  ["#,##0", "41123"],
+  ["0.00", "41123"],
+])("reads the serial 41123 with the number format %s as %s", async (format, meterSerial) => {
+  const { rows } = await parseWorkbook({
+    Jobs: [
+      ["Address", "Serial"],
+      ["Via Roma 1", { value: 41123, type: Number, format }],
+    ],
+  });
+
+  expect(rows).toMatchObject([{ meterSerial }]);
+});
+
+it("takes a reading's value, not its rounded display", async () => {
+  const { rows } = await parseWorkbook({
+    Jobs: [
+      ["Address", "Reading"],
+      ["Via Roma 1", { value: 12.5, type: Number, format: "00000" }],
+    ],
+  });
+
+  expect(rows).toMatchObject([{ lastReadings: [{ value: 12.5 }] }]);
+});
+
+it("gives a merged cell's value to each of its rows", async () => {
+  const { rows } = await parseWorkbook({
+    Jobs: [
+      ["Date", "Address"],
+      [{ value: "2027-04-03", rowSpan: 2 }, "Via Roma 1"],
+      [null, "Via Roma 2"],
+    ],
+  });
+
+  expect(rows).toMatchObject([{ plannedDate: "2027-04-03" }, { plannedDate: "2027-04-03" }]);
 });
 
 it.each([

@@ -5,9 +5,13 @@ import { fromBufferPromise } from "yauzl";
 import type { Sheet } from "./sheet";
 
 const WORKER_HEAP_LIMIT_MB = 768;
+/** Tells XLSX from the other ZIP formats that SheetJS would read, such as .ods and .numbers. */
+const CONTENT_TYPES_ENTRY_NAME = "[Content_Types].xml";
 
-async function assertUnpackedSizeAllowed(file: Buffer): Promise<void> {
+/** Unpacks each entry, to refuse an archive above `MAX_IMPORT_UNPACKED_BYTES` before it is parsed. */
+async function listEntryNames(file: Buffer): Promise<string[]> {
   const archive = await fromBufferPromise(file);
+  const entryNames: string[] = [];
   let unpackedBytes = 0;
   for await (const entry of archive.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
@@ -20,10 +24,12 @@ async function assertUnpackedSizeAllowed(file: Buffer): Promise<void> {
     // The stream fails if the entry is larger than it declares.
     const content = await archive.openReadStreamPromise(entry);
     await once(content.resume(), "end");
+    entryNames.push(entry.fileName);
   }
+  return entryNames;
 }
 
-/** Parsing is synchronous and pads sparse sheets, so it gets its own thread and heap limit. */
+/** Parsing is synchronous and holds the whole workbook, so it gets its own thread and heap limit. */
 async function parseInWorker(file: Buffer): Promise<Sheet[]> {
   const worker = new Worker(require.resolve("./workbookWorker"), {
     workerData: file,
@@ -52,7 +58,9 @@ function toWorkbookError(error: unknown): CodedError {
 
 export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
   try {
-    await assertUnpackedSizeAllowed(file);
+    if (!(await listEntryNames(file)).includes(CONTENT_TYPES_ENTRY_NAME)) {
+      throw new Error(`The archive has no ${CONTENT_TYPES_ENTRY_NAME}`);
+    }
     return await parseInWorker(file);
   } catch (error) {
     throw toWorkbookError(error);

@@ -1,5 +1,14 @@
+import { isDate } from "node:util/types";
+import { MAX_NAME_LENGTH } from "@meterway/domain";
+
+/** A workbook's number whose format pads it with zeros, as `00000` shows 417 as 00417. */
+export interface PaddedNumber {
+  value: number;
+  text: string;
+}
+
 /** A CSV cell is always text. An empty cell is `""`. */
-export type Cell = string | number | Date;
+export type Cell = string | number | PaddedNumber | Date;
 
 export interface SheetRow {
   /** 1-based, counting empty rows. */
@@ -20,5 +29,23 @@ export function hasContent(cell: Cell): boolean {
 
 /** A workbook's dates have no time zone and are read as UTC. */
 export function formatCell(cell: Cell = ""): string {
-  return typeof cell === "object" ? (cell.toJSON() ?? "").slice(0, 10) : String(cell).trim();
+  if (typeof cell !== "object") {
+    return String(cell).trim();
+  }
+  return isDate(cell) ? (cell.toJSON() ?? "").slice(0, 10) : cell.text;
+}
+
+/** Returns undefined for text and dates. */
+export function getCellNumber(cell: Cell): number | undefined {
+  if (typeof cell === "string" || isDate(cell)) {
+    return undefined;
+  }
+  return typeof cell === "number" ? cell : cell.value;
+}
+
+/** Returns a short, single-line and storable form of `cell`. */
+export function formatLabel(cell: Cell | undefined): string {
+  return formatCell(cell)
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ");
 }

@@ -1,9 +1,9 @@
 import {
   getAddressKey,
   getMeterKey,
-  getSiteKey,
   getSupplyPointKey,
   getUnidentifiedKey,
+  isIdentified,
 } from "./matchKeys";
 import type { SiteIdentity } from "./matchKeys";
 import { MultiMap } from "./MultiMap";
@@ -22,7 +22,7 @@ export class SiteIndex {
     this.bySupplyPoint.addValue(getSupplyPointKey(site), site);
     this.byMeter.addValue(getMeterKey(site), site);
     this.byAddress.addValue(getAddressKey(site), site);
-    if (getSiteKey(site) === null) {
+    if (!isIdentified(site)) {
       this.unidentifiedSites.addValue(getUnidentifiedKey(site), site);
     }
   }
@@ -33,7 +33,7 @@ export class SiteIndex {
   }
 
   findSite(row: SiteIdentity): IndexedSite | undefined {
-    if (getSiteKey(row) === null) {
+    if (!isIdentified(row)) {
       return this.findByAddress(row);
     }
     return this.bySupplyPoint.getValues(getSupplyPointKey(row))[0] ?? this.findByMeter(row);
@@ -41,9 +41,10 @@ export class SiteIndex {
 
   /** Two different supply point ids are two sites, whatever their address and serial. */
   private findByMeter(row: SiteIdentity): IndexedSite | undefined {
-    const [site] = this.byMeter.getValues(getMeterKey(row));
-    const canTakeId = site?.supplyPointId === null && !this.claimedIds.has(site.id);
-    return row.supplyPointId === null || canTakeId ? site : undefined;
+    const sites = this.byMeter.getValues(getMeterKey(row));
+    return row.supplyPointId === null
+      ? sites[0]
+      : sites.find(({ id, supplyPointId }) => supplyPointId === null && !this.claimedIds.has(id));
   }
 
   private findByAddress(row: SiteIdentity): IndexedSite | undefined {

@@ -6,37 +6,41 @@ import {
   reviseSite,
 } from "@meterway/domain";
 import type { Contract, ImportRow, Job, MutationContext, Site } from "@meterway/domain";
+import { mapInBatches } from "../batches";
 import type { IdFactory } from "./derivedIds";
 import { getRowKey } from "./matchKeys";
-import type { NewRow } from "./matchRows";
+import type { SiteMatch } from "./matchSites";
 import { mergeSite } from "./mergeSite";
 
 export type ImportTarget = Pick<MutationContext, "actor" | "now" | "today"> & {
   contract: Contract;
 };
 
+export interface ImportedRow {
+  job: Job;
+  rowKey: string;
+}
+
 export interface ImportRecords {
-  jobs: Job[];
-  /** Parallel to `jobs`. */
-  rowKeys: string[];
+  importedRows: ImportedRow[];
   /** New sites, and existing ones that the list changes. */
   sites: Site[];
   previewRows: ImportRow[];
 }
 
-export function buildImportRecords(
-  newRows: NewRow[],
+export async function buildImportRecords(
+  siteMatches: SiteMatch[],
   existingSites: Site[],
   target: ImportTarget,
   createJobId: IdFactory,
-): ImportRecords {
+): Promise<ImportRecords> {
   const { contract, today } = target;
   const defaultDate = contract.startDate > today ? contract.startDate : today;
   const sitesById = new Map(existingSites.map((site) => [site.id, site]));
   const changedSitesById = new Map<string, Site>();
   const getSite = (id: string): Site | undefined => changedSitesById.get(id) ?? sitesById.get(id);
 
-  const jobs = newRows.map(({ row, siteId }) => {
+  const importedRows = await mapInBatches(siteMatches, ({ row, siteId }) => {
     const { rowNumber, clientReference, type, plannedDate, instructions, ...listedSite } = row;
     const site = getSite(siteId);
     const [changedSite] = site
@@ -55,17 +59,17 @@ export function buildImportRecords(
       // Clients list their meters in walking order.
       order: rowNumber,
     };
-    const id = createJobId([siteId, clientReference, getRowKey(row)].join("\n"));
-    return buildNewJob(id, jobFields, target);
+    const rowKey = getRowKey(row);
+    const id = createJobId([siteId, clientReference, rowKey].join("\n"));
+    return { job: buildNewJob(id, jobFields, target), rowKey };
   });
 
   return {
-    jobs,
-    rowKeys: newRows.map(({ row }) => getRowKey(row)),
+    importedRows,
     sites: [...changedSitesById.values()],
-    previewRows: jobs
+    previewRows: importedRows
       .slice(0, IMPORT_PREVIEW_ROW_COUNT)
-      .map((job) =>
+      .map(({ job }) =>
         importRowSchema.parse({ ...getSite(job.siteId), ...job, rowNumber: job.order }),
       ),
   };

@@ -19,7 +19,12 @@ export function getMeterKey(site: SiteIdentity): string | null {
   return site.meterSerial && `${getAddressKey(site)}\n${normalizeSerial(site.meterSerial)}`;
 }
 
-/** Returns null for a site that only its address describes. */
+/** False for a site that only its address describes. */
+export function isIdentified({ supplyPointId, meterSerial }: SiteIdentity): boolean {
+  return supplyPointId !== null || meterSerial !== null;
+}
+
+/** Returns null for a site that is not identified. */
 export function getSiteKey(site: SiteIdentity): string | null {
   return getSupplyPointKey(site) ?? getMeterKey(site);
 }

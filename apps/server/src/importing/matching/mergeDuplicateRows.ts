@@ -1,15 +1,16 @@
 import { MAX_REGISTER_COUNT, validateReadings } from "@meterway/domain";
 import type { ImportRowError } from "@meterway/domain";
+import { forEachInBatches } from "../batches";
 import { CellError } from "../values/CellError";
 import type { ListedJob } from "../values/rowReader";
-import { getRowKey, getSiteKey } from "./matchKeys";
+import { getRowKey, isIdentified } from "./matchKeys";
 
 /** Rows with neither a reference nor an identified meter are never duplicates. */
 function getDuplicateKey(row: ListedJob): string {
   if (row.clientReference !== null) {
     return `reference ${row.clientReference}`;
   }
-  return getSiteKey(row) === null ? `row ${row.rowNumber}` : `meter ${getRowKey(row)}`;
+  return isIdentified(row) ? `meter ${getRowKey(row)}` : `row ${row.rowNumber}`;
 }
 
 function isFurtherRegister(row: ListedJob, firstRow: ListedJob): boolean {
@@ -23,13 +24,12 @@ function isFurtherRegister(row: ListedJob, firstRow: ListedJob): boolean {
 }
 
 /** Joins the rows of a meter that is listed once per register, and rejects other repetitions. */
-export function mergeDuplicateRows(rows: ListedJob[]): {
-  rows: ListedJob[];
-  rowErrors: ImportRowError[];
-} {
+export async function mergeDuplicateRows(
+  rows: ListedJob[],
+): Promise<{ rows: ListedJob[]; rowErrors: ImportRowError[] }> {
   const firstRows = new Map<string, ListedJob>();
   const rowErrors: ImportRowError[] = [];
-  for (const row of rows) {
+  await forEachInBatches(rows, (row) => {
     const key = getDuplicateKey(row);
     const firstRow = firstRows.get(key);
     if (!firstRow) {
@@ -44,6 +44,6 @@ export function mergeDuplicateRows(rows: ListedJob[]): {
           : new CellError("duplicate_client_reference", "clientReference", row.clientReference);
       rowErrors.push(error.toRowError(row.rowNumber, firstRow.rowNumber));
     }
-  }
+  });
   return { rows: [...firstRows.values()], rowErrors };
 }

@@ -1,5 +1,5 @@
 import type { ImportField, ImportRowError, ImportRowErrorCode } from "@meterway/domain";
-import { formatLabel } from "../columns/findTable";
+import { formatLabel } from "../files/sheet";
 import type { Cell } from "../files/sheet";
 
 const CAUSES: Record<ImportRowErrorCode, string> = {

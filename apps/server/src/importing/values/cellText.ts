@@ -2,7 +2,8 @@ import { formatCell } from "../files/sheet";
 import type { Cell } from "../files/sheet";
 
 /** What people and export tools write for "no value". As an id, it would merge unrelated sites. */
-const EMPTY_MARKER_PATTERN = /^([-–—?]+|#?n[/.]?[adv]\.?|null|none|nan|#(ref|value)!)$/i;
+const EMPTY_MARKER_PATTERN =
+  /^([-–—?]+|#?n[/.]?[adv]\.?|null|none|nan|#(ref|value|num|null|name|div\/0)[!?])$/i;
 /** `="007"` and `'007` are how exports protect leading zeros from Excel. */
 const PROTECTED_TEXT_PATTERN = /^="(.*)"$|^'([\d+].*)$/;
 

@@ -1,3 +1,4 @@
+import { isDate } from "node:util/types";
 import { DEFAULT_IMPORT_JOB_TYPE, importRowSchema, readingSchema } from "@meterway/domain";
 import type {
   CalendarDate,
@@ -8,6 +9,7 @@ import type {
   OptionalCoordinates,
 } from "@meterway/domain";
 import type { z } from "zod";
+import { getCellNumber } from "../files/sheet";
 import type { Cell } from "../files/sheet";
 import { CellError } from "./CellError";
 import { cleanText } from "./cellText";
@@ -49,7 +51,7 @@ function validateNumber(
 
 /** Excel turns a house number such as 3/1, or a serial such as 12-2031, into a date. */
 export function assertNotDate(field: ImportField, cell: Cell): void {
-  if (typeof cell === "object") {
+  if (isDate(cell)) {
     throw new CellError("invalid_text", field, cell);
   }
 }
@@ -60,7 +62,7 @@ export function readIdentifier(
 ): string | null {
   assertNotDate(field, cell);
   const text = cleanText(cell);
-  const isTruncated = typeof cell === "number" && cell >= MIN_TRUNCATED_NUMBER;
+  const isTruncated = (getCellNumber(cell) ?? 0) >= MIN_TRUNCATED_NUMBER;
   if (isTruncated || SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw new CellError("scientific_notation", field, cell);
   }

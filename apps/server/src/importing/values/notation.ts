@@ -1,4 +1,5 @@
 import type { ImportDateOrder, ImportDecimalSeparator, ImportQuestion } from "@meterway/domain";
+import { forEachInBatches } from "../batches";
 import type { Cell, SheetRow } from "../files/sheet";
 import { cleanText } from "./cellText";
 
@@ -39,14 +40,17 @@ export function interpretCell<Convention, Value>(
  * Infers the convention of the columns from cells that are valid under only one. Returns a
  * question when a cell is ambiguous and such cells are missing or contradict each other.
  */
-export function inferConvention<Convention extends ImportDateOrder | ImportDecimalSeparator, Value>(
+export async function inferConvention<
+  Convention extends ImportDateOrder | ImportDecimalSeparator,
+  Value,
+>(
   notation: Notation<Convention, Value>,
   rows: SheetRow[],
   columnIndexes: number[] = [],
-): { convention?: Convention; question?: ImportQuestion } {
+): Promise<{ convention?: Convention; question?: ImportQuestion }> {
   const provenConventions = new Set<Convention>();
   let question: ImportQuestion | undefined;
-  for (const { rowNumber, cells } of rows) {
+  await forEachInBatches(rows, ({ rowNumber, cells }) => {
     for (const columnIndex of columnIndexes) {
       const cell = cells[columnIndex] ?? "";
       const [first, second] = listInterpretations(notation, cell);
@@ -64,7 +68,7 @@ export function inferConvention<Convention extends ImportDateOrder | ImportDecim
         };
       }
     }
-  }
+  });
   const [convention] = provenConventions;
   return provenConventions.size === 1 ? { convention } : { question };
 }

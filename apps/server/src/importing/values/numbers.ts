@@ -1,5 +1,6 @@
 import { IMPORT_DECIMAL_SEPARATORS } from "@meterway/domain";
 import type { ImportDecimalSeparator } from "@meterway/domain";
+import { getCellNumber } from "../files/sheet";
 import type { Cell } from "../files/sheet";
 import { cleanText } from "./cellText";
 import type { Notation } from "./notation";
@@ -11,8 +12,9 @@ const NUMBER_PATTERNS: Record<ImportDecimalSeparator, RegExp> = {
 };
 
 function parseNumber(cell: Cell, decimalSeparator: ImportDecimalSeparator): number | null {
-  if (typeof cell === "number") {
-    return cell;
+  const cellNumber = getCellNumber(cell);
+  if (cellNumber !== undefined) {
+    return cellNumber;
   }
   const [, sign = "", integer = "", fraction = ""] =
     NUMBER_PATTERNS[decimalSeparator].exec(cleanText(cell)) ?? [];
@@ -27,8 +29,9 @@ export const NUMBER_NOTATION: Notation<ImportDecimalSeparator, number> = {
 
 /** Degrees never reach 1,000, so a point or a comma in them is always the decimal separator. */
 export function parseDegrees(cell: Cell): number | undefined {
-  if (typeof cell === "number") {
-    return cell;
+  const cellNumber = getCellNumber(cell);
+  if (cellNumber !== undefined) {
+    return cellNumber;
   }
   const match = /^(?:\+|([-−]))?(\d+(?:[.,]\d+)?) ?°? ?(?:[NE]|([SW]))?$/i.exec(cleanText(cell));
   if (!match) {

@@ -13,13 +13,13 @@ import type {
   ImportRow,
   Reading,
 } from "@meterway/domain";
-import { findAddressSegmentIndex, findRegisterName, getMappedColumns } from "../columns/mapping";
+import { findRegisterName, getMappedColumns } from "../columns/mapping";
 import { hasContent } from "../files/sheet";
 import type { Cell, SheetRow } from "../files/sheet";
+import { createAddressReader } from "./addressReader";
 import { CellError } from "./CellError";
 import { cleanMultilineText, cleanText } from "./cellText";
 import {
-  assertNotDate,
   readCoordinates,
   readDate,
   readIdentifier,
@@ -34,48 +34,6 @@ export type ListedJob = Omit<ImportRow, "plannedDate"> & { plannedDate: Calendar
 export type RowOptions = ImportOptions & { mapping: ImportMapping };
 
 const HEADER_UNIT_PATTERN = /[([]\s*([kM]?Wh|[SN]?m[3³c]|ft[3³]|[hc]cf|GJ|gal|k?l)\s*[)\]]/i;
-
-/** Groups adjacent columns that are written without a comma, such as street and house number. */
-function groupAddressColumns(columns: ImportColumn[]): number[][] {
-  const groups: number[][] = [];
-  let previousSegmentIndex = -1;
-  for (const { index, header } of columns) {
-    const segmentIndex = findAddressSegmentIndex(header);
-    if (segmentIndex === -1 || segmentIndex !== previousSegmentIndex) {
-      groups.push([]);
-    }
-    groups.at(-1)?.push(index);
-    previousSegmentIndex = segmentIndex;
-  }
-  return groups;
-}
-
-function readAddressPart(cell: Cell = ""): string {
-  assertNotDate("address", cell);
-  return cleanText(cleanMultilineText(cell).replace(/,? ?\r?\n/g, ", "));
-}
-
-function createAddressReader(columns: ImportColumn[]): (cells: Cell[]) => string {
-  const groups = groupAddressColumns(columns);
-  // A postcode and a town alone do not locate a meter.
-  const streetColumns = columns.filter(({ header }) => findAddressSegmentIndex(header) <= 1);
-  const requiredColumns = streetColumns.length > 0 ? streetColumns : columns;
-  return (cells) => {
-    if (requiredColumns.every(({ index }) => cleanText(cells[index] ?? "") === "")) {
-      throw new CellError("missing_address", "address", "");
-    }
-    const address = groups
-      .map((indexes) =>
-        indexes
-          .map((index) => readAddressPart(cells[index]))
-          .filter(Boolean)
-          .join(" "),
-      )
-      .filter(Boolean)
-      .join(", ");
-    return validateText(importRowSchema.shape.address, "address", address);
-  };
-}
 
 /** Names each column's register by its header, or by its position when the headers repeat. */
 function listRegisterNames(columns: ImportColumn[]): string[] {

@@ -174,6 +174,34 @@ describe("spreadsheet format", () => {
   });
 });
 
+describe("with forExcel", () => {
+  it.each(["00417", "12345678901234", "12E3", "12-2031", "MAR2031"])(
+    "writes the reference %s as a text constant",
+    async (clientReference) => {
+      await closeJob({}, { clientReference });
+
+      expect(await exportRows({ forExcel: true })).toMatchObject([
+        { "Client reference": `="${clientReference}"` },
+      ]);
+    },
+  );
+
+  it("leaves readings, dates and other text unchanged", async () => {
+    await closeJob();
+
+    expect(await exportRows({ forExcel: true })).toEqual(await exportRows());
+  });
+
+  it.each([
+    ["=1+1", "'=1+1"],
+    ['1"+"2', '1"+"2'],
+  ])("keeps the note %s out of a formula", async (notes, expectedCell) => {
+    await closeJob({ notes });
+
+    expect(await exportRows({ forExcel: true })).toMatchObject([{ Notes: expectedCell }]);
+  });
+});
+
 describe("a photo link", () => {
   it("opens without an account", async () => {
     const response = await fetch(await exportPhotoLink());

@@ -1,11 +1,10 @@
 import type { Reading } from "@meterway/domain";
 import type { ExportRow, ExportSize } from "./exportQueries";
-
-export type ExportCell = string | number | null | undefined;
+import type { CsvCell } from "./formatCsv";
 
 export interface ExportColumn {
   header: string;
-  getCell: (row: ExportRow) => ExportCell;
+  getCell: (row: ExportRow) => CsvCell;
 }
 
 function repeatColumns(
@@ -57,8 +56,8 @@ export function buildExportColumns(
     { header: "Outcome", getCell: (row) => row.outcome },
     { header: "No access reason", getCell: (row) => row.noAccessReason },
     { header: "Technician", getCell: (row) => row.technicianName },
-    { header: "Planned date", getCell: (row) => row.plannedDate },
-    { header: "Closed at", getCell: (row) => row.localClosedAt },
+    { header: "Planned date", getCell: (row) => ({ date: row.plannedDate }) },
+    { header: "Closed at", getCell: (row) => ({ date: row.localClosedAt }) },
     { header: "Expected serial", getCell: (row) => row.expectedSerial },
     { header: "Scanned serial", getCell: (row) => row.scannedSerial },
     { header: "Installed serial", getCell: (row) => row.installedMeter?.serial },

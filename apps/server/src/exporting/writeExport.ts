@@ -34,10 +34,10 @@ async function* generateCsvChunks(
     buildMediaLink(context, { companyId, mediaId, expires }),
   );
 
-  yield BYTE_ORDER_MARK + formatCsv([columns.map(({ header }) => header)], request.separator);
+  yield BYTE_ORDER_MARK + formatCsv([columns.map(({ header }) => header)], request);
   for (let rows = firstRows; rows.length > 0; rows = await fetchExportRows(client)) {
     const cells = rows.map((row) => columns.map((column) => column.getCell(row)));
-    yield formatCsv(cells, request.separator);
+    yield formatCsv(cells, request);
   }
 }
 

@@ -17,6 +17,7 @@ export const exportQuerySchema = z.object({
   /** False exports only approved and completed jobs. */
   includeAll: z.stringbool({ truthy: ["true", "1"], falsy: ["false", "0", ""] }).default(false),
   separator: z.enum(EXPORT_SEPARATORS).default("comma"),
+  forExcel: z.stringbool().optional(),
 });
 
 export const exportCountResponseSchema = z.object({ jobCount: z.int() });

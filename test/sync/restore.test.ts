@@ -136,6 +136,25 @@ it("accepts an unsent report for a job that was assigned and taken away after th
   expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
 });
 
+it("resends an assignment once another phone has resent its crew", async () => {
+  const adminPhone = await signInPhone(company.admin);
+  await takeBackup();
+  const crewId = randomUUID();
+  await adminPhone.commands.submitMutations([
+    { entity: "crew", entityId: crewId, op: "upsert", payload: { name: "South" } },
+  ]);
+  await adminPhone.sync();
+  await office.sync();
+  await editJob(job.id, { crewId });
+  await office.sync();
+  await restoreBackup([phone, office, adminPhone]);
+  await office.sync();
+
+  await adminPhone.sync();
+
+  expect((await syncUntilConverged()).jobs).toMatchObject([{ crewId }]);
+});
+
 it("accepts a report once an assignment that no phone resent is repeated", async () => {
   const unassignedJob = await company.addJob({ crewId: null });
   await takeBackup();

@@ -4,7 +4,7 @@ import type { AppErrorCode } from "../shared/api";
 import type { ChangeSet } from "../store/ChangeSet";
 import type { RootState } from "../store/reduxStore";
 import { INITIAL_RETRY_STATE } from "../store/retryState";
-import type { SyncItem } from "../store/schema";
+import type { SyncItem, Tables } from "../store/schema";
 import { getMutationJobId } from "../store/selectors/syncStatus";
 
 const RETRY_PERIOD_MS = 14 * millisecondsInDay;
@@ -31,6 +31,14 @@ export function requeueSentItems(changes: ChangeSet, { tables }: RootState): voi
   });
 }
 
+function hasNewReferenceRecord(page: PullResponse, tables: Tables): boolean {
+  return (
+    page.users.some(({ id }) => !tables.user.has(id)) ||
+    page.crews.some(({ id }) => !tables.crew.has(id)) ||
+    page.contracts.some(({ id }) => !tables.contract.has(id))
+  );
+}
+
 /** After a restore, queues again the rejected items whose dependency may have come with `page`. */
 export function retryDependentItems(
   changes: ChangeSet,
@@ -40,11 +48,12 @@ export function retryDependentItems(
   if (restoredAtMs === null || clock.timeMs - restoredAtMs > RETRY_PERIOD_MS) {
     return;
   }
+  const isEveryItemAffected = page.isFullSync || hasNewReferenceRecord(page, tables);
   const changedJobIds = new Set([...page.jobs.map(({ id }) => id), ...page.removedJobIds]);
   for (const item of [...tables.outbox.values()].filter(hasMissingDependency)) {
     const jobId = getMutationJobId(item);
     const isAffected = jobId === null ? changedJobIds.size > 0 : changedJobIds.has(jobId);
-    if (isAffected || page.isFullSync) {
+    if (isAffected || isEveryItemAffected) {
       changes.putRow("outbox", item.sequence, { ...item, ...INITIAL_RETRY_STATE });
     }
   }

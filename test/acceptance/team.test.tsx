@@ -75,6 +75,42 @@ it("creates a crew offline", async () => {
   );
 });
 
+it("removes a member from a crew", async () => {
+  const { pullAfterSync } = await openTeam();
+
+  await pressControl("radio", "Crews");
+  await pressButton(/North/);
+  await pressControl("checkbox", /Ana Ruiz/);
+  await pressButton("Save");
+  await screen.findByText("Crew North saved");
+
+  expect((await pullAfterSync()).crews).toMatchObject([{ name: "North", memberIds: [] }]);
+});
+
+it("changes a user's role", async () => {
+  const { pullAfterSync } = await openTeam();
+
+  await pressButton(/Ana Ruiz/);
+  await pressButton("Role: Technician");
+  await pressControl("radio", /Coordinator/);
+  await pressButton("Save");
+  await screen.findByText("Ana Ruiz saved");
+
+  expect((await pullAfterSync()).users).toContainEqual(
+    expect.objectContaining({ displayName: "Ana Ruiz", role: "coordinator" }),
+  );
+});
+
+it("asks before leaving an edited user", async () => {
+  await openTeam();
+  await pressButton(/Ana Ruiz/);
+  await fillField("Name", "Ana Conti");
+
+  await pressButton("Back");
+
+  expect(screen.getByText("Discard your changes?")).toBeVisible();
+});
+
 it("disables a user", async () => {
   const { pullAfterSync } = await openTeam();
 

@@ -36,14 +36,15 @@ const DEFAULT_PATTERNS = {
   day: "d",
 };
 
-export type DateStyle = keyof typeof DEFAULT_PATTERNS;
+type DateStyle = keyof typeof DEFAULT_PATTERNS;
 
 const DATE_PATTERNS: Record<Language, Record<DateStyle, string>> = {
   en: DEFAULT_PATTERNS,
   it: DEFAULT_PATTERNS,
   de: {
     ...DEFAULT_PATTERNS,
-    weekdayDayMonth: "EEEE, d. MMMM",
+    // The no-break space keeps "8." with its month when a header wraps.
+    weekdayDayMonth: "EEEE, d.\u00a0MMMM",
     weekdayDayMonthShort: "EEE, d. MMM",
     full: "EEEE, d. MMMM yyyy",
     dayMonth: "d. MMMM",

@@ -11,7 +11,7 @@ describe("dates", () => {
   it.each([
     ["en", "Friday 8 January"],
     ["it", "venerdì 8 gennaio"],
-    ["de", "Freitag, 8. Januar"],
+    ["de", "Freitag, 8.\u00a0Januar"],
   ] as const)("formats a calendar date in %s", (language, expected) => {
     expect(buildDateFormatters(language).formatDate("2027-01-08", "weekdayDayMonth")).toBe(
       expected,

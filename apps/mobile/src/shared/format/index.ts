@@ -1,4 +1,3 @@
-export type { DateStyle } from "./dateFormatters";
 export { FormattersProvider } from "./FormattersProvider";
 export { createSearchMatcher, formatInitials, joinDetails } from "./text";
 export { useFormatters, type Formatters } from "./useFormatters";

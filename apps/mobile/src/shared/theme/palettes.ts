@@ -10,7 +10,7 @@ export const TONES = [
 
 export type Tone = (typeof TONES)[number];
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on `tint` or on a surface. */
   text: string;
   tint: string;

@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/n
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
 import { darkPalette, fixedColors, lightPalette, type Palette } from "./palettes";
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   colors: MD3Theme["colors"] & Palette["colors"] & typeof fixedColors;
   tones: Palette["tones"];
   shadows: Palette["shadows"];

@@ -47,7 +47,12 @@ export function UserFormFields({ form: { control, setFocus } }: UserFormFieldsPr
         control={control}
         name="role"
         render={(binding) => (
-          <SelectField {...binding} label={t("user.role")} options={roleOptions} />
+          <SelectField
+            {...binding}
+            label={t("user.role")}
+            icon="work-outline"
+            options={roleOptions}
+          />
         )}
       />
     </>

@@ -41,8 +41,6 @@ export function SignInForm(): ReactElement {
         icon="lock-outline"
         secureTextEntry
         autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -2,7 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../shared/theme";
-import { AppText, Banner, MeterwayMark, Screen, useKeyboardVisible } from "../../../shared/ui";
+import {
+  AppText,
+  Banner,
+  MeterwayMark,
+  Screen,
+  useIsWindowShort,
+  useKeyboardVisible,
+} from "../../../shared/ui";
 import type { SessionEndReason } from "../../../sync/session/SessionState";
 import { SignInForm } from "../components/SignInForm";
 
@@ -13,11 +20,12 @@ interface SignInScreenProps {
 export function SignInScreen({ sessionEndReason }: SignInScreenProps): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   const isKeyboardVisible = useKeyboardVisible();
+  const isWindowShort = useIsWindowShort();
 
   return (
     <Screen>
       {!isKeyboardVisible && (
-        <View style={styles.brand}>
+        <View style={[styles.brand, !isWindowShort && styles.brandPadding]}>
           <MeterwayMark />
           <AppText variant="display" role="heading">
             {t("common:appName")}
@@ -37,6 +45,7 @@ export function SignInScreen({ sessionEndReason }: SignInScreenProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: "center", gap: spacing.sm, paddingTop: 56, paddingBottom: spacing.xl },
+  brand: { alignItems: "center", gap: spacing.sm },
+  brandPadding: { paddingTop: 56, paddingBottom: spacing.xl },
   footer: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
 });

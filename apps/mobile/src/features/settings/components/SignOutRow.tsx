@@ -24,7 +24,7 @@ export function SignOutRow(): ReactElement {
       />
       <ConfirmSheet
         visible={isConfirming}
-        variant={losesWork ? "destructive" : "default"}
+        variant={losesWork ? "workLoss" : "default"}
         title={t(losesWork ? "signOut.blockedTitle" : "signOut.question")}
         message={losesWork ? t("signOut.blockedMessage", { count }) : t("signOut.message")}
         confirmLabel={t(losesWork ? "signOut.confirmLoss" : "signOut.title")}

@@ -22,7 +22,12 @@ export function SyncSummary(): ReactElement {
       {errorCode && !isOffline && (
         <Banner tone="warning" message={t(`common:errors.${errorCode}`)} />
       )}
-      <Button label={t("retryNow")} icon="sync" onPress={retryNow} />
+      <Button
+        variant={count > 0 || errorCode ? "primary" : "tonal"}
+        label={t("retryNow")}
+        icon="sync"
+        onPress={retryNow}
+      />
     </>
   );
 }

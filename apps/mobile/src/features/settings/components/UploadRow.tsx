@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { MediaImage } from "../../../connected/media/MediaImage";
 import { useAppSelector, useCommands } from "../../../connected/runtime";
 import { joinDetails, useFormatters } from "../../../shared/format";
+import { radius, sizes } from "../../../shared/theme";
 import { IconTile } from "../../../shared/ui";
 import { selectOutboxItems, selectReportById, selectUploadState } from "../../../store";
 import type { MediaUpload, RootState } from "../../../store";
@@ -59,5 +60,5 @@ export function UploadRow({ upload, onDiscard }: UploadRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 40, height: 40, borderRadius: 14 },
+  thumbnail: { width: sizes.tile, height: sizes.tile, borderRadius: radius.tile },
 });

@@ -19,12 +19,6 @@ import {
 } from "../../../shared/ui";
 import { selectCurrentUser, selectIsOffline } from "../../../store";
 
-const PASSWORD_FIELD_PROPS = {
-  secureTextEntry: true,
-  autoCapitalize: "none",
-  autoCorrect: false,
-} as const;
-
 export function PasswordUpdateScreen({
   navigation,
 }: ScreenPropsOf<"PasswordUpdate">): ReactElement {
@@ -59,7 +53,7 @@ export function PasswordUpdateScreen({
       )}
       <Card>
         <FormTextField
-          {...PASSWORD_FIELD_PROPS}
+          secureTextEntry
           control={form.control}
           name="currentPassword"
           label={t("password.current")}
@@ -70,7 +64,7 @@ export function PasswordUpdateScreen({
           onSubmitEditing={() => form.setFocus("newPassword")}
         />
         <FormTextField
-          {...PASSWORD_FIELD_PROPS}
+          secureTextEntry
           control={form.control}
           name="newPassword"
           label={t("password.new")}

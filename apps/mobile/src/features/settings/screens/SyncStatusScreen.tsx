@@ -89,7 +89,7 @@ export function SyncStatusScreen(): ReactElement {
       {discardRequest && (
         <ConfirmSheet
           visible
-          variant="destructive"
+          variant="workLoss"
           title={t("discard.title")}
           message={discardRequest.message}
           confirmLabel={t("discard.confirm")}

@@ -1,13 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { Animated, Pressable, StyleSheet, View } from "react-native";
-import {
-  DISABLED_OPACITY,
-  PRESSED_OPACITY,
-  radius,
-  sizes,
-  spacing,
-  useAppTheme,
-} from "../../theme";
+import { useReducedMotion } from "react-native-reanimated";
+import { PRESSED_OPACITY, radius, sizes, spacing, useAppTheme } from "../../theme";
 import { TitleBlock } from "../display/TitleBlock";
 import { usePressGuard, type PressHandler } from "../primitives/usePressGuard";
 
@@ -19,30 +13,24 @@ interface SwitchRowProps {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => ReturnType<PressHandler>;
-  disabled?: boolean;
 }
 
-export function SwitchRow({
-  title,
-  subtitle,
-  value,
-  onChange,
-  disabled,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactElement {
   const { colors } = useAppTheme();
   const { handlePress } = usePressGuard(() => onChange(!value));
+  const durationMs = useReducedMotion() ? 0 : TOGGLE_DURATION_MS;
   const thumbOffset = value ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(thumbOffset));
 
   useEffect(() => {
     const animation = Animated.timing(translateX, {
       toValue: thumbOffset,
-      duration: TOGGLE_DURATION_MS,
+      duration: durationMs,
       useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();
-  }, [translateX, thumbOffset]);
+  }, [translateX, thumbOffset, durationMs]);
 
   return (
     <Pressable
@@ -50,9 +38,8 @@ export function SwitchRow({
       aria-label={title}
       accessibilityHint={subtitle}
       aria-checked={value}
-      disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <TitleBlock title={title} subtitle={subtitle} />
       <View
@@ -62,7 +49,7 @@ export function SwitchRow({
           style={[
             styles.thumb,
             {
-              backgroundColor: value ? colors.onPrimary : colors.onSolid,
+              backgroundColor: value ? colors.onPrimary : colors.onSurfaceVariant,
               transform: [{ translateX }],
             },
           ]}
@@ -81,7 +68,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
   track: { width: 46, height: 28, padding: 3, borderRadius: radius.pill },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },
 });

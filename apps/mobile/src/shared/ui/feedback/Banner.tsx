@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, spacing, useAppTheme, type IconName, type Tone } from "../../theme";
 import type { Action } from "../controls/Button";
 import { PillTarget } from "../controls/PillTarget";
 import { AppText } from "../primitives/AppText";
 import { Icon } from "../primitives/Icon";
+import { Row } from "../primitives/Row";
 import { useAnnouncement } from "./announcements";
+
+/** The action wraps below the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 165;
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   warning: "warning-amber",
@@ -19,7 +23,6 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: Omit<Action, "icon">;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Banner({
@@ -28,37 +31,39 @@ export function Banner({
   tone = "primary",
   icon = DEFAULT_ICONS[tone] ?? "info-outline",
   action,
-  style,
 }: BannerProps): ReactElement {
   const { tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === "error" ? message : null);
   return (
-    <View style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}>
+    <View style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} tone={tone} />
-      <View
-        accessible
-        role={tone === "error" ? "alert" : undefined}
-        aria-live="polite"
-        style={styles.text}
-      >
-        {title ? (
-          <AppText variant="bodyStrong" tone={tone}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText variant={title ? "body" : "callout"} tone={tone}>
-          {message}
-        </AppText>
-      </View>
-      {action && (
-        <View style={styles.action}>
-          <PillTarget onPress={action.onPress}>
-            <AppText variant="calloutStrong" tone={tone} align="right" style={styles.actionLabel}>
-              {action.label}
+      <Row wrap style={styles.content}>
+        <View
+          accessible
+          role={tone === "error" ? "alert" : undefined}
+          aria-live="polite"
+          style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+        >
+          {title ? (
+            <AppText variant="bodyStrong" tone={tone}>
+              {title}
             </AppText>
-          </PillTarget>
+          ) : null}
+          <AppText variant={title ? "body" : "callout"} tone={tone}>
+            {message}
+          </AppText>
         </View>
-      )}
+        {action && (
+          <View style={styles.action}>
+            <PillTarget onPress={action.onPress}>
+              <AppText variant="calloutStrong" tone={tone} style={styles.actionLabel}>
+                {action.label}
+              </AppText>
+            </PillTarget>
+          </View>
+        )}
+      </Row>
     </View>
   );
 }
@@ -71,7 +76,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 13,
     borderRadius: radius.banner,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: "40%" },
+  content: { flex: 1, paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1 },
+  // Cancels the invisible part of the touch target.
+  action: { maxWidth: "100%", marginVertical: -14 },
   actionLabel: { flexShrink: 1, textDecorationLine: "underline" },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing, type IconName, type Tone } from "../../theme";
 import { Button, type Action } from "../controls/Button";
 import { IconTile } from "../display/IconTile";
+import { useIsWindowShort } from "../layout/useIsWindowShort";
 import { AppText } from "../primitives/AppText";
 
 interface EmptyStateProps {
@@ -23,9 +24,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={96} />
+      <IconTile icon={icon} tone={tone} size={isWindowShort ? 64 : 96} />
       <AppText variant="heading" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
@@ -46,8 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 10,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl,
+    padding: spacing.lg,
   },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 310 },

@@ -4,7 +4,7 @@ import { useFormatters } from "../../format";
 import { DateSheet, type DateSheetProps } from "../sheets/DateSheet";
 import { PickerField, type PickerAppearanceProps } from "./PickerField";
 
-type CalendarProps = Pick<DateSheetProps, "value" | "today" | "minDate" | "maxDate" | "onClear">;
+type CalendarProps = Pick<DateSheetProps, "value" | "today" | "minDate" | "onClear">;
 
 interface DateFieldProps extends PickerAppearanceProps, CalendarProps {
   onChange: (date: CalendarDate) => void;
@@ -14,7 +14,6 @@ export function DateField({
   value,
   today,
   minDate,
-  maxDate,
   onChange,
   onClear,
   ...fieldProps
@@ -35,7 +34,6 @@ export function DateField({
         value={value}
         today={today}
         minDate={minDate}
-        maxDate={maxDate}
         onSelect={onChange}
         onClear={onClear}
         onClose={() => setIsOpen(false)}

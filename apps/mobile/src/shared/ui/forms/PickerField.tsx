@@ -42,7 +42,7 @@ export function PickerField({
         onPress={onPress}
         style={[boxStyle, disabled && styles.disabled]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && <Icon name={icon} tone="neutral" />}
         <AppText
           variant="input"
           tone={valueText ? undefined : "neutral"}

@@ -1,16 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   StyleSheet,
   View,
-  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, sizes, spacing, useAppTheme } from "../../theme";
 import { ActionBar } from "./ActionBar";
-import { ScrollBody, type ScrollHandle } from "./ScrollBody";
+import { ScrollBody } from "./ScrollBody";
 import { useBottomInset } from "./useBottomInset";
 
 interface ScreenProps {
@@ -22,8 +21,6 @@ interface ScreenProps {
   body?: "scroll" | "fixed";
   /** Removes the maximum content width on tablets. */
   fullWidth?: boolean;
-  scrollRef?: Ref<ScrollHandle>;
-  refreshControl?: ScrollViewProps["refreshControl"];
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -33,8 +30,6 @@ export function Screen({
   actionBar,
   body = "scroll",
   fullWidth,
-  scrollRef,
-  refreshControl,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -60,8 +55,6 @@ export function Screen({
         {header ? <View style={styles.header}>{header}</View> : null}
         {body === "scroll" ? (
           <ScrollBody
-            ref={scrollRef}
-            refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
           >
             {children}

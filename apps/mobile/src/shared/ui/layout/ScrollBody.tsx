@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type Ref,
-} from "react";
+import { createContext, useMemo, useRef, type ReactElement } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -17,8 +10,11 @@ import {
 import { spacing } from "../../theme";
 import { computeRevealOffset } from "./revealOffset";
 
-export interface ScrollHandle {
-  /** Scrolls until `view`, a descendant, is at the top. */
+/** Keeps the title of a field's card in view. */
+const SCROLL_TOP_MARGIN = 56;
+
+interface ScrollHandle {
+  /** Scrolls until `view`, a descendant, is near the top. */
   scrollToView: (view: View | null) => void;
   /** Keeps `input` in view when the keyboard shrinks the body. */
   setFocusedInput: (input: TextInput | null) => void;
@@ -26,17 +22,12 @@ export interface ScrollHandle {
 
 export const ScrollContext = createContext<ScrollHandle | null>(null);
 
-interface ScrollBodyProps extends ScrollViewProps {
-  ref?: Ref<ScrollHandle>;
-}
-
 /** The scrolling body of a screen or sheet. Fields inside it can scroll themselves into view. */
 export function ScrollBody({
-  ref,
   contentContainerStyle,
   children,
   ...scrollProps
-}: ScrollBodyProps): ReactElement {
+}: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<TextInput>(null);
@@ -46,7 +37,7 @@ export function ScrollBody({
       scrollToView: (view) => {
         if (contentRef.current) {
           view?.measureLayout(contentRef.current, (_left, top) => {
-            scrollViewRef.current?.scrollTo({ y: Math.max(top - spacing.lg, 0) });
+            scrollViewRef.current?.scrollTo({ y: Math.max(top - SCROLL_TOP_MARGIN, 0) });
           });
         }
       },
@@ -56,7 +47,6 @@ export function ScrollBody({
     }),
     [],
   );
-  useImperativeHandle(ref, () => handle, [handle]);
 
   // iOS scrolls to an input when it is focused, which is before the body has shrunk.
   function revealFocusedInput({ nativeEvent }: LayoutChangeEvent): void {

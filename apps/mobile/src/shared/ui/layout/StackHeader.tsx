@@ -10,11 +10,9 @@ interface StackHeaderProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
-  /** Defaults to the navigator's `goBack`. */
-  onBack?: () => void;
 }
 
-export function StackHeader({ title, subtitle, trailing, onBack }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, subtitle, trailing }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
 
@@ -24,7 +22,7 @@ export function StackHeader({ title, subtitle, trailing, onBack }: StackHeaderPr
         icon="arrow-back"
         variant="surface"
         label={t("actions.back")}
-        onPress={onBack ?? (() => navigation?.goBack())}
+        onPress={() => navigation?.goBack()}
       />
       <View style={styles.titles}>
         <AppText variant="heading" role="heading" numberOfLines={2}>

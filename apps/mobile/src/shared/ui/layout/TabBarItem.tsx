@@ -38,8 +38,8 @@ export function TabBarItem({
       {renderIcon?.({ focused: selected, color, size: 23 })}
       <TabBarLabel color={color}>{label}</TabBarLabel>
       {badge ? (
-        <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-          <AppText variant="caption" color={colors.onPrimary} allowFontScaling={false}>
+        <View style={[styles.badge, { backgroundColor: colors.error }]}>
+          <AppText variant="caption" color={colors.onError} allowFontScaling={false}>
             {Number(badge) > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge}
           </AppText>
         </View>

@@ -5,6 +5,13 @@ import { AppText } from "../primitives/AppText";
 import type { PressHandler } from "../primitives/usePressGuard";
 import { Sheet } from "./Sheet";
 
+const BUTTON_VARIANTS = {
+  default: { confirm: "primary", cancel: "tonal" },
+  destructive: { confirm: "danger", cancel: "tonal" },
+  cautious: { cancel: "primary", confirm: "tonal" },
+  workLoss: { cancel: "primary", confirm: "dangerTonal" },
+} as const;
+
 interface ConfirmSheetProps {
   visible: boolean;
   title: string;
@@ -12,8 +19,8 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** `cautious` makes cancelling the main action, for a value that is probably a mistake. */
-  variant?: "default" | "destructive" | "cautious";
+  /** Cancelling is the main action of `cautious` (a probable mistake) and `workLoss` (unsent work). */
+  variant?: keyof typeof BUTTON_VARIANTS;
   /** The caller hides the sheet. */
   onConfirm: PressHandler;
   onClose: () => void;
@@ -32,14 +39,19 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
-  const confirmAction = { label: confirmLabel, onPress: onConfirm };
-  const cancelAction = { label: cancelLabel ?? t("actions.cancel"), onPress: onClose };
-  const [mainAction, secondaryAction] =
-    variant === "cautious" ? [cancelAction, confirmAction] : [confirmAction, cancelAction];
+  const { confirm, cancel } = BUTTON_VARIANTS[variant];
+  const confirmProps = { variant: confirm, label: confirmLabel, onPress: onConfirm };
+  const cancelProps = {
+    variant: cancel,
+    label: cancelLabel ?? t("actions.cancel"),
+    onPress: onClose,
+  };
+  const [mainProps, secondaryProps] =
+    cancel === "primary" ? [cancelProps, confirmProps] : [confirmProps, cancelProps];
   const footer = (
     <>
-      <Button variant={variant === "destructive" ? "danger" : "primary"} {...mainAction} />
-      <Button variant="tonal" {...secondaryAction} />
+      <Button {...mainProps} />
+      <Button {...secondaryProps} />
     </>
   );
 

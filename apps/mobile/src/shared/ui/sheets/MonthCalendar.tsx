@@ -1,4 +1,4 @@
-import { isDateInRange, type CalendarDate } from "@meterway/domain";
+import type { CalendarDate } from "@meterway/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +15,6 @@ export interface MonthCalendarProps {
   /** The company's current day. */
   today: CalendarDate;
   minDate?: CalendarDate;
-  maxDate?: CalendarDate;
   onSelect: (date: CalendarDate) => void;
 }
 
@@ -23,7 +22,6 @@ export function MonthCalendar({
   value,
   today,
   minDate,
-  maxDate,
   onSelect,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +46,6 @@ export function MonthCalendar({
         <IconButton
           icon="chevron-right"
           label={t("calendar.nextMonth")}
-          disabled={maxDate !== undefined && nextMonth > maxDate}
           onPress={() => setMonth(nextMonth)}
         />
       </Row>
@@ -68,7 +65,7 @@ export function MonthCalendar({
               isSelected={date === value}
               isToday={date === today}
               isInMonth={month <= date && date < nextMonth}
-              disabled={!isDateInRange(date, { from: minDate ?? date, to: maxDate ?? date })}
+              disabled={minDate !== undefined && date < minDate}
               onPress={() => onSelect(date)}
             />
           ))}

@@ -117,8 +117,7 @@ export const de: typeof en = {
     network: "Der Server antwortet nicht. Prüfen Sie Ihre Verbindung.",
     invalid_response:
       "Die Antwort des Servers ist nicht lesbar. Prüfen Sie die Verbindung oder aktualisieren Sie die App.",
-    storage_failed:
-      "Speichern auf dem Telefon fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.",
+    storage_failed: "Nicht auf dem Telefon gespeichert. Geben Sie Speicher frei.",
     file_missing: "Die Datei ist nicht mehr auf diesem Telefon.",
   },
   validation: {

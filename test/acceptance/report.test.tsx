@@ -11,7 +11,7 @@ import {
   syncOnce,
   takePhotos,
 } from "../support/app/reportActions";
-import { fillField, pressButton, pressControl } from "../support/app/userActions";
+import { fillField, pressButton, pressControl, spyOnPresses } from "../support/app/userActions";
 import { TEST_SERIAL } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
 
@@ -183,12 +183,25 @@ describe("replacement", () => {
 });
 
 describe("no access", () => {
-  it("fails the job with a reason in three taps", async () => {
-    const { getOfficeView } = await setUpReport(server);
-
+  async function closeWithoutAccess() {
     await pressControl("radio", "Not accessible");
     await pressControl("radio", "Dog");
     await closeReport();
+  }
+
+  it("takes three taps", async () => {
+    await setUpReport(server);
+    const press = spyOnPresses();
+
+    await closeWithoutAccess();
+
+    expect(press).toHaveBeenCalledTimes(3);
+  });
+
+  it("fails the job with the reason", async () => {
+    const { getOfficeView } = await setUpReport(server);
+
+    await closeWithoutAccess();
 
     const { job, reports } = await getOfficeView();
     expect(job.status).toBe("failed");

@@ -34,6 +34,14 @@ it("prefills the site's register names and units, but no values", async () => {
   expect(screen.getAllByText("kWh")).toHaveLength(2);
 });
 
+it("moves to the next register with the return key", async () => {
+  await setUpReport(server, TWO_REGISTER_JOB);
+
+  await fireEventAsync(screen.getByLabelText("F1 reading"), "submitEditing");
+
+  expect(getFocusedFieldLabel()).toBe("F2 reading");
+});
+
 it("shows the consumption as the user types", async () => {
   await setUpReport(server);
 

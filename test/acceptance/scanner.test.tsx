@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   closeReport,
   fillMeter,
@@ -6,7 +6,7 @@ import {
   setUpReport,
   setUpVisit,
 } from "../support/app/reportActions";
-import { fillField, pressButton } from "../support/app/userActions";
+import { fillField, pressButton, spyOnPresses } from "../support/app/userActions";
 import { TEST_SERIAL } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
 
@@ -14,8 +14,8 @@ const server = setUpTestServer();
 
 const NEIGHBOUR_JOB = { site: { address: "20 Alder Street", meterSerial: "46260789" } };
 
-function spyOnPresses() {
-  return jest.spyOn(fireEventAsync, "press").mockClear();
+function listOfferedSerials() {
+  return screen.getAllByText(/^\d{8}$/).map(({ props }) => props.children);
 }
 
 async function setUpScanner(cameraState = {}) {
@@ -73,6 +73,30 @@ describe("candidates", () => {
 
     expect(screen.getByText("Probably")).toBeVisible();
     expect(screen.queryByText(/Expected/)).toBeNull();
+  });
+
+  it("never corrects a different digit", async () => {
+    await setUpScanner({ linesInView: ["21WM408818"] });
+
+    await screen.findByRole("button", { name: "21WM408818" });
+
+    expect(screen.queryByRole("button", { name: new RegExp(TEST_SERIAL) })).toBeNull();
+  });
+
+  it("keeps a candidate in its row when a better one appears", async () => {
+    const { services } = await setUpScanner({ linesInView: ["58113402"] });
+    await screen.findByText("58113402");
+
+    services.camera.linesInView = ["Nr. 46260789", "58113402"];
+    await screen.findByText("46260789");
+
+    expect(listOfferedSerials()).toEqual(["58113402", "46260789"]);
+  });
+
+  it("points to a candidate below the visible rows", async () => {
+    await setUpScanner({ barcodesInView: ["46260789", "58113402", "73920164"] });
+
+    expect(await screen.findByRole("button", { name: "More" })).toBeVisible();
   });
 
   it("accepts a typed serial", async () => {
@@ -179,6 +203,28 @@ describe("finding the job by its meter", () => {
     expect((await getOfficeView(jobs[1])).reports).toMatchObject([
       { scannedSerial: "46260789", readings: [{ value: 5042 }], reviewFlags: [] },
     ]);
+  });
+
+  it("goes from a closed report to the building's next meter", async () => {
+    const { services } = await setUpVisit(server, {}, { site: { meterSerial: "46260789" } });
+    services.camera.linesInView = ["Nr. 46260789"];
+    await pressButton("Start");
+    await fillMeter();
+    await closeReport();
+
+    await pressButton("Scan next");
+    await pressButton("46260789 · On your list");
+
+    expect(await screen.findByText("Matches")).toBeVisible();
+  });
+
+  it("offers no further scan after the building's last meter", async () => {
+    await setUpReport(server, {}, NEIGHBOUR_JOB);
+    await fillMeter();
+
+    await closeReport();
+
+    expect(screen.queryByText("Scan next")).toBeNull();
   });
 
   it("says when no job has the serial", async () => {

@@ -16,3 +16,8 @@ export function pressButton(name: Name) {
 export async function fillField(label: Name, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Counts the presses from now on. */
+export function spyOnPresses() {
+  return jest.spyOn(fireEventAsync, "press").mockClear();
+}

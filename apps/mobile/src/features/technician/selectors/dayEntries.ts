@@ -4,7 +4,7 @@ import type { DaySections, SectionName, Stop } from "./daySections";
 export const DAY_FILTERS = ["all", "open", "closed"] as const;
 export type DayFilter = (typeof DAY_FILTERS)[number];
 
-export type DayEntry =
+type DayEntry =
   | { kind: "stop"; key: string; stop: Stop }
   | { kind: "heading"; key: Exclude<SectionName, "today">; jobCount: number };
 

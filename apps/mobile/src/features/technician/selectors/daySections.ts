@@ -77,3 +77,12 @@ export const selectDaySections = createSelector(
     };
   },
 );
+
+/** Today's open stops, and those left from yesterday. */
+export const selectDueStops = createSelector([selectDaySections], ({ today, yesterday }) =>
+  [...today, ...yesterday].filter(({ job }) => !isJobClosed(job.status)),
+);
+
+export function selectHasDueStopInBuilding(state: RootState, site: Site): boolean {
+  return selectDueStops(state).some((stop) => getBuildingKey(stop.site) === getBuildingKey(site));
+}

@@ -4,7 +4,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { selectOwnJobsByDate, selectToday } from "../../../store";
 import type { RootState } from "../../../store";
 
-export interface DayProgress {
+interface DayProgress {
   totalCount: number;
   closedCount: number;
   completedCount: number;

@@ -9,6 +9,9 @@ import { DAY_FILTERS } from "../../selectors/dayEntries";
 import type { DayFilter } from "../../selectors/dayEntries";
 import { selectDayProgress } from "../../selectors/stops";
 
+/** The invisible part of a chip's touch target, above and below the chip. */
+const TARGET_OVERHANG = 6;
+
 interface DayToolbarProps {
   filter: DayFilter;
   onFilterChange: (filter: DayFilter) => void;
@@ -21,9 +24,9 @@ export function DayToolbar({ filter, onFilterChange }: DayToolbarProps): ReactEl
   const jobCounts = { all: totalCount, open: totalCount - closedCount, closed: closedCount };
 
   return (
-    <Row gap={0} style={styles.toolbar}>
+    <Row gap={0} align="flex-start" style={styles.toolbar}>
       <View style={styles.filters}>
-        <ChipRow overflow="scroll">
+        <ChipRow>
           {DAY_FILTERS.map((name) => (
             <FilterChip
               key={name}
@@ -51,7 +54,6 @@ export function DayToolbar({ filter, onFilterChange }: DayToolbarProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // Cancels the invisible part of the buttons' touch targets.
-  toolbar: { marginVertical: -6, marginRight: -spacing.xs },
-  filters: { flex: 1, paddingRight: spacing.lg },
+  toolbar: { marginVertical: -TARGET_OVERHANG, marginRight: -spacing.xs },
+  filters: { flex: 1, paddingVertical: TARGET_OVERHANG },
 });

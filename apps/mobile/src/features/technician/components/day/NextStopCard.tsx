@@ -2,15 +2,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useOwnPosition } from "../../hooks/day/useOwnPosition";
 import type { Stop } from "../../selectors/daySections";
+import { AccessSummary } from "./AccessSummary";
 import { StopCard } from "./StopCard";
 
 interface NextStopCardProps {
   stop: Stop;
 }
 
+/** Its Start skips Job Detail, so the card itself says how to reach the meter. */
 export function NextStopCard({ stop }: NextStopCardProps): ReactElement {
   const { t } = useTranslation("myDay");
   const ownPosition = useOwnPosition();
   const eyebrow = t("stop.next", { stopNumber: stop.stopNumber });
-  return <StopCard stop={stop} eyebrow={eyebrow} ownPosition={ownPosition} />;
+  return (
+    <StopCard
+      stop={stop}
+      eyebrow={eyebrow}
+      ownPosition={ownPosition}
+      details={<AccessSummary site={stop.site} />}
+    />
+  );
 }

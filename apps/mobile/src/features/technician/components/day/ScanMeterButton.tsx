@@ -1,4 +1,3 @@
-import { isJobClosed } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -6,20 +5,14 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { radius, spacing, useAppTheme } from "../../../../shared/theme";
 import { Icon, TabBarLabel, Touchable } from "../../../../shared/ui";
-import type { RootState } from "../../../../store";
-import { selectDaySections } from "../../selectors/daySections";
-
-function selectHasDueJobs(state: RootState): boolean {
-  const { yesterday, today } = selectDaySections(state);
-  return yesterday.length > 0 || today.some(({ job }) => !isJobClosed(job.status));
-}
+import { selectDueStops } from "../../selectors/daySections";
 
 /** Sits beside the tabs, within the thumb's reach and clear of the list. */
 export function ScanMeterButton(): ReactElement | null {
   const { t } = useTranslation("myDay");
   const { colors, shadows } = useAppTheme();
   const navigation = useAppNavigation();
-  const hasDueJobs = useAppSelector(selectHasDueJobs);
+  const hasDueJobs = useAppSelector((state) => selectDueStops(state).length > 0);
   if (!hasDueJobs) {
     return null;
   }

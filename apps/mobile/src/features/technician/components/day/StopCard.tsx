@@ -25,10 +25,19 @@ interface StopCardProps {
   stop: Stop;
   eyebrow: string;
   ownPosition: Coordinates | null;
+  /** Shown below the address. */
+  details?: ReactNode;
+  /** Shown below the buttons. */
   children?: ReactNode;
 }
 
-export function StopCard({ stop, eyebrow, ownPosition, children }: StopCardProps): ReactElement {
+export function StopCard({
+  stop,
+  eyebrow,
+  ownPosition,
+  details,
+  children,
+}: StopCardProps): ReactElement {
   const { job, site, isAddressShared } = stop;
   const { t } = useTranslation(["myDay", "common"]);
   const { formatDistance } = useFormatters();
@@ -64,6 +73,7 @@ export function StopCard({ stop, eyebrow, ownPosition, children }: StopCardProps
           />
           <Icon name="chevron-right" tone="neutral" />
         </Row>
+        {details}
       </Touchable>
       <EqualColumns>
         <NavigateButton site={site} />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails } from "../../../../shared/format";
-import { Banner, Card, Divider, LabelledValue } from "../../../../shared/ui";
+import { Banner, Card, Divider, LabelledValue, OptionalDetail } from "../../../../shared/ui";
 import { selectContractById } from "../../../../store";
 import { ContactRow } from "./ContactRow";
 import { MeterFacts } from "./MeterFacts";
@@ -34,12 +34,7 @@ export function JobFactsCard({ job, site }: JobFactsCardProps): ReactElement {
         label={t("job.clientReference")}
         value={joinDetails(contract?.clientName, job.clientReference) || t("job.unknown")}
       />
-      {job.instructions ? (
-        <>
-          <Divider />
-          <LabelledValue label={t("job.instructions")} value={job.instructions} />
-        </>
-      ) : null}
+      <OptionalDetail label={t("job.instructions")} value={job.instructions} />
       {site.contactPhone ? (
         <>
           <Divider />

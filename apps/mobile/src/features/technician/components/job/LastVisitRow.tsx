@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatOutcome } from "../../../../connected/report/formatOutcome";
 import { joinDetails, useFormatters } from "../../../../shared/format";
-import { Banner, IconTile, ListRow } from "../../../../shared/ui";
+import { IconTile, ListRow } from "../../../../shared/ui";
 
 interface LastVisitRowProps {
   site: Site;
@@ -24,9 +24,6 @@ export function LastVisitRow({ site, visit }: LastVisitRowProps): ReactElement {
       leading={<IconTile icon="history" tone={visit.outcome === "done" ? "neutral" : "error"} />}
       title={joinDetails(formatInstantDate(visit.closedAt), result)}
       subtitle={t(visit.isApproved ? "job.lastVisitApproved" : "job.lastVisit")}
-      footer={
-        visit.accessHint ? <Banner icon="lightbulb-outline" message={visit.accessHint} /> : null
-      }
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SiteMiniMap } from "../../../../connected/map/SiteMiniMap";
 import { radius, spacing } from "../../../../shared/theme";
-import { Button, Card, Row } from "../../../../shared/ui";
+import { Banner, Button, Card, Row } from "../../../../shared/ui";
 import { useMeterPosition } from "../../hooks/job/useMeterPosition";
 import { MeterPositionSheet } from "./MeterPositionSheet";
 import { NavigateButton } from "./NavigateButton";
@@ -17,6 +17,7 @@ interface SiteCardProps {
 export function SiteCard({ site, status }: SiteCardProps): ReactElement {
   const { t } = useTranslation("myDay");
   const { step, ...commands } = useMeterPosition(site);
+  const accessHint = site.lastVisit?.accessHint;
 
   return (
     <Card style={styles.card}>
@@ -33,6 +34,16 @@ export function SiteCard({ site, status }: SiteCardProps): ReactElement {
           style={styles.action}
         />
       </Row>
+      {accessHint ? (
+        <View style={styles.hint}>
+          <Banner
+            tone="neutral"
+            icon="lightbulb-outline"
+            title={t("job.accessHint")}
+            message={accessHint}
+          />
+        </View>
+      ) : null}
       {step && <MeterPositionSheet step={step} {...commands} />}
     </Card>
   );
@@ -43,4 +54,5 @@ const styles = StyleSheet.create({
   map: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   actions: { padding: spacing.md },
   action: { flexGrow: 1 },
+  hint: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

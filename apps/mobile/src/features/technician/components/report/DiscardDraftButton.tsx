@@ -26,7 +26,7 @@ export function DiscardDraftButton({ onDiscard }: DiscardDraftButtonProps): Reac
       />
       <ConfirmSheet
         visible={isConfirming}
-        variant="destructive"
+        variant="workLoss"
         title={t("discard.title")}
         message={t("discard.message")}
         confirmLabel={t("discard.confirm")}

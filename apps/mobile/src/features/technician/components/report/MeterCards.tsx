@@ -14,7 +14,7 @@ import { LastReadingRow } from "./LastReadingRow";
 import { ReadingsCard } from "./ReadingsCard";
 import { SerialCard } from "./SerialCard";
 
-interface MeterCardsProps extends Pick<ReportFields, "bindField"> {
+interface MeterCardsProps extends Pick<ReportFields, "bindField" | "focusField"> {
   draft: ReportDraft;
   job: Job;
   site: Site;
@@ -30,6 +30,7 @@ export function MeterCards({
   site,
   mismatchNotice,
   bindField,
+  focusField,
   onChange,
   onReadingEdited,
 }: MeterCardsProps): ReactElement {
@@ -75,6 +76,7 @@ export function MeterCards({
         meterRole={meterRole}
         rows={draft.readings}
         bindRow={(readingIndex) => bindField({ field: "readings", readingIndex })}
+        focusRow={(readingIndex) => focusField({ field: "readings", readingIndex })}
         renderRowFooter={renderLastReading}
         onChange={(readings) => onChange({ readings })}
         onRowEdited={onReadingEdited}
@@ -95,6 +97,7 @@ export function MeterCards({
             meterRole="installed"
             rows={draft.installedReadings}
             bindRow={(readingIndex) => bindField({ field: "installedReadings", readingIndex })}
+            focusRow={(readingIndex) => focusField({ field: "installedReadings", readingIndex })}
             onChange={(installedReadings) => onChange({ installedReadings })}
           />
         </>

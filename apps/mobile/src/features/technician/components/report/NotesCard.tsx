@@ -27,7 +27,7 @@ export function NotesCard({ draft, notesBinding, onChange }: NotesCardProps): Re
         onChangeText={(notes) => onChange({ notes })}
       />
       <TextField
-        icon="key"
+        icon="lightbulb-outline"
         label={t("notes.accessHint")}
         placeholder={t("notes.accessHintPlaceholder")}
         value={draft.accessHint}

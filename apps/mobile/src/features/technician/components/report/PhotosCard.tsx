@@ -46,9 +46,18 @@ export function PhotosCard({ draft }: PhotosCardProps): ReactElement {
           <Touchable
             aria-label={t("photos.add")}
             onPress={() => navigation.navigate("PhotoCapture", { jobId: draft.jobId })}
-            style={[styles.addTile, { backgroundColor: colors.primaryContainer }]}
+            style={[
+              styles.addTile,
+              photos.length === 0 && styles.wideTile,
+              { backgroundColor: colors.primaryContainer },
+            ]}
           >
             <Icon name="add-a-photo" size={28} tone="primary" />
+            {photos.length === 0 && (
+              <AppText variant="bodyStrong" tone="primary">
+                {t("photos.add")}
+              </AppText>
+            )}
           </Touchable>
         )}
       </Row>
@@ -74,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.tile,
   },
+  wideTile: { flexGrow: 1, gap: spacing.xs },
   removeTarget: {
     position: "absolute",
     top: -spacing.sm,

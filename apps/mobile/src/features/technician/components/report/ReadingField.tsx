@@ -17,6 +17,8 @@ interface ReadingFieldProps {
   onChangeText: (valueText: string) => void;
   onEndEditing: () => void;
   onEditRegister: () => void;
+  /** Absent on the last row, whose return key closes the keyboard. */
+  onNext?: () => void;
 }
 
 export function ReadingField({
@@ -26,6 +28,7 @@ export function ReadingField({
   onChangeText,
   onEndEditing,
   onEditRegister,
+  onNext,
 }: ReadingFieldProps): ReactElement {
   const { t } = useTranslation(["report", "common"]);
   const register = row.register || t("common:register.unnamed");
@@ -37,13 +40,16 @@ export function ReadingField({
       label={t(`meters.${meterRole}.reading`, { register })}
       value={row.valueText}
       inputMode="decimal"
-      returnKeyType="done"
+      returnKeyType={onNext ? "next" : "done"}
+      submitBehavior={onNext ? "submit" : "blurAndSubmit"}
+      inputAccessoryViewButtonLabel={t(onNext ? "readings.next" : "common:actions.done")}
       autoComplete="off"
       maxLength={MAX_LABEL_LENGTH}
       textVariant="monoLarge"
       textAlign="right"
       onChangeText={onChangeText}
       onEndEditing={onEndEditing}
+      onSubmitEditing={onNext}
       leading={
         <Touchable
           aria-label={t("register.editNamed", { register })}

@@ -15,6 +15,7 @@ interface ReadingsCardProps {
   meterRole: MeterRole;
   rows: DraftReading[];
   bindRow: (rowIndex: number) => FieldBinding;
+  focusRow: (rowIndex: number) => void;
   renderRowFooter?: (row: DraftReading, rowIndex: number) => ReactNode;
   onChange: (rows: DraftReading[]) => void;
   onRowEdited?: (rowIndex: number) => void;
@@ -24,6 +25,7 @@ export function ReadingsCard({
   meterRole,
   rows,
   bindRow,
+  focusRow,
   renderRowFooter,
   onChange,
   onRowEdited,
@@ -57,6 +59,7 @@ export function ReadingsCard({
             onChangeText={(valueText) => updateValue(index, valueText)}
             onEndEditing={() => onRowEdited?.(index)}
             onEditRegister={() => setSheetRowIndex(index)}
+            onNext={index < rows.length - 1 ? () => focusRow(index + 1) : undefined}
           />
           {renderRowFooter?.(row, index)}
         </Fragment>

@@ -2,11 +2,10 @@ import { hasMeterFields, isDraftUntouched } from "@meterway/domain";
 import type { Job, ReportDraft, Site } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../../../connected/runtime";
+import { LowStorageBanner } from "../../../../connected/status/LowStorageBanner";
 import { useServices } from "../../../../platform/ServicesProvider";
 import type { SerialScan } from "../../../../shared/navigation";
 import { Banner, Button, DiscardSheet, Screen, useDiscardGuard } from "../../../../shared/ui";
-import { selectIsStorageLow } from "../../../../store";
 import { useClosingFix } from "../../hooks/report/useClosingFix";
 import { useDraftState } from "../../hooks/report/useDraftState";
 import { useEditorExits } from "../../hooks/report/useEditorExits";
@@ -39,9 +38,8 @@ interface ReportFormProps {
 }
 
 export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): ReactElement {
-  const { t } = useTranslation(["report", "common"]);
+  const { t } = useTranslation("report");
   const { haptics } = useServices();
-  const isStorageLow = useAppSelector(selectIsStorageLow);
 
   const { draft, saveStatus, updateDraft, retrySave } = useDraftState(initialDraft);
   const { bindField, focusField, validateFields } = useReportFields(draft, job.type);
@@ -57,6 +55,7 @@ export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): 
   const { closeReport, discardDraft, switchJob } = useEditorExits({
     draft,
     job,
+    site,
     getFreshFix,
     allowLeaving,
   });
@@ -82,9 +81,7 @@ export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): 
       }
       actionBar={<Button icon="task-alt" label={t("close")} onPress={requestClose} />}
     >
-      {isStorageLow && (
-        <Banner tone="warning" icon="sd-storage" message={t("common:warnings.lowStorage")} />
-      )}
+      <LowStorageBanner />
       <ReopenNoteBanner job={job} />
       {jobChange && (
         <JobChangeNotice
@@ -116,6 +113,7 @@ export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): 
             )
           }
           bindField={bindField}
+          focusField={focusField}
           onChange={updateDraft}
           onReadingEdited={confirmation.confirmRow}
         />

@@ -3,9 +3,13 @@ import { useState } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Card, Chip, Row } from "../../../../shared/ui";
+import { sizes } from "../../../../shared/theme";
+import { Button, Card, Chip, IconButton, Row } from "../../../../shared/ui";
 import type { FieldBinding } from "../../hooks/report/useReportFields";
 import { SerialField } from "../scanner/SerialField";
+
+/** A longer serial needs the width of the Scan button's label. */
+const MAX_SHORT_SERIAL_LENGTH = 10;
 
 interface SerialCardProps {
   title: string;
@@ -66,13 +70,23 @@ export function SerialCard({
           onBlur={() => setIsEditing(false)}
           style={styles.field}
         />
-        <Button
-          variant="tonal"
-          icon="qr-code-scanner"
-          label={t("meters.current.scan")}
-          aria-label={scanLabel}
-          onPress={onScan}
-        />
+        {value.length > MAX_SHORT_SERIAL_LENGTH ? (
+          <IconButton
+            variant="tonal"
+            icon="qr-code-scanner"
+            label={scanLabel}
+            onPress={onScan}
+            style={styles.scanIcon}
+          />
+        ) : (
+          <Button
+            variant="tonal"
+            icon="qr-code-scanner"
+            label={t("meters.current.scan")}
+            aria-label={scanLabel}
+            onPress={onScan}
+          />
+        )}
       </Row>
       {isMismatch && mismatchNotice}
     </Card>
@@ -83,4 +97,5 @@ const styles = StyleSheet.create({
   // Reserves the chip's height, so that the field does not move when the chip appears.
   chip: { minHeight: 26 },
   field: { flex: 1 },
+  scanIcon: { width: sizes.control, height: sizes.control },
 });

@@ -5,11 +5,22 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSubmission } from "../../../../connected/requests/useSubmission";
 import { useCommands } from "../../../../connected/runtime";
-import { Banner, Button, ConfirmSheet, LabelledValue } from "../../../../shared/ui";
+import { Banner, Button, ConfirmSheet } from "../../../../shared/ui";
+import { SerialComparison } from "../scanner/SerialComparison";
 
 interface SerialCorrectionProps {
   draft: ReportDraft;
   site: Site;
+}
+
+/** Serials of different lengths have no matching positions, so none is returned. */
+function findDifferingIndexes(serial: string, otherSerial: string | null): number[] {
+  if (serial.length !== otherSerial?.length) {
+    return [];
+  }
+  return [...serial].flatMap((character, index) =>
+    character.toUpperCase() === otherSerial[index]?.toUpperCase() ? [] : index,
+  );
 }
 
 /** Changes only the site. The draft keeps its `expectedSerial`, so that review sees the mismatch. */
@@ -17,7 +28,7 @@ export function SerialCorrection({
   draft: { scannedSerial, expectedSerial },
   site,
 }: SerialCorrectionProps): ReactElement {
-  const { t } = useTranslation("report");
+  const { t } = useTranslation(["report", "myDay"]);
   const { submitMutations } = useCommands();
   const { runCommand, errorMessage } = useSubmission();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -49,15 +60,14 @@ export function SerialCorrection({
         onConfirm={correctSerial}
         onClose={() => setIsConfirming(false)}
       >
-        {site.meterSerial !== null && (
-          <LabelledValue
-            label={t("correction.current")}
-            value={site.meterSerial}
-            variant="mono"
-            tone="neutral"
-          />
-        )}
-        <LabelledValue label={t("correction.corrected")} value={scannedSerial} variant="mono" />
+        <SerialComparison
+          original={{
+            label: t("correction.current"),
+            value: site.meterSerial ?? t("myDay:job.unknown"),
+          }}
+          proposed={{ label: t("correction.corrected"), value: scannedSerial }}
+          markedIndexes={findDifferingIndexes(scannedSerial, site.meterSerial)}
+        />
         {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       </ConfirmSheet>
     </>

@@ -1,9 +1,9 @@
 import type { SerialCandidate } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { joinDetails } from "../../../../shared/format";
-import { radius, sizes, spacing, useAppTheme } from "../../../../shared/theme";
+import { radius, spacing, useAppTheme } from "../../../../shared/theme";
 import { AppText, Chip, Icon, Touchable } from "../../../../shared/ui";
 
 const MARKS = {
@@ -13,36 +13,13 @@ const MARKS = {
 } as const;
 
 interface CandidateRowProps {
-  /** Without one, the row keeps its space, so that the other rows stay where they are. */
-  candidate: SerialCandidate | undefined;
-  placeholder?: string;
+  candidate: SerialCandidate;
   onSelect: (candidate: SerialCandidate) => void;
 }
 
-export function CandidateRow({
-  candidate,
-  placeholder,
-  onSelect,
-}: CandidateRowProps): ReactElement {
+export function CandidateRow({ candidate, onSelect }: CandidateRowProps): ReactElement {
   const { t } = useTranslation("scanner");
   const { colors } = useAppTheme();
-
-  if (!candidate) {
-    return (
-      <View
-        style={[
-          styles.row,
-          styles.empty,
-          { borderColor: placeholder ? colors.outlineVariant : "transparent" },
-        ]}
-      >
-        <AppText tone="neutral" numberOfLines={1}>
-          {placeholder}
-        </AppText>
-      </View>
-    );
-  }
-
   const mark = candidate.lookAlike ? "lookAlike" : candidate.match;
   const colorStyle = candidate.match
     ? { backgroundColor: colors.surface, borderColor: colors.primary }
@@ -63,14 +40,13 @@ export function CandidateRow({
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    height: sizes.control,
     paddingHorizontal: 14,
     borderWidth: 1.5,
     borderRadius: radius.control,
   },
-  empty: { borderStyle: "dashed" },
   serial: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import type { LocationFix } from "../../../../platform/location/LocationProvider";
 import { useServices } from "../../../../platform/ServicesProvider";
-import { useIsInForeground } from "../scanner/useIsInForeground";
-import { usePermission } from "../scanner/usePermission";
+import { useIsInForeground } from "../useIsInForeground";
+import { usePermission } from "../usePermission";
 
 /** Long enough to keep the fix from the door of a cellar that has no reception. */
 const MAX_CLOSING_FIX_AGE_MS = 60_000;

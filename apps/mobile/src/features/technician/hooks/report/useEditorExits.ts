@@ -1,5 +1,5 @@
 import { buildCloseMutation } from "@meterway/domain";
-import type { Job, ReportDraft } from "@meterway/domain";
+import type { Job, ReportDraft, Site } from "@meterway/domain";
 import { useTranslation } from "react-i18next";
 import { useCommandRunner } from "../../../../connected/requests/useCommandRunner";
 import { useAppStore, useCommands } from "../../../../connected/runtime";
@@ -7,11 +7,13 @@ import type { LocationFix } from "../../../../platform/location/LocationProvider
 import { useServices } from "../../../../platform/ServicesProvider";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { useToast } from "../../../../shared/ui";
+import { selectHasDueStopInBuilding } from "../../selectors/daySections";
 import { selectNextStop } from "../../selectors/nextStop";
 
 interface ExitOptions {
   draft: ReportDraft;
   job: Job;
+  site: Site;
   getFreshFix: () => LocationFix | null;
   allowLeaving: () => void;
 }
@@ -27,6 +29,7 @@ interface EditorExits {
 export function useEditorExits({
   draft,
   job,
+  site,
   getFreshFix,
   allowLeaving,
 }: ExitOptions): EditorExits {
@@ -46,6 +49,11 @@ export function useEditorExits({
     }
   }
 
+  function showClosedToast(message: string): void {
+    const scanAction = { label: t("scanNext"), onPress: () => navigation.navigate("MeterFinder") };
+    showToast(message, selectHasDueStopInBuilding(store.getState(), site) ? scanAction : undefined);
+  }
+
   async function closeReport(): Promise<void> {
     const fix = getFreshFix();
     const mutation = buildCloseMutation({ draft, job, fix, closedAt: commands.getTimestamp() });
@@ -54,7 +62,7 @@ export function useEditorExits({
         commands.setLatestFix(fix);
       }
       haptics.playFeedback("success");
-      showToast(t(mutation.payload.lat === null ? "closedWithoutPosition" : "closed"));
+      showClosedToast(t(mutation.payload.lat === null ? "closedWithoutPosition" : "closed"));
       allowLeaving();
       openNextStop();
     }

@@ -3,8 +3,8 @@ import { useRef, useState } from "react";
 import type { RefObject } from "react";
 import type { CameraHandle } from "../../../../platform/camera/Camera";
 import { useServices } from "../../../../platform/ServicesProvider";
-import { useIsInForeground } from "./useIsInForeground";
-import { usePermission } from "./usePermission";
+import { useIsInForeground } from "../useIsInForeground";
+import { usePermission } from "../usePermission";
 
 export type CameraProblem = "denied" | "failed";
 

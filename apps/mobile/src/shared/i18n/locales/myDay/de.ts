@@ -88,7 +88,7 @@ export const de: typeof en = {
   },
   job: {
     title: "Auftrag",
-    stopOfTotal: "Stopp {{stopNumber}} von {{stopCount}}",
+    stopOfTotal: "Stopp {{stopNumber}}/{{stopCount}}",
     address: "Adresse",
     expectedSerial: "Erwartete Zählernummer",
     lastReading: "Letzter Stand",
@@ -97,6 +97,7 @@ export const de: typeof en = {
     clientReference: "Kundenreferenz",
     instructions: "Anweisungen",
     contact: "Kontakt vor Ort",
+    accessHint: "Hinweis vom letzten Besuch",
     lastVisit: "Letzter Besuch",
     lastVisitApproved: "Letzter Besuch, freigegeben",
     closedAt: "Abgeschlossen am {{time}}",

@@ -93,6 +93,7 @@ export const en = {
     clientReference: "Client reference",
     instructions: "Instructions",
     contact: "Site contact",
+    accessHint: "Hint from the last visit",
     lastVisit: "Last visit",
     lastVisitApproved: "Last visit, approved",
     closedAt: "Closed {{time}}",

@@ -95,6 +95,7 @@ export const it: typeof en = {
     clientReference: "Riferimento cliente",
     instructions: "Istruzioni",
     contact: "Contatto sul posto",
+    accessHint: "Indicazione dall’ultima visita",
     lastVisit: "Ultima visita",
     lastVisitApproved: "Ultima visita, approvata",
     closedAt: "Chiuso: {{time}}",

@@ -5,6 +5,7 @@ export const de: typeof en = {
   close: "Abschließen",
   closed: "Bericht abgeschlossen",
   closedWithoutPosition: "Bericht ohne Position abgeschlossen",
+  scanNext: "Weiter scannen",
   locationDenied: "Kein Zugriff auf den Standort. Der Bericht wird ohne Position gespeichert.",
   outcome: "Ergebnis",
   instructions: "Anweisungen",
@@ -42,7 +43,7 @@ export const de: typeof en = {
   otherMeter: {
     open: "Dieser Zähler gehört zu einem anderen Ihrer Aufträge: {{address}}.",
     closed: "Dieser Zähler gehört zu einem bereits abgeschlossenen Auftrag: {{address}}.",
-    switch: "Zu diesem Auftrag wechseln",
+    switch: "Auftrag wechseln",
   },
   correction: {
     mismatch: "Erwartet war {{serial}}. Prüfen Sie den Zähler und schreiben Sie eine Notiz.",
@@ -58,6 +59,7 @@ export const de: typeof en = {
   readings: {
     last: "Zuletzt {{value}}",
     lastOnDate: "Zuletzt {{value}} am {{date}}",
+    next: "Weiter",
   },
   register: {
     add: "Neues Zählwerk",
@@ -122,7 +124,7 @@ export const de: typeof en = {
     accessHintPlaceholder: "Weg zum Zähler",
   },
   issues: {
-    serial_required: "Scannen Sie die Nummer oder tippen Sie sie ein.",
+    serial_required: "Bitte scannen oder eintippen.",
     reading_required: "Geben Sie mindestens einen Zählerstand ein.",
     reading_invalid: "Geben Sie eine Zahl wie 5042 oder 5042,5 ein.",
     reading_out_of_range: "Geben Sie einen Wert von 0 bis {{maximum, number}} ein.",

@@ -3,6 +3,7 @@ export const en = {
   close: "Close",
   closed: "Report closed",
   closedWithoutPosition: "Report closed with no position",
+  scanNext: "Scan next",
   locationDenied: "Location is off. The report will be marked “no position”.",
   outcome: "Outcome",
   instructions: "Instructions",
@@ -56,6 +57,7 @@ export const en = {
   readings: {
     last: "Last {{value}}",
     lastOnDate: "Last {{value}} on {{date}}",
+    next: "Next",
   },
   register: {
     add: "Add register",

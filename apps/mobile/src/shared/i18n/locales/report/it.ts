@@ -5,6 +5,7 @@ export const it: typeof en = {
   close: "Chiudi",
   closed: "Rapportino chiuso",
   closedWithoutPosition: "Rapportino chiuso senza posizione",
+  scanNext: "Prossimo contatore",
   locationDenied: "La posizione è disattivata. Il rapportino risulterà senza posizione.",
   outcome: "Esito",
   instructions: "Istruzioni",
@@ -59,6 +60,7 @@ export const it: typeof en = {
   readings: {
     last: "Ultima {{value}}",
     lastOnDate: "Ultima {{value}}, {{date}}",
+    next: "Avanti",
   },
   register: {
     add: "Nuovo registro",

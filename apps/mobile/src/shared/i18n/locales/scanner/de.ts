@@ -18,6 +18,7 @@ export const de: typeof en = {
     expecting: "Gesucht: {{serial}}",
     empty: "Nummer wird gesucht",
     noOthers: "Weitere Nummern",
+    more: "Mehr",
     resume: "Fortsetzen",
     type: "Eintippen",
   },

@@ -16,6 +16,7 @@ export const en = {
     expecting: "Looking for {{serial}}",
     empty: "Looking for a serial",
     noOthers: "Other serials appear here",
+    more: "More",
     resume: "Resume",
     type: "Type it instead",
   },

@@ -18,6 +18,7 @@ export const it: typeof en = {
     expecting: "Cerco {{serial}}",
     empty: "Cerco una matricola",
     noOthers: "Altre matricole compaiono qui",
+    more: "Altre",
     resume: "Riprendi",
     type: "Digita a mano",
   },

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useServices } from "../../../../platform/ServicesProvider";
+import { useServices } from "../../../platform/ServicesProvider";
 
 export function useIsInForeground(): boolean {
   const { lifecycle } = useServices();

@@ -149,6 +149,12 @@ describe("row values", () => {
     expect((await parseFile(`${header}\n${row}`)).rows).toMatchObject([{ address }]);
   });
 
+  it("proposes no address when only the house number and the town are known headers", async () => {
+    const { mapping } = await parseFile("Bezeichnung;Hausnummer;Ort\nTorstraße;5;Dresden");
+
+    expect(mapping.address).toBeUndefined();
+  });
+
   it("reports missing_address for a house number and a town without a street", async () => {
     const { rowErrors } = await parseFile("Via;Civico;Interno;Comune\n;5;2;Roma");
 

@@ -60,12 +60,12 @@ function findAddressColumns(columns: ImportColumn[]): ImportColumn[] {
   const [streetColumns = [], ...otherSegments] = ADDRESS_SEGMENTS.map((parts) =>
     parts.flatMap((labels) => findPreferredColumn(columns, labels)),
   );
+  if (!streetColumns.some(({ header }) => canHoldStreet(header))) {
+    return [];
+  }
   const certainColumns = streetColumns.filter(
     ({ header }) => !VAGUE_NUMBER_HEADERS.includes(normalizeLabel(header)),
   );
-  if (certainColumns.length === 0) {
-    return [];
-  }
   const hasHouseNumber = certainColumns.some(({ sampleValue }) =>
     /^\d|\d\W?\p{L}?(,|$)/u.test(sampleValue),
   );

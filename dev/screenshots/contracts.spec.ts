@@ -1,5 +1,18 @@
-import { fillSearch, openOfficeTab, signInToNewCompany } from "./officeSteps";
-import { captureAtText, fillField, pressButton, pressTab, test } from "./screenshotTest";
+import {
+  fillSearch,
+  goOffline,
+  openOfficeTab,
+  signInToNewCompany,
+  stallRequest,
+} from "./officeSteps";
+import {
+  captureAtText,
+  captureMoment,
+  fillField,
+  pressButton,
+  pressTab,
+  test,
+} from "./screenshotTest";
 
 test("contract list and detail", async ({ page }) => {
   await openOfficeTab(page, "Contracts");
@@ -21,19 +34,29 @@ test("closing a contract", async ({ page }) => {
   await captureAtText(page, "still open", "contract-close");
 });
 
-test("closed contract", async ({ page, context }) => {
+test("closed contract", async ({ page }) => {
   await openOfficeTab(page, "Contracts");
   await pressButton(page, /HP-INSP-1/);
   await captureAtText(page, "Older jobs", "contract-closed");
 
-  await context.setOffline(true);
-  await pressButton(page, /WO-.*Approved/);
-  await captureAtText(page, "not on this phone", "job-offline");
+  const failJobRequest = stallRequest(page, "**/jobs/*");
+  await pressButton(page, /\d Approved$/);
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+  await captureMoment(page, "job-loading");
+
+  await failJobRequest();
+  await captureAtText(page, "not on this phone", "job-error");
+
+  await goOffline(page);
+  await captureAtText(page, "needs a connection", "job-offline");
 
   await pressButton(page, "Back");
   await pressButton(page, "Back");
   await pressButton(page, /HP-INSP-1/);
   await captureAtText(page, "need a connection", "contract-history-offline");
+
+  await pressButton(page, "Back");
+  await captureAtText(page, "Offline", "contracts-offline");
 });
 
 test("first contract", async ({ page, server }) => {
@@ -49,7 +72,7 @@ test("first contract", async ({ page, server }) => {
   await captureAtText(page, "add the first job", "contract-empty");
 });
 
-test("export", async ({ page, context }) => {
+test("export", async ({ page }) => {
   await openOfficeTab(page, "Contracts");
   await pressButton(page, /RW-READ-7/);
   await pressButton(page, "Export");
@@ -59,8 +82,14 @@ test("export", async ({ page, context }) => {
   await pressButton(page, "Export CSV");
   await captureAtText(page, "could not be downloaded", "export-failed");
 
-  await context.setOffline(true);
+  const failCount = stallRequest(page, "**/export-count?*");
   await pressButton(page, "Last month");
+  await captureAtText(page, "Counting jobs", "export-loading");
+
+  await failCount();
+  await captureAtText(page, "Try again", "export-error");
+
+  await goOffline(page);
   await captureAtText(page, "needs a connection", "export-offline");
 
   await pressButton(page, /^From:/);

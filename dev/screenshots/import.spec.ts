@@ -60,7 +60,11 @@ test("import of a workbook", async ({ page }) => {
   await pressButton(page, "3 Problems");
   await captureAtText(page, "Same client reference", "import-faulty-rows");
 
+  await page.route("**/import?*", (route) => route.abort(), { times: 1 });
   await pressButton(page, "Import 1,200 jobs");
+  await captureAtText(page, "was interrupted", "import-interrupted");
+
+  await pressButton(page, "Try again");
   await captureAtText(page, "1,200 jobs imported", "import-result");
 });
 

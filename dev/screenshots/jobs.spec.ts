@@ -1,6 +1,13 @@
 import type { Page } from "@playwright/test";
 import { fillSearch, openOfficeTab, openSearchResult } from "./officeSteps";
-import { captureAtText, captureVariants, DEMO_LOGINS, pressButton, test } from "./screenshotTest";
+import {
+  captureAtText,
+  captureVariants,
+  DEMO_LOGINS,
+  fillField,
+  pressButton,
+  test,
+} from "./screenshotTest";
 import { findOpenJobId, pushRemoteItem } from "./technicianSteps";
 
 async function openJobFromList(page: Page, status: string, rowName: RegExp) {
@@ -51,7 +58,7 @@ test("closed job and its site", async ({ page }) => {
   await captureAtText(page, "Enter the reading or remove it.", "site-edit-error");
 });
 
-test("new job", async ({ page }) => {
+test("new job", async ({ page, context }) => {
   await openOfficeTab(page, "Planning");
   await pressButton(page, "New job");
   await pressButton(page, "Create job");
@@ -61,12 +68,30 @@ test("new job", async ({ page }) => {
   await fillSearch(page, "18 Alder Street");
   await captureVariants(page, "job-site-search");
 
+  await context.setOffline(true);
+  await fillSearch(page, "5 Orchard Rise");
+  await captureAtText(page, "You are offline", "job-site-search-offline");
+
   await pressButton(page, "New site");
   await captureAtText(page, "Find a site", "job-new-site");
 
   await pressButton(page, "Place the pin");
   await page.getByLabel("Tap the map where the site is.").click();
   await captureAtText(page, "Use this position", "site-pin");
+});
+
+test("overdue job that cannot be saved", async ({ page }) => {
+  await openOfficeTab(page, "Planning");
+  await page.goto("/?storage=full");
+  await pressButton(page, /overdue$/);
+  await pressButton(page, /Planned Overdue/);
+  await captureAtText(page, "This job is overdue", "job-overview-overdue");
+
+  await pressButton(page, "Edit");
+  await fillField(page, "Instructions", "Ring twice");
+  await pressButton(page, "Save");
+  await page.getByRole("alert").last().waitFor();
+  await captureVariants(page, "job-edit-failed");
 });
 
 test("job with a long address", async ({ page }) => {

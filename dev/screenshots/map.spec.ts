@@ -16,6 +16,8 @@ test("map of jobs", async ({ page }) => {
   await captureVariants(page, "map-technician");
 
   await pressButton(page, "All crews");
+  await captureVariants(page, "map-crew-filter");
+
   await page.getByRole("radio", { name: "North" }).click();
   await page.getByRole("button", { name: /^18 Alder Street · Planned/ }).dispatchEvent("click");
   await captureAtText(page, "Open job", "map-summary");

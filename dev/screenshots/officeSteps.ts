@@ -30,11 +30,22 @@ export async function openSearchResult(page: Page, address: string): Promise<voi
   await pressButton(page, new RegExp(String.raw`\b${address}`));
 }
 
+function sendServerError(route: Route): Promise<void> {
+  const error = { code: "internal_error", message: "Simulated server failure" };
+  return route.fulfill({ status: 500, json: { error } });
+}
+
 /** Leaves the next request to `urlPattern` unanswered. The result fails it and all later ones. */
 export function stallRequest(page: Page, urlPattern: string): () => Promise<void> {
   const stalledRoute = new Promise<Route>((resolve) => void page.route(urlPattern, resolve));
   return async () => {
-    await page.route(urlPattern, (route) => route.abort());
-    await (await stalledRoute).abort();
+    await page.route(urlPattern, sendServerError);
+    await sendServerError(await stalledRoute);
   };
+}
+
+/** Also removes the simulated replies, which would arrive without a connection. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.unrouteAll();
+  await page.context().setOffline(true);
 }

@@ -25,6 +25,11 @@ function getOpenJob(page: Page, groupName: string): Locator {
     .first();
 }
 
+async function previewPlan(page: Page, jobsPerDay: string): Promise<void> {
+  await fillField(page, "Jobs per crew per day", jobsPerDay);
+  await pressButton(page, "Preview plan");
+}
+
 test.beforeEach(({ page }) => openOfficeTab(page, "Planning"));
 
 test("board", async ({ page }) => {
@@ -33,6 +38,7 @@ test("board", async ({ page }) => {
   await startDrag(page, getOpenJob(page, "Unassigned"));
   await page.mouse.up();
   await expect(page.getByRole("heading", { name: "Assign job" })).toBeVisible();
+  await expect(page.getByText("Edit site")).toBeHidden();
   await captureVariants(page, "planning-picker");
 
   await pressButton(page, "Other day");
@@ -67,7 +73,7 @@ test("dragging", async ({ page }) => {
   await expect(page.getByText(/^Job assigned to Harbour, Mon/)).toBeVisible();
   await dragTo(page, getOpenJob(page, "Harbour"), getButton(page, /^Tuesday/));
   await expect(page.getByText(/^Job moved to Tue/)).toBeVisible();
-  await captureMoment(page, "planning-undo");
+  await captureVariants(page, "planning-undo");
 
   await pressButton(page, /^Tuesday/);
   await pressButton(page, /^Show .* Harbour$/);
@@ -102,7 +108,7 @@ test("workday", async ({ page }) => {
 
   await pressButton(page, "Shorten route");
   await expect(page.getByText(/^Route shortened by/)).toBeVisible();
-  await captureMoment(page, "workday-shortened");
+  await captureVariants(page, "workday-shortened");
 });
 
 test("selection", async ({ page }) => {
@@ -127,25 +133,33 @@ test("search", async ({ page }) => {
 
   await fillSearch(page, "no such street");
   await captureAtText(page, "Nothing matches your search", "job-search-empty");
+
+  await pressButton(page, "Contract");
+  await captureVariants(page, "job-search-filter");
 });
 
 test("automatic plan", async ({ page }) => {
   await pressButton(page, "Plan automatically");
   await captureAtText(page, "Preview plan", "auto-plan");
 
-  await fillField(page, "Jobs per crew per day", "1");
-  await pressButton(page, "Preview plan");
-  await captureAtText(page, "Add days or crews", "auto-plan-left-over");
+  await previewPlan(page, "");
+  await captureAtText(page, "Enter a whole number", "auto-plan-error");
+
+  await previewPlan(page, "1");
+  await captureAtText(page, "These days are full", "auto-plan-full");
 
   await pressButton(page, "Adjust");
-  await fillField(page, "Jobs per crew per day", "25");
-  await pressButton(page, "Preview plan");
+  await previewPlan(page, "7");
+  await captureAtText(page, "do not fit", "auto-plan-left-over");
+
+  await pressButton(page, "Adjust");
+  await previewPlan(page, "25");
   await expect(getButton(page, "Apply plan")).toBeEnabled();
   await captureVariants(page, "auto-plan-preview");
 
   await pressButton(page, "Apply plan");
   await expect(page.getByText("Every job is assigned")).toBeVisible();
-  await captureMoment(page, "auto-plan-applied");
+  await captureVariants(page, "auto-plan-applied");
 });
 
 test.describe("tablet", () => {

@@ -1,4 +1,10 @@
-import { fillSearch, openOfficeTab, openSearchResult } from "./officeSteps";
+import {
+  fillSearch,
+  goOffline,
+  openOfficeTab,
+  openSearchResult,
+  stallRequest,
+} from "./officeSteps";
 import { captureAtText, captureVariants, pressButton, test } from "./screenshotTest";
 
 test.beforeEach(({ page }) => openOfficeTab(page, "Review"));
@@ -13,11 +19,20 @@ test("review list", async ({ page }) => {
   await pressButton(page, /^Flagged/);
   await captureAtText(page, "flagged reports", "review-flagged");
 
+  await pressButton(page, "Search reports");
   await fillSearch(page, "no such street");
   await captureAtText(page, "No reports match", "review-no-matches");
 
   await pressButton(page, /^Conflict log/);
   await captureAtText(page, "Last 30 days", "conflict-log");
+});
+
+test("offline approval", async ({ page, context }) => {
+  await context.setOffline(true);
+  await pressButton(page, /^Approve all unflagged/);
+  await pressButton(page, /^Approve \d+ reports/);
+  await pressButton(page, /\d Approved/);
+  await captureAtText(page, "unsynced", "review-approved-offline");
 });
 
 test("revisits", async ({ page }) => {
@@ -32,6 +47,7 @@ test("revisits", async ({ page }) => {
   await page.keyboard.press("Escape");
 
   await pressButton(page, "Cancel selection");
+  await pressButton(page, "Search reports");
   await openSearchResult(page, "17 Linden Avenue");
   await captureAtText(page, "Plan a revisit", "review-report-failed");
 });
@@ -40,6 +56,10 @@ test("flagged report", async ({ page }) => {
   await pressButton(page, /^Flagged/);
   await pressButton(page, /24 Linden Avenue/);
   await captureAtText(page, "Lower than the last reading", "review-report");
+
+  await pressButton(page, /^Open photo 1/);
+  await captureVariants(page, "review-photo");
+  await pressButton(page, "Close");
 
   await pressButton(page, "Reopen with note");
   await pressButton(page, "Reopen job");
@@ -64,9 +84,16 @@ test("exceptional reports", async ({ page }) => {
 });
 
 test("site history", async ({ page, context }) => {
+  await pressButton(page, "Search reports");
   await openSearchResult(page, "4 Alder Street");
-  await context.setOffline(true);
+  const failHistoryRequest = stallRequest(page, "**/history");
   await pressButton(page, /Site history/);
+  await captureVariants(page, "site-history-loading");
+
+  await failHistoryRequest();
+  await captureAtText(page, "Older visits", "site-history-error");
+
+  await goOffline(page);
   await captureAtText(page, "You are offline", "site-history-offline");
 
   await context.setOffline(false);

@@ -89,6 +89,7 @@ export default defineConfig(
           importNames: ["default"],
           message: "The default store has no transactions. Use createAsyncStorage.",
         },
+        { name: "react", importNames: ["useDeferredValue"], message: "It crashes FlashList." },
       ],
     },
   },

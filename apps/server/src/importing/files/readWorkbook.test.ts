@@ -27,6 +27,11 @@ async function buildWorkbookDeclaringSize(byteCount: number) {
   return file;
 }
 
+async function buildOtherArchive() {
+  const archive = (await buildWorkbook()).toString("latin1").replaceAll("xl/", "od/");
+  return Buffer.from(archive, "latin1");
+}
+
 it("finds the data on a later sheet", async () => {
   const parsedFile = await parseWorkbook({
     Cover: [["Spring route"], ["Prepared by billing"]],
@@ -44,6 +49,15 @@ it("reads the chosen sheet", async () => {
   const sheets = { North: [["Address"], ["Via Roma 1"]], South: [["Address"], ["Via Po 2"]] };
 
   expect((await parseWorkbook(sheets, "South")).rows).toMatchObject([{ address: "Via Po 2" }]);
+});
+
+it("keeps concurrent workbooks apart", async () => {
+  const parsedFiles = await Promise.all([
+    parseWorkbook({ North: [["Address"], ["Via Roma 1"]] }),
+    parseWorkbook({ South: [["Address"], ["Via Po 2"]] }),
+  ]);
+
+  expect(parsedFiles).toMatchObject([{ sheetName: "North" }, { sheetName: "South" }]);
 });
 
 it("ignores a hidden sheet", async () => {
@@ -144,9 +158,13 @@ it("refuses a truncated workbook", async () => {
 });
 
 it("refuses a ZIP archive that is not a workbook", async () => {
-  const archive = (await buildWorkbook()).toString("latin1").replaceAll("xl/", "od/");
-
-  await expect(readWorkbook(Buffer.from(archive, "latin1"))).rejects.toMatchObject({
+  await expect(readWorkbook(await buildOtherArchive())).rejects.toMatchObject({
     code: "import_file_unreadable",
   });
+});
+
+it("reads a workbook after an unreadable one", async () => {
+  await Promise.allSettled([readWorkbook(await buildOtherArchive())]);
+
+  expect(await readWorkbook(await buildWorkbook())).toMatchObject([{ name: "Jobs" }]);
 });

@@ -1,10 +1,9 @@
 import { once } from "node:events";
-import { Worker } from "node:worker_threads";
 import { CodedError, MAX_IMPORT_UNPACKED_BYTES } from "@meterway/domain";
 import { fromBufferPromise } from "yauzl";
+import { parseInWorker, WORKER_HEAP_LIMIT_MB } from "./parseInWorker";
 import type { Sheet } from "./sheet";
 
-const WORKER_HEAP_LIMIT_MB = 768;
 /** Tells XLSX from the other ZIP formats that SheetJS would read, such as .ods and .numbers. */
 const CONTENT_TYPES_ENTRY_NAME = "[Content_Types].xml";
 
@@ -27,17 +26,6 @@ async function listEntryNames(file: Buffer): Promise<string[]> {
     entryNames.push(entry.fileName);
   }
   return entryNames;
-}
-
-/** Parsing is synchronous and holds the whole workbook, so it gets its own thread and heap limit. */
-async function parseInWorker(file: Buffer): Promise<Sheet[]> {
-  const worker = new Worker(require.resolve("./workbookWorker"), {
-    workerData: file,
-    execArgv: ["--require", require.resolve("tsx/cjs")],
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
-  });
-  const [sheets] = (await once(worker, "message")) as [Sheet[]];
-  return sheets;
 }
 
 function toWorkbookError(error: unknown): CodedError {

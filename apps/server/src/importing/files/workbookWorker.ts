@@ -1,4 +1,4 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import type { CellObject, Range, WorkSheet } from "@e965/xlsx";
 import { hasContent } from "./sheet";
 import type { Cell, Sheet, SheetRow } from "./sheet";
@@ -50,7 +50,7 @@ function toSheet(name: string, worksheet: WorkSheet | undefined, formatText: Cel
 }
 
 async function postVisibleSheets(file: Uint8Array): Promise<void> {
-  // A static import would load the larger CommonJS build, which adds half a second to each file.
+  // A static import would load the larger CommonJS build, which takes half a second longer.
   const { read: readXlsx, utils } = await import("@e965/xlsx");
   const workbook = readXlsx(Buffer.from(file), {
     dense: true,
@@ -67,5 +67,5 @@ async function postVisibleSheets(file: Uint8Array): Promise<void> {
   parentPort?.postMessage(names.map((name) => toSheet(name, workbook.Sheets[name], formatText)));
 }
 
-// A rejection reaches the parent thread as the worker's `error` event.
-void postVisibleSheets(workerData as Uint8Array);
+// A rejection ends the worker and reaches the parent thread as its `error` event.
+parentPort?.on("message", (file: Uint8Array) => void postVisibleSheets(file));

@@ -17,12 +17,14 @@ export const OTHER_MARKING_PATTERNS = [
   // Standards: DIN EN 1359:2007, IEC 62053-21, OIML R49.
   /\b(?:EN|IEC|ISO|DIN|OIML|ANSI) ?[RC]?\d{2,5}\b\S*/g,
   // Values with a label of their own: type, article number, firmware, year.
-  /\b(?:TYPE?|TIPO|MOD(?:EL|ELL|ELLO|ELO)?|ART|CAT|COD|EAN|PART|P\/N|LOT|BATCH|CERT|APPROVAL|FW|BAUJAHR|BJ|YEAR|ANNO)\b[\s.:#-]*(?:N[RO]\b[\s.:]*)?\S+/g,
+  /\b(?:TYPE?|TIPO|MOD(?:EL|ELL|ELLO|ELO)?|ART|R[EÉ]F|CAT|COD|EAN|PART|P\/N|LOT|BATCH|CERT|APPROVAL|FW|BAUJAHR|BJ|YEAR|ANNO|ANNÉE|AÑO)\b[\s.:#-]*(?:N[RO]\b[\s.:]*)?\S+/g,
+  // Ids of the supply point and of the radio module.
+  /\b(?:PDR|POD|PCE|PRM|MPAN|MPRN|CUPS|GUID|(?:DEV)?EUI|IMEI|ICCID|MAC|FCC ID)\b[\s.:#-]*\S+/g,
   /\b(?:TEL|PHONE|CALL|FAX|HOTLINE)\b[\s.:]*[\d\s()/+-]+/g,
   // Ratings that start with their symbol: Q3 2,5, Qmax 6, DN20, PN 16, Cl. 1.
   /\b(?:Q[1-4NPIST]|[QP]M(?:AX|IN)|DN|PN|MAP|CL|KH|IP)[\s.:=]*\d{1,3}(?:[.,]\d+)?\b/g,
   // Gas meter sizes, flow ratios and temperature classes: G4, R160H, T30.
-  /(?:^|\s)(?:G[46]|R(?:40|80|100|160|250|400|800)[HV]?|T[3579]0)(?=\s|$)/g,
+  /(?:^|\s)(?:G[46]|R(?:40|80|100|160|250|400|800)(?:-?[HV])?|T[3579]0)(?=\s|$)/g,
   // Ratings and readings that end with their unit: 3200 imp/kWh, 50 Hz, 004523,7 m³.
   /(?:^|\s)\d[\d.,]* ?(?:IMP\S*|HZ|M?BAR|D?M[3³](?:\/H)?|[KM]WH|GJ|FT[3³]|GALLONS|°C)(?=\s|$)/g,
   // A five-digit dial after a running number: the 00536 in "13 UP 233747 00536".

@@ -11,6 +11,8 @@ import { MAX_SERIAL_LENGTH, findDinSerial, getLookAlikeKey, hasSerialFormat } fr
 const TOKEN_PATTERN = /\d+[.,]\d+|[A-ZÀ-Ž0-9]+(?:-[A-ZÀ-Ž0-9]+)*|\S/g;
 /** A serial's printed group has a digit, or at most three letters. */
 const GROUP_PATTERN = /^(?:[A-Z-]*\d[A-Z0-9-]*|[A-Z]{1,3})$/;
+/** Serials are printed in capitals, so "Nro5908" and "1013Anno" have lost a space. "dm3" has not. */
+const WORD_NUMBER_BOUNDARY_PATTERN = /(?<=[a-z]{2})(?<!dm)(?=\d)|(?<=\d)(?=[A-Z][a-z]{2})/g;
 const YEAR_PATTERN = /^(?:19[5-9]|20[0-4])\d$/;
 const COMPLETE_NUMBER_PATTERN = /\d{8}|[\w-]{3}\d{6}/;
 const TOLL_FREE_PREFIX_PATTERN = /^1? ?800 /;
@@ -139,6 +141,7 @@ export function findTextCandidates(recognizedLines: string[]): ScoredText[] {
   const lines = recognizedLines.map((line) =>
     line
       .trim()
+      .replace(WORD_NUMBER_BOUNDARY_PATTERN, " ")
       .toUpperCase()
       .replace(/[‐-—−]/g, "-"),
   );

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 import { OUTPUT_DIRECTORY } from "../launcher/paths";
+import { getMiddayTimeZone } from "../server/getMiddayTimeZone";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const CHROMIUM_ARGUMENTS = [
@@ -28,12 +29,6 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** In this zone it is now between 11:00 and 12:00, so that no run crosses midnight. */
-function getLateMorningTimeZone(): string {
-  const hoursBehindUtc = new Date().getUTCHours() - 11;
-  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
-}
-
 /** The settings that the browser tests and the screenshots share. */
 export const browserConfig = defineConfig({
   globalSetup: require.resolve("./previewExport"),
@@ -45,7 +40,7 @@ export const browserConfig = defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
-    timezoneId: getLateMorningTimeZone(),
+    timezoneId: getMiddayTimeZone(),
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },

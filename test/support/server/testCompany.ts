@@ -2,16 +2,11 @@ import { randomUUID } from "node:crypto";
 import { getCalendarDate } from "@meterway/domain";
 import type { Role } from "@meterway/domain";
 import { createCompany } from "../../../apps/server/src/companies/createCompany";
+import { getMiddayTimeZone } from "../../../dev/server/getMiddayTimeZone";
 import { TestClient } from "./TestClient";
 import type { TestServer } from "./testServer";
 
 export const TEST_SERIAL = "21WM408817";
-
-/** A zone in which it is now about noon, so that no test crosses midnight by accident. */
-function getMiddayTimeZone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
-}
 
 export function createTestEmail() {
   return `${randomUUID().slice(0, 13)}@example.com`;

@@ -6,6 +6,10 @@ import { hashPassword } from "../../apps/server/src/auth/passwords";
 import { insertCompany } from "../../apps/server/src/companies/companyQueries";
 import type { ServerContext } from "../../apps/server/src/context";
 import { runTransaction } from "../../apps/server/src/db/transactions";
+import {
+  insertAssignments,
+  insertMemberships,
+} from "../../apps/server/src/records/assignmentHistory";
 import { beginCompanyWrite } from "../../apps/server/src/records/runCompanyWrite";
 import { saveRecords } from "../../apps/server/src/records/saveRecords";
 import { conflictsTable } from "../../apps/server/src/records/tables";
@@ -69,6 +73,8 @@ export async function seedDemoCompany(
       await saveAccount(write, user, passwordHash);
     }
     await saveRecords(write, records);
+    await insertAssignments(write, recorder.records.listRecords("job"));
+    await insertMemberships(write, recorder.records.listRecords("crew"));
     await conflictsTable.upsertRows(write, recorder.conflicts);
     await saveDemoMedia(write, recorder, context.config.mediaDirectory);
     await saveDemoSyncTimes(write);

@@ -1,5 +1,5 @@
-import { addCalendarDays, getCalendarDate, getHistoryStart, hasAssignment } from "@meterway/domain";
-import type { Contract, Crew, Job, RecordLists, Site, User } from "@meterway/domain";
+import { addCalendarDays, getCalendarDate, getHistoryStart } from "@meterway/domain";
+import type { Contract, RecordLists, Site, User } from "@meterway/domain";
 import type { CompanyWrite } from "./runCompanyWrite";
 import {
   contractsTable,
@@ -28,56 +28,30 @@ export async function markJobsChanged(
   }
 }
 
-async function saveUsers(write: CompanyWrite, users: User[] = []): Promise<void> {
-  if (users.length === 0) {
-    return;
+/** The grace period of a disabled user starts at `disabled_at`. */
+async function updateDisabledTimes(write: CompanyWrite, users: User[] = []): Promise<void> {
+  if (users.length > 0) {
+    await write.client.query(
+      `UPDATE users SET disabled_at = CASE WHEN NOT active THEN coalesce(disabled_at, $3) END
+       WHERE company_id = $1 AND change_seq = $2`,
+      [write.companyId, write.changeSeq, write.now],
+    );
   }
-  await usersTable.upsertRows(write, users);
-  await write.client.query(
-    `UPDATE users SET disabled_at = CASE WHEN NOT active THEN coalesce(disabled_at, $3) END
-     WHERE company_id = $1 AND change_seq = $2`,
-    [write.companyId, write.changeSeq, write.now],
-  );
-}
-
-async function saveCrews(write: CompanyWrite, crews: Crew[] = []): Promise<void> {
-  if (crews.length === 0) {
-    return;
-  }
-  await crewsTable.upsertRows(write, crews);
-  await write.client.query(
-    `INSERT INTO crew_membership_history (company_id, crew_id, user_id)
-     SELECT company_id, id, unnest(member_ids) FROM crews WHERE company_id = $1 AND change_seq = $2
-     ON CONFLICT DO NOTHING`,
-    [write.companyId, write.changeSeq],
-  );
 }
 
 /** Closing or reopening a contract moves its unapproved jobs out of or into the office's scope. */
-async function saveContracts(write: CompanyWrite, contracts: Contract[] = []): Promise<void> {
-  if (contracts.length === 0) {
-    return;
-  }
-  await write.client.query(
-    `UPDATE jobs SET change_seq = $2
-     WHERE company_id = $1 AND status <> 'approved' AND contract_id = ANY(ARRAY(
-       SELECT id FROM contracts JOIN json_to_recordset($3) AS updated(id uuid, status text) USING (id)
-       WHERE company_id = $1 AND contracts.status <> updated.status
-     ))`,
-    [write.companyId, write.changeSeq, JSON.stringify(contracts)],
-  );
-  await contractsTable.upsertRows(write, contracts);
-}
-
-async function recordAssignments(write: CompanyWrite, jobs: Job[] = []): Promise<void> {
-  if (jobs.some(hasAssignment)) {
+async function markContractJobsChanged(
+  write: CompanyWrite,
+  contracts: Contract[] = [],
+): Promise<void> {
+  if (contracts.length > 0) {
     await write.client.query(
-      `INSERT INTO job_assignment_history (company_id, job_id, crew_or_user_id)
-       SELECT company_id, id, crew_or_user_id
-       FROM jobs, unnest(ARRAY[crew_id, assignee_id]) AS crew_or_user_id
-       WHERE company_id = $1 AND change_seq = $2 AND crew_or_user_id IS NOT NULL
-       ON CONFLICT DO NOTHING`,
-      [write.companyId, write.changeSeq],
+      `UPDATE jobs SET change_seq = $2
+       WHERE company_id = $1 AND status <> 'approved' AND contract_id = ANY(ARRAY(
+         SELECT id FROM contracts JOIN json_to_recordset($3) AS updated(id uuid, status text) USING (id)
+         WHERE company_id = $1 AND contracts.status <> updated.status
+       ))`,
+      [write.companyId, write.changeSeq, JSON.stringify(contracts)],
     );
   }
 }
@@ -91,16 +65,17 @@ function listUnchangedJobIds({ job: jobs = [], report: reports = [] }: RecordLis
   return reports.map(({ jobId }) => jobId).filter((jobId) => !changedJobIds.has(jobId));
 }
 
-/** Stores `records`, each id at most once, with the history and job changes that follow from them. */
+/** Stores `records`, each id at most once, with the job changes that follow from them. */
 export async function saveRecords(write: CompanyWrite, records: RecordLists): Promise<void> {
-  await saveUsers(write, records.user);
-  await saveCrews(write, records.crew);
-  await saveContracts(write, records.contract);
   // Each call immediately sends its only statement, so they share a round trip and keep this order.
   await Promise.all([
+    usersTable.upsertRows(write, records.user),
+    updateDisabledTimes(write, records.user),
+    crewsTable.upsertRows(write, records.crew),
+    markContractJobsChanged(write, records.contract),
+    contractsTable.upsertRows(write, records.contract),
     sitesTable.upsertRows(write, records.site),
     jobsTable.upsertRows(write, records.job),
-    recordAssignments(write, records.job),
     reportsTable.upsertRows(write, records.report),
     markJobsChanged(write, "site_id", listEditedSiteIds(records.site)),
     markJobsChanged(write, "id", listUnchangedJobIds(records)),

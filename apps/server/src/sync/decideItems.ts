@@ -3,13 +3,14 @@ import { applyMutation, CodedError, parseMutation, RecordSet } from "@meterway/d
 import type {
   Conflict,
   ConflictDetails,
+  Crew,
+  Job,
   Mutation,
   MutationContext,
   PushResult,
   RecordReader,
 } from "@meterway/domain";
 import type { Acknowledgement } from "./processedItems";
-import type { SupersededRecords } from "./supersededAssignments";
 
 export interface ParsedItem {
   id: string;
@@ -22,7 +23,12 @@ export interface PushDecision {
   acknowledgedMutations: Mutation[];
   newAcknowledgements: Map<string, Acknowledgement>;
   changes: RecordSet;
-  superseded: SupersededRecords;
+  /**
+   * These two include states that a later item replaced. After a restore, one push repeats days of
+   * planning, and technicians have worked on each step of it.
+   */
+  reassignedJobs: Job[];
+  editedCrews: Crew[];
   conflicts: Conflict[];
 }
 
@@ -70,6 +76,11 @@ function buildLogEntry(details: ConflictDetails, context: MutationContext): Conf
   };
 }
 
+function isReassigned(job: Job, records: RecordReader): boolean {
+  const previousJob = records.getRecord("job", job.id);
+  return job.crewId !== previousJob?.crewId || job.assigneeId !== previousJob.assigneeId;
+}
+
 /** Decides `items` in order, in memory. Each sees the effects of those before it in `context.records`. */
 export function decideItems(
   items: ParsedItem[],
@@ -79,7 +90,8 @@ export function decideItems(
   const acknowledgedMutations: Mutation[] = [];
   const newAcknowledgements = new Map<string, Acknowledgement>();
   const changes = new RecordSet();
-  const superseded: SupersededRecords = { jobs: [], crews: [] };
+  const reassignedJobs: Job[] = [];
+  const editedCrews: Crew[] = [];
   const conflicts: Conflict[] = [];
 
   function decideItem({ id, mutation }: ParsedItem): PushResult {
@@ -97,8 +109,8 @@ export function decideItems(
     }
 
     const { job: jobs = [], crew: crews = [] } = effects.changes;
-    superseded.jobs.push(...jobs.flatMap(({ id }) => changes.getRecord("job", id) ?? []));
-    superseded.crews.push(...crews.flatMap(({ id }) => changes.getRecord("crew", id) ?? []));
+    reassignedJobs.push(...jobs.filter((job) => isReassigned(job, context.records)));
+    editedCrews.push(...crews);
     context.records.putRecords(effects.changes);
     changes.putRecords(effects.changes);
     conflicts.push(...effects.conflicts.map((details) => buildLogEntry(details, context)));
@@ -113,5 +125,13 @@ export function decideItems(
   }
 
   const results = items.map(decideItem);
-  return { results, acknowledgedMutations, newAcknowledgements, changes, superseded, conflicts };
+  return {
+    results,
+    acknowledgedMutations,
+    newAcknowledgements,
+    changes,
+    reassignedJobs,
+    editedCrews,
+    conflicts,
+  };
 }

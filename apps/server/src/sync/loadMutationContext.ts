@@ -10,6 +10,7 @@ import {
   sitesTable,
   usersTable,
 } from "../records/tables";
+import { getUser } from "../users/userQueries";
 
 type ReferencedIds = Record<EntityName, string[]>;
 
@@ -67,13 +68,19 @@ function selectUsers(
     : usersTable.selectByIds(client, companyId, ids);
 }
 
-async function loadRecords(write: CompanyWrite, mutations: Mutation[]): Promise<RecordSet> {
+function selectJobs({ client, companyId }: CompanyWrite, mutations: Mutation[]): Promise<Job[]> {
+  const ids = listReferencedIds(mutations);
+  const values = [[...new Set(ids.job)], ids.site];
+  return jobsTable.selectWhere(client, companyId, "id = ANY($2) OR site_id = ANY($3)", values);
+}
+
+async function loadRecords(
+  write: CompanyWrite,
+  mutations: Mutation[],
+  jobs: Job[],
+): Promise<RecordSet> {
   const { client, companyId } = write;
   const ids = listReferencedIds(mutations);
-  const jobs = await jobsTable.selectWhere(client, companyId, "id = ANY($2) OR site_id = ANY($3)", [
-    [...new Set(ids.job)],
-    ids.site,
-  ]);
   const contractIds = [...ids.contract, ...jobs.map(({ contractId }) => contractId)];
   const siteIds = [...ids.site, ...jobs.map(({ siteId }) => siteId)];
   const reportIds = [...ids.report, ...removeMissing(jobs.map(({ reportId }) => reportId))];
@@ -88,21 +95,18 @@ async function loadRecords(write: CompanyWrite, mutations: Mutation[]): Promise<
   return new RecordSet({ job: [...jobs, ...referenceHolders], contract, site, report, crew, user });
 }
 
-/** Keeps the `jobs` that are or were assigned to the technician, or to a crew that they are or were in. */
+/** Keeps the `jobs` that are or were assigned to the user, or to a crew that they are or were in. */
 async function filterOnceAssignedJobs(
   write: CompanyWrite,
-  user: User,
+  userId: string,
   jobs: Job[],
 ): Promise<Job[]> {
-  if (user.role !== "technician") {
-    return [];
-  }
   const { rows } = await write.client.query<{ jobId: string }>(
     `SELECT job_id AS "jobId" FROM job_assignment_history
      WHERE company_id = $1 AND job_id = ANY($3) AND (crew_or_user_id = $2 OR crew_or_user_id IN (
        SELECT crew_id FROM crew_membership_history WHERE company_id = $1 AND user_id = $2
      ))`,
-    [write.companyId, user.id, jobs.map(({ id }) => id)],
+    [write.companyId, userId, jobs.map(({ id }) => id)],
   );
   const jobIds = new Set(rows.map(({ jobId }) => jobId));
   return jobs.filter(({ id }) => jobIds.has(id));
@@ -129,15 +133,20 @@ export async function loadMutationContext(
   { user, timeZone }: Caller,
   mutations: Mutation[],
 ): Promise<MutationContext & { records: RecordSet }> {
-  const records = await loadRecords(write, mutations);
-  const assignedJobs = await filterOnceAssignedJobs(write, user, records.listRecords("job"));
+  const jobs = await selectJobs(write, mutations);
+  const [records, assignedJobs, actor, foreignEmails] = await Promise.all([
+    loadRecords(write, mutations, jobs),
+    filterOnceAssignedJobs(write, user.id, jobs),
+    // The user can have been disabled or demoted while the body arrived or the lock was held.
+    getUser(write.client, write.companyId, user.id),
+    selectForeignEmails(write, mutations),
+  ]);
   const assignedIds = {
     job: new Set(assignedJobs.map(({ id }) => id)),
     site: new Set(assignedJobs.map(({ siteId }) => siteId)),
   };
-  const foreignEmails = await selectForeignEmails(write, mutations);
   return {
-    actor: user,
+    actor,
     now: write.now,
     today: getCalendarDate(write.now, timeZone),
     records,

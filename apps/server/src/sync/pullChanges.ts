@@ -3,7 +3,6 @@ import type { PullResponse, SyncScope } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
 import type { DatabaseContext } from "../context";
 import type { Queryable } from "../db/pool";
-import { getOnlyRow } from "../db/rows";
 import { readSnapshot } from "../db/transactions";
 import { selectJobRelations } from "../jobs/jobRelations";
 import { computeScopeFingerprint, encodeCursor, LAST_ID } from "./cursor";
@@ -19,6 +18,8 @@ interface PageRequest {
   fingerprint: string;
   /** Undefined starts a full sync. */
   cursor: Cursor | undefined;
+  /** The counter before the snapshot began. A later change may be sent twice, but is never missed. */
+  changeSeq: number;
   now: Date;
 }
 
@@ -41,14 +42,6 @@ function buildEmptyPage(cursor: Cursor): PullPage {
   };
 }
 
-async function selectChangeSeq(client: Queryable, companyId: string): Promise<number> {
-  const result = await client.query<{ changeSeq: number }>(
-    `SELECT change_seq AS "changeSeq" FROM companies WHERE id = $1`,
-    [companyId],
-  );
-  return getOnlyRow(result).changeSeq;
-}
-
 function getFirstPosition(cursor: Cursor | undefined, changeSeq: number): PagePosition {
   return {
     isFullSync: cursor === undefined,
@@ -59,8 +52,7 @@ function getFirstPosition(cursor: Cursor | undefined, changeSeq: number): PagePo
 }
 
 async function selectPage(client: Queryable, request: PageRequest): Promise<PullPage> {
-  const { companyId, scope, fingerprint, cursor, now } = request;
-  const changeSeq = await selectChangeSeq(client, companyId);
+  const { companyId, scope, fingerprint, cursor, changeSeq, now } = request;
   const position = cursor?.page ?? getFirstPosition(cursor, changeSeq);
   const { nextPosition, ...jobChanges } = await selectJobPage(client, companyId, scope, position);
   const referenceQuery = { client, companyId, afterSeq: cursor?.changeSeq ?? 0, now };
@@ -85,19 +77,26 @@ export async function pullChanges(
   caller: Caller,
   lastCursor: Cursor | undefined,
 ): Promise<PullResponse> {
+  const { user, timeZone, changeSeq, syncEpoch } = caller;
   const now = context.getNow();
-  const scope = getSyncScope(caller.user, getCalendarDate(now, caller.timeZone));
+  const scope = getSyncScope(user, getCalendarDate(now, timeZone));
   const fingerprint = computeScopeFingerprint(caller, scope);
   // A cursor ahead of the counter comes from before a restore.
-  const canResume =
-    lastCursor?.fingerprint === fingerprint && lastCursor.changeSeq <= caller.changeSeq;
+  const canResume = lastCursor?.fingerprint === fingerprint && lastCursor.changeSeq <= changeSeq;
   const cursor = canResume ? lastCursor : undefined;
 
-  const isUpToDate = cursor?.changeSeq === caller.changeSeq && !cursor.page;
+  const isUpToDate = cursor?.changeSeq === changeSeq && !cursor.page;
   const page = isUpToDate
     ? buildEmptyPage(cursor)
     : await readSnapshot(context.pool, (client) =>
-        selectPage(client, { companyId: caller.user.companyId, scope, fingerprint, cursor, now }),
+        selectPage(client, {
+          companyId: user.companyId,
+          scope,
+          fingerprint,
+          cursor,
+          changeSeq,
+          now,
+        }),
       );
-  return { ...page, serverTime: now.toISOString(), syncEpoch: caller.syncEpoch };
+  return { ...page, serverTime: now.toISOString(), syncEpoch };
 }

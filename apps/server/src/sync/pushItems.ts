@@ -1,36 +1,40 @@
+import { setImmediate } from "node:timers/promises";
 import { CodedError } from "@meterway/domain";
-import type { PushResponse, User } from "@meterway/domain";
+import type { User } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
 import { endShift } from "../positions/shifts";
+import { insertAssignments, insertMemberships } from "../records/assignmentHistory";
 import { runCompanyWrite } from "../records/runCompanyWrite";
 import type { CompanyWrite } from "../records/runCompanyWrite";
 import { saveRecords } from "../records/saveRecords";
 import { conflictsTable } from "../records/tables";
-import { getUser } from "../users/userQueries";
 import { decideItems, parseItem } from "./decideItems";
 import type { PushDecision } from "./decideItems";
 import { loadMutationContext } from "./loadMutationContext";
 import { insertAcknowledgements, selectAcknowledgements } from "./processedItems";
-import { buildRecordChanges } from "./pushReply";
-import { insertSupersededAssignments } from "./supersededAssignments";
+import { buildPushReply } from "./pushReply";
 
 async function saveDecision(
   write: CompanyWrite,
   userId: string,
-  { changes, superseded, conflicts, newAcknowledgements }: PushDecision,
+  decision: PushDecision,
 ): Promise<void> {
-  await saveRecords(write, {
-    user: changes.listRecords("user"),
-    crew: changes.listRecords("crew"),
-    contract: changes.listRecords("contract"),
-    site: changes.listRecords("site"),
-    job: changes.listRecords("job"),
-    report: changes.listRecords("report"),
-  });
-  await insertSupersededAssignments(write, superseded);
-  await conflictsTable.upsertRows(write, conflicts);
-  await insertAcknowledgements(write, userId, [...newAcknowledgements.values()]);
+  const { changes } = decision;
+  await Promise.all([
+    saveRecords(write, {
+      user: changes.listRecords("user"),
+      crew: changes.listRecords("crew"),
+      contract: changes.listRecords("contract"),
+      site: changes.listRecords("site"),
+      job: changes.listRecords("job"),
+      report: changes.listRecords("report"),
+    }),
+    insertAssignments(write, decision.reassignedJobs),
+    insertMemberships(write, decision.editedCrews),
+    conflictsTable.upsertRows(write, decision.conflicts),
+    insertAcknowledgements(write, userId, [...decision.newAcknowledgements.values()]),
+  ]);
 }
 
 /** Ends the sockets and the shift to which an edited user is no longer entitled. */
@@ -41,12 +45,12 @@ async function revokeLostAccess(context: ServerContext, user: User): Promise<voi
   }
 }
 
-/** Applies `rawItems` in one transaction, and answers each with its own result. */
+/** Applies `rawItems` in one transaction, and returns the reply as JSON text. */
 export async function pushItems(
   context: ServerContext,
   caller: Caller,
   rawItems: { id: string }[],
-): Promise<PushResponse> {
+): Promise<string> {
   const { id: userId, companyId } = caller.user;
   const items = rawItems.map(parseItem);
   const itemIds = items.map(({ id }) => id);
@@ -54,24 +58,22 @@ export async function pushItems(
     mutation instanceof CodedError ? [] : mutation,
   );
 
-  const { decision, mutationContext } = await runCompanyWrite(context, companyId, async (write) => {
-    const [acknowledgements, user] = await Promise.all([
+  const { changes, replyJson } = await runCompanyWrite(context, companyId, async (write) => {
+    const [mutationContext, acknowledgements] = await Promise.all([
+      loadMutationContext(write, caller, mutations),
       selectAcknowledgements(write, userId, itemIds),
-      // The user can have been disabled or demoted while the body arrived or the lock was held.
-      getUser(write.client, companyId, userId),
     ]);
-    const mutationContext = await loadMutationContext(write, { ...caller, user }, mutations);
     const decision = decideItems(items, mutationContext, acknowledgements);
-    await saveDecision(write, userId, decision);
-    return { decision, mutationContext };
+    // The reply is serialized while PostgreSQL writes.
+    const [, replyJson] = await Promise.all([
+      saveDecision(write, userId, decision),
+      setImmediate().then(() => JSON.stringify(buildPushReply(decision, mutationContext))),
+    ]);
+    return { changes: decision.changes, replyJson };
   });
 
-  for (const user of decision.changes.listRecords("user")) {
+  for (const user of changes.listRecords("user")) {
     await revokeLostAccess(context, user);
   }
-  return {
-    results: decision.results,
-    serverTime: mutationContext.now,
-    ...buildRecordChanges(decision.acknowledgedMutations, mutationContext),
-  };
+  return replyJson;
 }

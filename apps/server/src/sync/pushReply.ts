@@ -4,9 +4,10 @@ import type {
   Job,
   Mutation,
   MutationContext,
-  RecordChanges,
+  PushResponse,
   RecordReader,
 } from "@meterway/domain";
+import type { PushDecision } from "./decideItems";
 
 /** Collects the current state of every record that `mutations` can have changed. */
 function collectTouchedRecords(mutations: Mutation[], records: RecordReader): RecordSet {
@@ -36,10 +37,13 @@ function collectTouchedRecords(mutations: Mutation[], records: RecordReader): Re
   return touchedRecords;
 }
 
-/** Returns the touched records that the actor may read. A disabled user reads none. */
-export function buildRecordChanges(mutations: Mutation[], context: MutationContext): RecordChanges {
+/** Answers each item, and adds the touched records that the actor may read. A disabled user reads none. */
+export function buildPushReply(decision: PushDecision, context: MutationContext): PushResponse {
   const { actor, records, today } = context;
-  const touchedRecords = collectTouchedRecords(actor.active ? mutations : [], records);
+  const touchedRecords = collectTouchedRecords(
+    actor.active ? decision.acknowledgedMutations : [],
+    records,
+  );
   const scope = getSyncScope(actor, today);
   const isOffice = scope.kind === "office";
 
@@ -56,6 +60,8 @@ export function buildRecordChanges(mutations: Mutation[], context: MutationConte
   const jobs = touchedRecords.listRecords("job");
 
   return {
+    results: decision.results,
+    serverTime: context.now,
     jobs: jobs.filter(({ id }) => scopeJobIds.has(id)),
     removedJobIds: jobs.map(({ id }) => id).filter((id) => !scopeJobIds.has(id)),
     sites: touchedRecords.listRecords("site").filter(({ id }) => isOffice || scopeSiteIds.has(id)),

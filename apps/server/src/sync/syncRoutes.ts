@@ -31,7 +31,7 @@ export function createSyncRouter(context: ServerContext): Router {
       const caller = getCaller(response);
       assertEpochCurrent(caller, parseInput(pushQuerySchema, request.query).syncEpoch);
       const { items } = parseInput(pushRequestSchema, request.body);
-      response.json(await pushItems(context, caller, items));
+      response.type("json").send(await pushItems(context, caller, items));
     },
   );
 

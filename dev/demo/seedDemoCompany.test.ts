@@ -40,7 +40,7 @@ describe.each([
 
     expect(sites.find(({ address }) => address === "18 Alder Street")).toMatchObject({
       lastReading: 5000,
-      lastVisit: { isApproved: true },
+      lastVisit: { unapprovedReportId: null },
     });
   });
 

@@ -149,7 +149,7 @@ describe("two reports of one visit", () => {
     const { closeReport, getSite } = setUpVisit();
     closeReport({ outcome: "not_accessible" }, randomUUID());
     closeReport({ closedAt: "2026-03-11T08:00:00.000Z" });
-    expect(getSite()?.lastVisit).toMatchObject({ reportId, outcome: "done" });
+    expect(getSite()?.lastVisit).toMatchObject({ unapprovedReportId: reportId, outcome: "done" });
   });
 });
 

@@ -105,8 +105,8 @@ function closeReport(mutation: MutationOf<"report">, context: MutationContext): 
   const liveJob = job.deletedAt === null ? job : restoreJob(job, context);
   const updatedJob = isCurrentReport ? { ...liveJob, ...progress, reportId: report.id } : liveJob;
   // A report that supersedes the job's earlier one replaces it as the last visit, whichever closed first.
-  const visitedSite =
-    site.lastVisit?.reportId === job.reportId ? replaceLastVisit(site, report) : site;
+  const isLastVisit = job.reportId !== null && site.lastVisit?.unapprovedReportId === job.reportId;
+  const visitedSite = isLastVisit ? replaceLastVisit(site, report) : site;
   const updatedSite = isCurrentReport ? getSiteAfterReport(visitedSite, report) : site;
   return {
     changes: {

@@ -32,7 +32,10 @@ const meterStateSchema = siteFieldsSchema.pick({ meterSerial: true, lastReadings
 
 const lastVisitSchema = reportSchema
   .pick({ closedAt: true, outcome: true, noAccessReason: true, accessHint: true })
-  .extend({ reportId: idSchema, isApproved: z.boolean() });
+  .extend({
+    /** Null after approval: nothing can replace the visit then, and an id is an eighth of a gzipped job. */
+    unapprovedReportId: idSchema.nullable(),
+  });
 
 export const siteSchema = siteFieldsSchema.extend({
   ...recordShape,
@@ -41,7 +44,7 @@ export const siteSchema = siteFieldsSchema.extend({
   lastReading: z.number().nullable(),
   /** Copied from the latest report, so that the next visit can show it offline. */
   lastVisit: lastVisitSchema.nullable(),
-  /** The meter state before `reportId` changed it. Reopen restores it; any other change clears it. */
+  /** The meter state before `reportId` changed it. Reopen restores it; approval or another change clears it. */
   meterRollback: meterStateSchema.extend({ reportId: idSchema }).nullable(),
   updatedBy: idSchema,
   updatedAt: timestampSchema,

@@ -49,7 +49,7 @@ describe("a report", () => {
   it("without a hint keeps the previous visit's hint", () => {
     const visitedSite = getSiteAfterReport(site, buildReport({ accessHint: "Behind the boiler" }));
     expect(getSiteAfterReport(visitedSite, report).lastVisit).toMatchObject({
-      reportId: report.id,
+      unapprovedReportId: report.id,
       accessHint: "Behind the boiler",
     });
   });
@@ -59,6 +59,10 @@ it("approval adopts the readings of a mismatched serial", () => {
   expect(getSiteAfterApproval(site, mismatchedReport).lastReadings).toEqual(
     mismatchedReport.readings,
   );
+});
+
+it("approval drops the state that was kept for a Reopen", () => {
+  expect(getSiteAfterApproval(getSiteAfterReport(site, report), report).meterRollback).toBeNull();
 });
 
 describe("reverting a report", () => {

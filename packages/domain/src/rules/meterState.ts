@@ -55,12 +55,11 @@ export function replaceLastVisit(site: Site, report: Report): Site {
   return {
     ...site,
     lastVisit: {
-      reportId: report.id,
+      unapprovedReportId: report.id,
       closedAt: getVisitTime(report),
       outcome: report.outcome,
       noAccessReason: report.noAccessReason,
       accessHint: report.accessHint ?? site.lastVisit?.accessHint ?? null,
-      isApproved: false,
     },
   };
 }
@@ -77,12 +76,16 @@ export function getSiteAfterReport(site: Site, report: Report): Site {
 
 export function getSiteAfterApproval(site: Site, report: Report): Site {
   const approvedSite =
-    site.lastVisit?.reportId === report.id
-      ? { ...site, lastVisit: { ...site.lastVisit, isApproved: true } }
+    site.lastVisit?.unapprovedReportId === report.id
+      ? { ...site, lastVisit: { ...site.lastVisit, unapprovedReportId: null } }
       : site;
-  return report.reviewFlags.includes("serial_mismatch")
+  const updatedSite = report.reviewFlags.includes("serial_mismatch")
     ? adoptMeterState(approvedSite, report)
     : approvedSite;
+  // An approved job cannot be reopened.
+  return updatedSite.meterRollback?.reportId === report.id
+    ? { ...updatedSite, meterRollback: null }
+    : updatedSite;
 }
 
 /** Restores the values that `reportId` replaced, unless something has changed them since. */

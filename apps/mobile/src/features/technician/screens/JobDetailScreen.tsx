@@ -35,7 +35,7 @@ export function JobDetailScreen({ route }: ScreenPropsOf<"JobDetail">): ReactEle
       {report && <ClosedJobCard report={report} />}
       <SiteCard key={site.id} site={site} status={job.status} />
       <JobFactsCard job={job} site={site} />
-      {site.lastVisit && site.lastVisit.reportId !== job.reportId && (
+      {site.lastVisit && job.reportId === null && (
         <LastVisitRow site={site} visit={site.lastVisit} />
       )}
     </Screen>

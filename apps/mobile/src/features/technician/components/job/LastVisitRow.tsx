@@ -23,7 +23,7 @@ export function LastVisitRow({ site, visit }: LastVisitRowProps): ReactElement {
     <ListRow
       leading={<IconTile icon="history" tone={visit.outcome === "done" ? "neutral" : "error"} />}
       title={joinDetails(formatInstantDate(visit.closedAt), result)}
-      subtitle={t(visit.isApproved ? "job.lastVisitApproved" : "job.lastVisit")}
+      subtitle={t(visit.unapprovedReportId ? "job.lastVisit" : "job.lastVisitApproved")}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Row } from "../../../shared/ui";
 
-/** Holds the longest date on one line. */
+/** Narrower fields would wrap most dates. */
 export const MIN_DATE_FIELD_WIDTH = 152;
 
 interface WrappingColumnsProps {

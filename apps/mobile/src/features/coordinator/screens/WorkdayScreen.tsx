@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../shared/format";
+import { useBackButton } from "../../../shared/navigation";
 import type { ScreenPropsOf } from "../../../shared/navigation";
 import {
   AppText,
@@ -38,6 +39,7 @@ export function WorkdayScreen({ route, navigation }: ScreenPropsOf<"Workday">): 
   const { moveJob, shortenWorkdayRoute } = useWorkdayOrder(workday);
   const [isReordering, setIsReordering] = useState(false);
   const openJobs = selection.selectableJobs;
+  useBackButton(isReordering, () => setIsReordering(false));
 
   function toggleReordering(): void {
     selection.clearSelection();

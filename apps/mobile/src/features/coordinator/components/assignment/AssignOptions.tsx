@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../../../connected/runtime";
 import { createSearchMatcher, joinDetails, useFormatters } from "../../../../shared/format";
 import { spacing } from "../../../../shared/theme";
-import { Banner, Icon, IconTile, ItemList, ListRow, SearchField } from "../../../../shared/ui";
+import { EmptyState, Icon, IconTile, ItemList, ListRow, SearchField } from "../../../../shared/ui";
 import { selectToday } from "../../../../store";
 import { useAssigneeOptions } from "../../hooks/assignment/useAssigneeOptions";
 import type { AssigneeOption } from "../../hooks/assignment/useAssigneeOptions";
@@ -90,10 +90,15 @@ export function AssignOptions({
           ) : null
         }
         ListEmptyComponent={
-          <Banner
-            tone="neutral"
-            message={t(query ? "common:states.noMatches" : "assign.noAssignees")}
-          />
+          query ? (
+            <EmptyState icon="search-off" title={t("common:states.noMatches")} />
+          ) : (
+            <EmptyState
+              icon="groups"
+              title={t("board.noCrews")}
+              message={t("assign.noAssignees")}
+            />
+          )
         }
         contentContainerStyle={styles.list}
       />

@@ -1,5 +1,5 @@
 import { groupByKey } from "@meterway/domain";
-import type { AutomaticPlan, CalendarDate, PlannedDay } from "@meterway/domain";
+import type { AutomaticPlan } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

@@ -2,7 +2,7 @@ import type { AutomaticPlan } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../../shared/format";
-import { Banner, CountTile, EqualColumns } from "../../../../shared/ui";
+import { AppText, Banner, CountTile, EqualColumns } from "../../../../shared/ui";
 
 interface PlanSummaryProps {
   plan: AutomaticPlan;
@@ -34,7 +34,7 @@ export function PlanSummary({ plan, dateCount, isRecomputed }: PlanSummaryProps)
       {remainingCount > 0 && (
         <Banner tone="warning" message={t("preview.leftOverHint", { count: remainingCount })} />
       )}
-      <Banner tone="info" icon="event-repeat" message={t("preview.datesReplaced")} />
+      <AppText variant="secondary">{t("preview.datesReplaced")}</AppText>
     </>
   );
 }

@@ -8,8 +8,9 @@ import { useServices } from "../../../../platform/ServicesProvider";
 import type { MapMarker } from "../../../../shared/map/MapMarker";
 import { createRegionAround, fitRegion } from "../../../../shared/map/region";
 import type { MapRegion } from "../../../../shared/map/region";
+import { useBackButton } from "../../../../shared/navigation";
 import { sizes } from "../../../../shared/theme";
-import { Banner, Card } from "../../../../shared/ui";
+import { Banner, Card, useIsWindowShort } from "../../../../shared/ui";
 import { selectIsOffline } from "../../../../store";
 import { uncoverClusters } from "../../hooks/map/uncoverClusters";
 import { useClusteredPins } from "../../hooks/map/useClusteredPins";
@@ -55,6 +56,7 @@ export function JobMap({
   const { t } = useTranslation(["map", "common"]);
   const { map } = useServices();
   const tabBarHeight = useBottomTabBarHeight();
+  const isWindowShort = useIsWindowShort();
   const isOffline = useAppSelector(selectIsOffline);
   const emptyContent = useEmptyMapContent(onClearFilters);
   const [initialRegion] = useState(() => computeFullRegion(pins, technicians));
@@ -64,6 +66,9 @@ export function JobMap({
   const markers = useMapMarkers(visiblePins, technicians, selectedId);
   const selectedPin = pins.find(({ job }) => job.id === selectedId);
   const selectedTechnician = technicians.find(({ user }) => user.id === selectedId);
+
+  const clearSelection = (): void => setSelectedId(null);
+  useBackButton(selectedPin !== undefined || selectedTechnician !== undefined, clearSelection);
 
   function fitAll(): void {
     mapRef.current?.animateToRegion(computeFullRegion(pins, technicians));
@@ -99,7 +104,7 @@ export function JobMap({
         bottomInset={tabBarHeight + sizes.touchTarget}
         onRegionChange={setRegion}
         onMarkerPress={handleMarkerPress}
-        onPress={() => setSelectedId(null)}
+        onPress={clearSelection}
         style={styles.map}
       />
       <MapOverlay
@@ -113,12 +118,14 @@ export function JobMap({
           </>
         }
       >
-        <MapToolbar
-          unmappedEntries={unmappedEntries}
-          technicians={technicians}
-          onShowTechnician={showTechnician}
-          onFitAll={fitAll}
-        />
+        {!(selectedPin && isWindowShort) && (
+          <MapToolbar
+            unmappedEntries={unmappedEntries}
+            technicians={technicians}
+            onShowTechnician={showTechnician}
+            onFitAll={fitAll}
+          />
+        )}
         {selectedPin && <JobSummaryCard {...selectedPin} />}
         {selectedTechnician && (
           <Card aria-live="polite">

@@ -15,7 +15,11 @@ const DIRECTION_COUNT = 12;
 const NEIGHBOR_DISTANCE = MIN_MARKER_DISTANCE + Math.max(...MOVE_DISTANCES);
 const NO_MOVE: Offset = { x: 0, y: 0 };
 
-/** Shortest first. */
+/** A sideways move counts double, because a phone has less room at its sides. */
+function getMoveCost({ x, y }: Offset): number {
+  return Math.hypot(2 * x, y);
+}
+
 const MOVES: Offset[] = [
   NO_MOVE,
   ...MOVE_DISTANCES.flatMap((distance) =>
@@ -24,7 +28,7 @@ const MOVES: Offset[] = [
       return { x: distance * Math.sin(angle), y: -distance * Math.cos(angle) };
     }),
   ),
-];
+].sort((first, second) => getMoveCost(first) - getMoveCost(second));
 
 function addOffsets(first: Offset, second: Offset): Offset {
   return { x: first.x + second.x, y: first.y + second.y };
@@ -35,7 +39,7 @@ function isWithinDistance(first: Offset, second: Offset, distance: number): bool
 }
 
 /** Returns `NO_MOVE` if no move is needed, or if none clears all `obstacles`. */
-function findShortestMove(center: Offset, obstacles: Offset[]): Offset {
+function findCheapestMove(center: Offset, obstacles: Offset[]): Offset {
   const neighbors = obstacles.filter((other) => isWithinDistance(center, other, NEIGHBOR_DISTANCE));
   const isFree = (point: Offset): boolean =>
     !neighbors.some((other) => isWithinDistance(point, other, MIN_MARKER_DISTANCE));
@@ -61,7 +65,7 @@ export function uncoverClusters(markers: MapMarker[], degreesPerPoint: number): 
       return marker;
     }
     const center = getCenter(marker);
-    const move = findShortestMove(center, obstacles);
+    const move = findCheapestMove(center, obstacles);
     const { x, y } = addOffsets(center, move);
     obstacles.push({ x, y });
     return move === NO_MOVE

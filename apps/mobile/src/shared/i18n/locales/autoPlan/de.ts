@@ -35,7 +35,8 @@ export const de: typeof en = {
     days_one: "Tag",
     days_other: "Tage",
     leftOver: "Übrig",
-    datesReplaced: "Diese Aufträge erhalten die Termine unten anstelle ihrer bisherigen.",
+    datesReplaced:
+      "Die eingeplanten Aufträge erhalten die Termine unten anstelle ihrer bisherigen.",
     leftOverHint_one:
       "{{count, number}} Auftrag passt nicht hinein und bleibt ohne Zuteilung. Fügen Sie Tage oder Trupps hinzu.",
     leftOverHint_other:

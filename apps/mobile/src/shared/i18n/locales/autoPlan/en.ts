@@ -32,7 +32,7 @@ export const en = {
     days_one: "Day",
     days_other: "Days",
     leftOver: "Left over",
-    datesReplaced: "These jobs get the dates below, instead of the dates they have now.",
+    datesReplaced: "The planned jobs get the dates below, instead of the dates they have now.",
     leftOverHint_one:
       "{{count, number}} job does not fit and stays unassigned. Add days or crews to include it.",
     leftOverHint_other:

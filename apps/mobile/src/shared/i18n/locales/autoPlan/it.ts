@@ -35,7 +35,8 @@ export const it: typeof en = {
     days_one: "Giorno",
     days_other: "Giorni",
     leftOver: "Esclusi",
-    datesReplaced: "Questi interventi ricevono le date qui sotto, al posto di quelle attuali.",
+    datesReplaced:
+      "Gli interventi nel piano ricevono le date qui sotto, al posto di quelle attuali.",
     leftOverHint_one:
       "{{count, number}} intervento non rientra e resta da assegnare. Aggiungi giorni o squadre per includerlo.",
     leftOverHint_other:

@@ -3,7 +3,7 @@ import type { en } from "./en";
 export const de: typeof en = {
   mapLabel: "Karte der Aufträge und Techniker",
   fitAll: "Alles anzeigen",
-  openJob: "Auftrag öffnen",
+  openJob: "Zum Auftrag",
   offline: "Offline. Aufträge und Positionen können veraltet sein.",
   jobCount_one: "{{count, number}} Auftrag",
   jobCount_other: "{{count, number}} Aufträge",

@@ -67,7 +67,7 @@ export const de: typeof en = {
     moveUp: "{{address}} nach oben",
     moveDown: "{{address}} nach unten",
     dropAt: "Als Stopp {{position, number}} ablegen",
-    moveDay: "Tag verschieben",
+    moveDay: "Tag verlegen",
     emptyTitle: "Keine Aufträge an diesem Tag",
     emptyMessage: "Wählen Sie aus den nicht zugeteilten Aufträgen.",
     emptyAction: "Nicht zugeteilte anzeigen",

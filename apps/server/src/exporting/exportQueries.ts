@@ -112,7 +112,7 @@ export async function countExportRows(client: Queryable, request: ExportRequest)
 
 /** The cursor lasts until `client`'s transaction ends. */
 export async function openExportCursor(client: PoolClient, request: ExportRequest): Promise<void> {
-  // By default, a cursor is planned for its first tenth, and then compares each row with every user.
+  // By default, a cursor is planned for its first tenth, and may compare each row with every user.
   await client.query("SET LOCAL cursor_tuple_fraction = 1");
   await client.query(
     `DECLARE export_rows NO SCROLL CURSOR FOR ${EXPORT_ROWS_QUERY}`,

@@ -77,7 +77,7 @@ export async function parseImportFile(
   }
 
   const addressColumns = getMappedColumns(columns, mapping.address);
-  const dataRows = table.dataRows.filter((row) => !isLayoutRow(row, columns, addressColumns));
+  const dataRows = table.dataRows.filter((row) => !isLayoutRow(row, addressColumns));
   const dates = options.dateOrder
     ? { convention: options.dateOrder }
     : await inferConvention(DATE_NOTATION, dataRows, mapping.plannedDate);

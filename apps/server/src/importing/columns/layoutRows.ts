@@ -15,14 +15,14 @@ function isTotalRow({ cells }: SheetRow, addressColumns: ImportColumn[]): boolea
   );
 }
 
-/** Printed reports repeat the header on each page and end with totals. */
-export function isLayoutRow(
-  row: SheetRow,
-  columns: ImportColumn[],
-  addressColumns: ImportColumn[],
-): boolean {
+function isRepeatedHeader({ cells }: SheetRow, addressColumns: ImportColumn[]): boolean {
   return (
-    columns.every(({ index, header }) => formatLabel(row.cells[index]) === header) ||
-    isTotalRow(row, addressColumns)
+    addressColumns.some(({ header }) => header !== "") &&
+    addressColumns.every(({ index, header }) => formatLabel(cells[index]) === header)
   );
+}
+
+/** Printed reports repeat the header on each page and end with totals. */
+export function isLayoutRow(row: SheetRow, addressColumns: ImportColumn[]): boolean {
+  return isRepeatedHeader(row, addressColumns) || isTotalRow(row, addressColumns);
 }

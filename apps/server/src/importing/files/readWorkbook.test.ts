@@ -113,6 +113,24 @@ it("takes a reading's value, not its rounded display", async () => {
   expect(rows).toMatchObject([{ lastReadings: [{ value: 12.5 }] }]);
 });
 
+it("offers a last column that has no header", async () => {
+  const { columns } = await parseWorkbook({ Jobs: [["Address"], ["Via Roma 1", "Ring twice"]] });
+
+  expect(columns[1]).toEqual({ index: 1, header: "", sampleValue: "Ring twice" });
+});
+
+it("skips the second row of a merged header", async () => {
+  const { rows } = await parseWorkbook({
+    Jobs: [
+      [{ value: "Address", rowSpan: 2 }, "Customer"],
+      [null, "Surname"],
+      ["Via Roma 1", "Rossi"],
+    ],
+  });
+
+  expect(rows).toMatchObject([{ address: "Via Roma 1" }]);
+});
+
 it("gives a merged cell's value to each of its rows", async () => {
   const { rows } = await parseWorkbook({
     Jobs: [

@@ -23,13 +23,12 @@ function toCell(cellObject: CellObject | undefined, formatText: CellFormatter): 
 /** A cell that is merged over several rows, such as one date for a street, applies to each of them. */
 function fillMergedCells(rowsByIndex: SheetRow[], merges: Range[] = []): void {
   for (const { s: start, e: end } of merges) {
-    const cell = rowsByIndex[start.r]?.cells[start.c] ?? "";
-    rowsByIndex.slice(start.r + 1, end.r + 1).forEach(({ cells }) => {
-      while (cells.length < start.c) {
-        cells.push("");
-      }
-      cells[start.c] = cell;
-    });
+    const cell = rowsByIndex[start.r]?.cells[start.c];
+    if (cell !== undefined) {
+      rowsByIndex.slice(start.r + 1, end.r + 1).forEach(({ cells }) => {
+        cells[start.c] = cell;
+      });
+    }
   }
 }
 
@@ -39,9 +38,12 @@ function toSheet(name: string, worksheet: WorkSheet | undefined, formatText: Cel
   }
   // The rows and their cells are sparse arrays.
   const cellObjectRows = worksheet["!data"] ?? [];
+  const columnCount = cellObjectRows.reduce((count, { length }) => Math.max(count, length), 0);
   const rowsByIndex = cellObjectRows.map((cellObjects, rowIndex) => ({
     rowNumber: rowIndex + 1,
-    cells: Array.from(cellObjects, (cellObject) => toCell(cellObject, formatText)),
+    cells: Array.from({ length: columnCount }, (_, index) =>
+      toCell(cellObjects[index], formatText),
+    ),
   }));
   // A row that only a merged cell reaches into stays empty.
   const rows = rowsByIndex.filter(({ cells }) => cells.some(hasContent));

@@ -14,6 +14,7 @@ import {
   selectUnsyncedCount,
 } from "../../apps/mobile/src/store";
 import { buildJobEdit } from "../support/server/testActions";
+import { TestClient } from "../support/server/TestClient";
 import { createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { expectConverged, readServerRecords } from "../support/sync/convergence";
@@ -212,6 +213,29 @@ it("resends the report of a user whom the restore signed out, and who returns a 
   phone.services.device.advanceTime(millisecondsInWeek);
   await phone.restartApp();
   await phone.signIn(company.technician);
+
+  expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
+});
+
+it("resends the report of a user who was created after the backup, once that is repeated", async () => {
+  async function createAccount() {
+    const fields = { displayName: "Luca Moretti", email: "luca@example.com", role: "technician" };
+    const { body } = await company.admin.sendRequest("post", "/users").send(fields).expect(201);
+    return TestClient.signIn(server.url, fields.email, body.temporaryPassword);
+  }
+  await takeBackup();
+  const technician = await createAccount();
+  phone = await signInPhone(technician);
+  await office.sync();
+  await editJob(job.id, { assigneeId: technician.user.id });
+  await syncPhones();
+  const draft = await phone.closeJob(job);
+  await syncPhones();
+  await restoreBackup([phone, office]);
+  await syncPhones();
+
+  company.admin = await company.admin.copyToServer(server.url).addSession();
+  await phone.signIn(await createAccount());
 
   expect((await syncUntilConverged()).reports).toMatchObject([{ id: draft.id }]);
 });

@@ -6,15 +6,24 @@ import { saveAccount } from "../auth/credentialQueries";
 import { generateTemporaryPassword } from "../auth/passwords";
 import type { TemporaryPassword } from "../auth/passwords";
 import type { DatabaseContext } from "../context";
+import { deriveId } from "../records/deriveId";
 import { runCompanyWrite } from "../records/runCompanyWrite";
 import type { CompanyWrite } from "../records/runCompanyWrite";
+
+/** An account that is created again after a restore gets its earlier id, which names its phone's store. */
+async function deriveUserId({ client, companyId }: CompanyWrite, email: string): Promise<string> {
+  const id = deriveId(`user\n${companyId}\n${email}`);
+  // The id is taken if an earlier user has changed their email.
+  const { rowCount } = await client.query("SELECT FROM users WHERE id = $1", [id]);
+  return rowCount ? randomUUID() : id;
+}
 
 export async function insertUser(
   write: CompanyWrite,
   fields: NewUserRequest,
   { password, passwordHash }: TemporaryPassword,
 ): Promise<TemporaryPasswordResponse> {
-  const id = randomUUID();
+  const id = await deriveUserId(write, fields.email);
   const user: User = {
     ...fields,
     id,

@@ -1,4 +1,4 @@
-import { hash } from "node:crypto";
+import { deriveId } from "../../records/deriveId";
 
 /** Returns a new id for `key`. */
 export type IdFactory = (key: string) => string;
@@ -8,11 +8,6 @@ interface IdSpace {
   /** Ids that are known to be in use without a query. */
   takenIds: string[];
   selectTakenIds: (ids: string[]) => Promise<string[]>;
-}
-
-/** A name-based UUID, version 8 of RFC 9562. */
-function deriveId(name: string): string {
-  return hash("sha256", name).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
 /**

@@ -105,6 +105,18 @@ it("writes a decimal comma with the semicolon separator", async () => {
   expect(await exportCsv(phone, ";")).toMatchObject([{ "Reading 1": "5042,5" }]);
 });
 
+it("protects a reference's leading zeros for Excel", async () => {
+  const company = await createTestCompany(server);
+  const job = await company.addJob({ clientReference: "00417" });
+  await company.technician.applyItems(buildReportItem(job));
+  const phone = await launchContractDetail(company);
+
+  await pressButton("Export");
+  await pressControl("switch", "Keep leading zeros in Excel");
+
+  expect(await exportCsv(phone)).toMatchObject([{ "Client reference": '="00417"' }]);
+});
+
 it("pushes an unsynced approval before exporting", async () => {
   const company = await createTestCompany(server);
   const job = await addCompletedJob(company);

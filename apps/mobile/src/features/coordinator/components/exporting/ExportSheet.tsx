@@ -83,6 +83,12 @@ export function ExportSheet({ contract, onClose }: ExportSheetProps): ReactEleme
         value={query.includeAll}
         onChange={(includeAll) => updateQuery({ includeAll })}
       />
+      <SwitchRow
+        title={t("export.forExcel")}
+        subtitle={t(query.forExcel ? "export.forExcelOn" : "export.forExcelOff")}
+        value={query.forExcel ?? false}
+        onChange={(forExcel) => updateQuery({ forExcel })}
+      />
       <FieldFrame
         hideLabel
         label={t("export.separator")}

@@ -110,6 +110,9 @@ export const de: typeof en = {
     includeAll: "Alle Aufträge einschließen",
     includeAllOff: "Aus: nur freigegebene und erledigte",
     includeAllOn: "Ein: auch erfolglose und offene",
+    forExcel: "Führende Nullen in Excel behalten",
+    forExcelOff: "Aus: reine Werte, für Abrechnungssysteme",
+    forExcelOn: "Ein: Nummern wie 00417 bleiben unverändert",
     separator: "Trennzeichen",
     separators: {
       comma: "Komma",

@@ -105,6 +105,9 @@ export const en = {
     includeAll: "Include all jobs",
     includeAllOff: "Off: only approved and completed",
     includeAllOn: "On: failed and open jobs too",
+    forExcel: "Keep leading zeros in Excel",
+    forExcelOff: "Off: plain values, for billing systems",
+    forExcelOn: "On: serials such as 00417 stay as they are",
     separator: "Separator",
     separators: {
       comma: "Comma",

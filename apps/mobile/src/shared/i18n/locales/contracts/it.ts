@@ -110,6 +110,9 @@ export const it: typeof en = {
     includeAll: "Includi tutti gli interventi",
     includeAllOff: "No: solo approvati e completati",
     includeAllOn: "Sì: anche non eseguiti e aperti",
+    forExcel: "Mantieni gli zeri iniziali in Excel",
+    forExcelOff: "No: valori semplici, per i gestionali",
+    forExcelOn: "Sì: matricole come 00417 restano invariate",
     separator: "Separatore",
     separators: {
       comma: "Virgola",

@@ -8,6 +8,7 @@ import { useAppNavigation } from "../../../../shared/navigation";
 import { CountTile, EqualColumns, HeaderCard, IconButton } from "../../../../shared/ui";
 import {
   selectContracts,
+  selectHasCompletedFirstPull,
   selectIsOffline,
   selectSyncErrorCode,
   selectUnsyncedCount,
@@ -27,6 +28,7 @@ export function ContractsHeader({
   const { formatCount } = useFormatters();
   const navigation = useAppNavigation();
   const counts = useAppSelector(selectDailyCounts, shallowEqual);
+  const hasPulled = useAppSelector(selectHasCompletedFirstPull);
   const hasContracts = useAppSelector((state) => selectContracts(state).length > 0);
   const isSynced = useAppSelector(
     (state) =>
@@ -40,7 +42,14 @@ export function ContractsHeader({
       actions={
         <>
           {!isSynced && <SyncCountChip />}
-          <IconButton icon="add" variant="primary" label={t("actions.create")} onPress={onCreate} />
+          {hasPulled && (
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t("actions.create")}
+              onPress={onCreate}
+            />
+          )}
         </>
       }
     >

@@ -6,7 +6,7 @@ import {
   DARK_BASE_MAP_COLORS,
   LIGHT_BASE_MAP_COLORS,
   MARKER_COLORS,
-} from "../../../apps/mobile/src/shared/map/mapColors";
+} from "../../../apps/mobile/src/shared/theme/mapColors";
 import { buildTownPaths, GRID_ROTATION_DEGREES } from "./townPaths";
 import { toViewPoint } from "./viewport";
 import type { Viewport } from "./viewport";

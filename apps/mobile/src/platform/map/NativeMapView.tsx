@@ -5,7 +5,7 @@ import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
 import type { MapPressEvent, Region } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { MARKER_COLORS } from "../../shared/map/mapColors";
+import { MARKER_COLORS } from "../../shared/theme/mapColors";
 import { getAppearanceKey } from "../../shared/map/markerLayout";
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from "./googleMapStyles";
 import type { MapViewProps } from "./MapProvider";

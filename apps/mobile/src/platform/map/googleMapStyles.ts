@@ -1,6 +1,6 @@
 import type { MapStyleElement } from "react-native-maps";
-import { DARK_BASE_MAP_COLORS, LIGHT_BASE_MAP_COLORS } from "../../shared/map/mapColors";
-import type { BaseMapColors } from "../../shared/map/mapColors";
+import { DARK_BASE_MAP_COLORS, LIGHT_BASE_MAP_COLORS } from "../../shared/theme/mapColors";
+import type { BaseMapColors } from "../../shared/theme/mapColors";
 
 /** Shops and transit stops are hidden, because their pins compete with the jobs'. */
 function buildMapStyle(colors: BaseMapColors): MapStyleElement[] {

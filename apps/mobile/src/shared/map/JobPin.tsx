@@ -1,7 +1,7 @@
 import type { JobStatus } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
-import { getStatusColor, MARKER_COLORS } from "./mapColors";
+import { getStatusColor, MARKER_COLORS } from "../theme/mapColors";
 import type { JobMarker } from "./MapMarker";
 import { MarkerLabel } from "./MarkerLabel";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import Svg from "react-native-svg";
 import { JobPin } from "./JobPin";
-import { MARKER_COLORS } from "./mapColors";
+import { MARKER_COLORS } from "../theme/mapColors";
 import type { MapMarker } from "./MapMarker";
 import { RoundMarker } from "./RoundMarker";
 import { StatusRing } from "./StatusRing";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Circle, G } from "react-native-svg";
-import { MARKER_COLORS } from "./mapColors";
+import { MARKER_COLORS } from "../theme/mapColors";
 import { MarkerLabel } from "./MarkerLabel";
 
 interface RoundMarkerProps {

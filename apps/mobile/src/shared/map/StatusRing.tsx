@@ -2,7 +2,7 @@ import { JOB_STATUSES } from "@meterway/domain";
 import type { JobStatus } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { Circle, G } from "react-native-svg";
-import { getStatusColor, MARKER_COLORS } from "./mapColors";
+import { getStatusColor, MARKER_COLORS } from "../theme/mapColors";
 import type { ClusterMarker } from "./MapMarker";
 import { MarkerLabel } from "./MarkerLabel";
 

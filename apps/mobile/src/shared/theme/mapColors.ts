@@ -1,6 +1,6 @@
 import type { JobStatus } from "@meterway/domain";
-import { fixedColors, STATUS_APPEARANCE } from "../theme";
-import { lightPalette } from "../theme/palettes";
+import { fixedColors, lightPalette } from "./palettes";
+import { STATUS_APPEARANCE } from "./statusAppearance";
 
 export const LIGHT_BASE_MAP_COLORS = {
   land: "#e6ebe7",

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { clearTimeout, setTimeout } from "node:timers";
+import { setTimeout as delay } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
 import type { Sheet } from "./sheet";
 
@@ -7,7 +7,7 @@ export const WORKER_HEAP_LIMIT_MB = 768;
 const IDLE_TIMEOUT_MS = 120_000;
 
 /** A new worker doubles the time of a typical file, so the preview's is kept for the confirmation. */
-let idleWorker: { worker: Worker; timer: NodeJS.Timeout } | undefined;
+let idlePeriod: { worker: Worker } | undefined;
 
 function startWorker(): Worker {
   return new Worker(require.resolve("./workbookWorker"), {
@@ -17,9 +17,8 @@ function startWorker(): Worker {
 }
 
 function takeIdleWorker(): Worker | undefined {
-  const { worker, timer } = idleWorker ?? {};
-  idleWorker = undefined;
-  clearTimeout(timer);
+  const worker = idlePeriod?.worker;
+  idlePeriod = undefined;
   worker?.ref();
   return worker;
 }
@@ -28,10 +27,15 @@ function stopIdleWorker(): void {
   void takeIdleWorker()?.terminate();
 }
 
-function keepIdleWorker(worker: Worker): void {
+async function keepIdleWorker(worker: Worker): Promise<void> {
   stopIdleWorker();
   worker.unref();
-  idleWorker = { worker, timer: setTimeout(stopIdleWorker, IDLE_TIMEOUT_MS).unref() };
+  const period = { worker };
+  idlePeriod = period;
+  await delay(IDLE_TIMEOUT_MS, undefined, { ref: false });
+  if (idlePeriod === period) {
+    stopIdleWorker();
+  }
 }
 
 /** Parsing is synchronous and holds the whole workbook, so it gets its own thread and heap limit. */
@@ -39,6 +43,6 @@ export async function parseInWorker(file: Buffer): Promise<Sheet[]> {
   const worker = takeIdleWorker() ?? startWorker();
   worker.postMessage(file);
   const [sheets] = (await once(worker, "message")) as [Sheet[]];
-  keepIdleWorker(worker);
+  void keepIdleWorker(worker);
   return sheets;
 }

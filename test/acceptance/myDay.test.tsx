@@ -64,6 +64,21 @@ describe("the list", () => {
     ]);
   });
 
+  it("does not interleave the technician's own jobs with the crew's route", async () => {
+    const ownAssignment = { crewId: null, assigneeId: company.technician.user.id };
+    await addJobAt("2 Mill Lane", { order: 10 });
+    await addJobAt("31 Quay Road", { order: 20, ...ownAssignment });
+    await addJobAt("4 Mill Lane", { order: 30 });
+
+    await launchMyDay(company);
+
+    expect(listRowLabels()).toEqual([
+      "Stop 1 · 2 Mill Lane · Reading · Planned · Synced",
+      "Stop 2 · 4 Mill Lane · Reading · Planned · Synced",
+      "Stop 3 · 31 Quay Road · Reading · Planned · Synced",
+    ]);
+  });
+
   it("lists yesterday's open jobs and tomorrow's jobs under their headings", async () => {
     await addJobOnDay(1, "31 Quay Road");
     await addJobOnDay(-1, "2 Mill Lane");
@@ -207,10 +222,9 @@ describe("warnings", () => {
     await phone.setAirplaneMode(true);
 
     phone.services.device.setTimeMs(0);
-    await act(async () => phone.services.lifecycle.emit(true));
-    await phone.syncNow();
+    await phone.launchApp();
 
-    expect(screen.getByText(/date or time is wrong/)).toBeVisible();
+    expect(await screen.findByText(/date or time is wrong/)).toBeVisible();
     expect(listRowLabels()).toEqual([expect.stringContaining("Stop 1 · 18 Alder Street")]);
   });
 });

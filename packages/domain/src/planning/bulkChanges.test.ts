@@ -31,14 +31,20 @@ function applyMutations(jobs: Job[], mutations: Mutation[]) {
 }
 
 describe("buildAssignChange", () => {
-  it("appends jobs to the workday in the given sequence", () => {
+  it("appends unassigned jobs to the workday in the given sequence", () => {
     const existing = buildJob({ ...crewDay, order: 5000 });
-    const added = [buildJob({ order: 9 }), buildJob({ order: 1 })];
+    const added = [9, 1].map((order) => buildJob({ crewId: null, assigneeId: null, order }));
     const jobs = [existing, ...added];
     const storedJobs = applyMutations(jobs, buildAssignChange(added, crewDay, jobs).mutations);
     expect(listWorkdayJobs(storedJobs, crewDay).map(({ id }) => id)).toEqual(
       jobs.map(({ id }) => id),
     );
+  });
+
+  it("keeps the route of jobs that are given in another sequence", () => {
+    const jobs = [9, 1].map((order) => buildJob({ ...crewDay, order }));
+    const storedJobs = applyMutations(jobs, buildAssignChange(jobs, technicianDay, jobs).mutations);
+    expect(listWorkdayJobs(storedJobs, technicianDay)).toEqual(storedJobs.toReversed());
   });
 
   it("replaces the crew with a single technician", () => {
@@ -121,6 +127,15 @@ describe("buildRescheduleChange", () => {
       { ...crewDay, plannedDate },
       { ...technicianDay, plannedDate },
     ]);
+  });
+
+  it("keeps the route of jobs that are given in another sequence", () => {
+    const jobs = [9, 1].map((order) => buildJob({ ...crewDay, order }));
+
+    const { mutations } = buildRescheduleChange(jobs, plannedDate, jobs);
+
+    const [laterJob, earlierJob] = applyMutations(jobs, mutations);
+    expect(laterJob.order).toBeGreaterThan(earlierJob.order);
   });
 
   it("appends to the jobs that the crew already has on that date", () => {

@@ -1,10 +1,10 @@
 import type { Mutation } from "../mutations/mutation";
 import type { Job } from "../records/job";
-import { canDeleteJob } from "../rules/statusFlow";
+import { canDeleteJob, hasAssignment } from "../rules/statusFlow";
 import type { CalendarDate } from "../values/dates";
 import { buildJobEditMutations, buildSequenceMutations, getNextOrder } from "./orderMutations";
 import { groupByKey } from "./sorting";
-import { canMoveJob, getWorkdayKey } from "./workday";
+import { canMoveJob, compareRouteOrder, getWorkdayKey } from "./workday";
 import type { Workday } from "./workday";
 
 export interface BulkChange {
@@ -14,9 +14,15 @@ export interface BulkChange {
   skippedJobs: Job[];
 }
 
+/** Assigned jobs keep the order of their routes. The others follow in the given sequence. */
+function sortForMove(jobs: readonly Job[]): Job[] {
+  const unassignedJobs = jobs.filter((job) => !hasAssignment(job));
+  return [...jobs.filter(hasAssignment).sort(compareRouteOrder), ...unassignedJobs];
+}
+
 /**
- * Assigns or moves `jobs` to the end of `workday`, in the given sequence. Jobs that are already
- * there stay as they are. `allJobs` must include the present jobs of `workday`.
+ * Assigns or moves `jobs` to the end of `workday`. Jobs that are already there stay as they are.
+ * `allJobs` must include the present jobs of `workday`.
  */
 export function buildAssignChange(
   jobs: readonly Job[],
@@ -27,7 +33,7 @@ export function buildAssignChange(
   const movedJobs = jobs.filter((job) => canMoveJob(job) && getWorkdayKey(job) !== workdayKey);
   const { plannedDate, crewId, assigneeId } = workday;
   return {
-    mutations: buildSequenceMutations(movedJobs, {
+    mutations: buildSequenceMutations(sortForMove(movedJobs), {
       changes: { plannedDate, crewId, assigneeId },
       firstOrder: getNextOrder(allJobs, workday),
     }),
@@ -43,7 +49,9 @@ export function buildRescheduleChange(
 ): BulkChange {
   const movedJobs = jobs.filter((job) => canMoveJob(job) && job.plannedDate !== plannedDate);
   const dateJobs = allJobs.filter((job) => job.plannedDate === plannedDate);
-  const groups = groupByKey(movedJobs, (job) => getWorkdayKey({ ...job, plannedDate }));
+  const groups = groupByKey(sortForMove(movedJobs), (job) =>
+    getWorkdayKey({ ...job, plannedDate }),
+  );
   return {
     mutations: [...groups.values()].flatMap((group) =>
       buildSequenceMutations(group, {

@@ -5,7 +5,7 @@ import { canMoveJob, comparePlannedOrder, listWorkdayJobs } from "./workday";
 import type { Workday } from "./workday";
 
 /** The gap between consecutive `order` values, so that a job can move between two others alone. */
-const ORDER_STEP = 1024;
+export const ORDER_STEP = 1024;
 
 /** Returns the mutation that applies `changes`, or none if `job` already has these values. */
 export function buildJobEditMutations(job: Job, changes: Partial<JobFields>): Mutation[] {

@@ -24,6 +24,16 @@ export function comparePlannedOrder(
   return first.order - second.order || compareKeys(first.id, second.id);
 }
 
+/** Keeps each workday's route in one piece: by date, with crews before single technicians. */
+export function compareRouteOrder(first: Job, second: Job): number {
+  return (
+    compareKeys(first.plannedDate, second.plannedDate) ||
+    Number(first.crewId === null) - Number(second.crewId === null) ||
+    compareKeys(getWorkdayKey(first), getWorkdayKey(second)) ||
+    comparePlannedOrder(first, second)
+  );
+}
+
 /** Returns the jobs of `workday` in planned order, without deleted ones. */
 export function listWorkdayJobs(jobs: readonly Job[], workday: Workday): Job[] {
   const workdayKey = getWorkdayKey(workday);

@@ -7,7 +7,12 @@ import {
   buildSite,
   buildUser,
 } from "../../../../test/support/builders";
-import { buildApproveMutation, buildReopenMutation, reopenRequestSchema } from "./reviewMutations";
+import {
+  buildApproveMutation,
+  buildReopenMutation,
+  buildReopenMutations,
+  reopenRequestSchema,
+} from "./reviewMutations";
 
 const northCrew = buildCrew();
 const southCrew = buildCrew();
@@ -72,6 +77,14 @@ it("keeps a requested date that equals the job's future date", () => {
   const { job, push, getJob } = setUpClosedJob({ plannedDate: "2026-03-12" });
   push(buildReopenMutation(job, { ...request, plannedDate: "2026-03-12" }));
   expect(getJob().plannedDate).toBe("2026-03-12");
+});
+
+it("appends a reopened job to the route of its new workday", () => {
+  const { job, push, getJob } = setUpClosedJob({ plannedDate: "2026-03-09", order: 1 });
+  const lastJob = buildJob({ crewId: northCrew.id, plannedDate: TEST_TODAY, order: 5000 });
+  const [mutation] = buildReopenMutations([job], request, [job, lastJob]);
+  push(mutation);
+  expect(getJob().order).toBeGreaterThan(lastJob.order);
 });
 
 it("refuses a blank note", () => {

@@ -1,6 +1,10 @@
 import type { z } from "zod";
 import { MAX_NOTE_LENGTH } from "../limits";
 import type { MutationOf } from "../mutations/mutation";
+import { getNextOrder, ORDER_STEP } from "../planning/orderMutations";
+import { groupByKey } from "../planning/sorting";
+import { compareRouteOrder, getWorkdayKey } from "../planning/workday";
+import type { Workday } from "../planning/workday";
 import { jobFieldsSchema } from "../records/job";
 import type { Job, JobFields } from "../records/job";
 import { buildEdit } from "../rules/fieldConflicts";
@@ -28,8 +32,9 @@ export function buildApproveMutation(job: Job): MutationOf<"job"> {
 export function buildReopenMutation(
   job: Job,
   { note, plannedDate, assignment }: ReopenRequest,
+  order = job.order,
 ): MutationOf<"job"> {
-  const edit = buildEdit<JobFields>(job, assignment ?? {});
+  const edit = buildEdit<JobFields>(job, { ...assignment, order });
   return {
     entity: "job",
     entityId: job.id,
@@ -44,4 +49,22 @@ export function buildReopenMutation(
     },
     previousValues: { ...edit.previousValues, status: job.status },
   };
+}
+
+/** Reopens `jobs` at the end of their new workdays, whose present jobs `allJobs` must include. */
+export function buildReopenMutations(
+  jobs: readonly Job[],
+  request: ReopenRequest,
+  allJobs: readonly Job[],
+): MutationOf<"job">[] {
+  const { plannedDate, assignment } = request;
+  const getNewWorkday = (job: Job): Workday => ({ ...(assignment ?? job), plannedDate });
+  const sortedJobs = [...jobs].sort(compareRouteOrder);
+  const groups = groupByKey(sortedJobs, (job) => getWorkdayKey(getNewWorkday(job)));
+  return [...groups.values()].flatMap((group) => {
+    const firstOrder = getNextOrder(allJobs, getNewWorkday(group[0]));
+    return group.map((job, index) =>
+      buildReopenMutation(job, request, firstOrder + index * ORDER_STEP),
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import { comparePlannedOrder, isAssignedTo } from "@meterway/domain";
+import { compareRouteOrder, isAssignedTo } from "@meterway/domain";
 import type { CalendarDate, Media, MediaKind, Report } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../reduxStore";
@@ -21,10 +21,10 @@ export const selectOwnJobs = createSelector(
     jobs.filter((job) => isAssignedTo(job, user) || removedJobs.has(job.id)),
 );
 
-/** In planned order. */
+/** In planned order: each crew's route, then the user's own jobs. */
 export const selectOwnJobsByDate = createSelector(
   [selectOwnJobs, (_state: RootState, date: CalendarDate) => date],
-  (jobs, date) => jobs.filter((job) => job.plannedDate === date).sort(comparePlannedOrder),
+  (jobs, date) => jobs.filter((job) => job.plannedDate === date).sort(compareRouteOrder),
 );
 
 /** The reports of `jobId`, the latest visit first. */

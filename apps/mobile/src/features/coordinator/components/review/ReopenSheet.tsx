@@ -1,10 +1,10 @@
-import { buildReopenMutation, MAX_NOTE_LENGTH, reopenRequestSchema } from "@meterway/domain";
+import { buildReopenMutations, MAX_NOTE_LENGTH, reopenRequestSchema } from "@meterway/domain";
 import type { Job, Mutation, ReopenRequest } from "@meterway/domain";
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSubmission } from "../../../../connected/requests/useSubmission";
-import { useAppSelector } from "../../../../connected/runtime";
+import { useAppSelector, useAppStore } from "../../../../connected/runtime";
 import { useFormatters } from "../../../../shared/format";
 import {
   Banner,
@@ -17,7 +17,7 @@ import {
   useSchemaForm,
   useToast,
 } from "../../../../shared/ui";
-import { selectToday } from "../../../../store";
+import { selectJobs, selectToday } from "../../../../store";
 import { DateChips } from "../assignment/DateChips";
 import { ReopenAssigneeField } from "./ReopenAssigneeField";
 
@@ -44,6 +44,7 @@ export function ReopenSheet({
   const { formatDate } = useFormatters();
   const { showToast } = useToast();
   const { runCommand, errorMessage } = useSubmission();
+  const store = useAppStore();
   const today = useAppSelector(selectToday);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useSchemaForm(reopenRequestSchema, {
@@ -54,7 +55,7 @@ export function ReopenSheet({
   const count = jobs.length;
 
   async function reopenJobs(request: ReopenRequest): Promise<void> {
-    const mutations = jobs.map((job) => buildReopenMutation(job, request));
+    const mutations = buildReopenMutations(jobs, request, selectJobs(store.getState()));
     if (await runCommand(() => submitMutations(mutations))) {
       const date = formatDate(request.plannedDate, "weekdayDayMonth");
       showToast(t(`${purpose}.saved`, { count, date }));

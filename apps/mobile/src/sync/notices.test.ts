@@ -40,3 +40,26 @@ it("withdraws the removal notice of a job that returns", async () => {
   await pullPages({ jobs: [job] });
   expect(selectOfficeNotices(phone.state)).toEqual([]);
 });
+
+it("replaces a job's earlier notices when it is removed", async () => {
+  const { phone, job, pullPages } = await createFakePhone();
+  await pullPages({ jobs: [{ ...job, instructions: "Ring twice", version: 2 }] });
+  await pullPages({ removedJobIds: [job.id] });
+  expect(selectOfficeNotices(phone.state)).toMatchObject([{ kind: "job_removed" }]);
+});
+
+it("withdraws the notice of an edit when the job is closed", async () => {
+  const { phone, job, pullPages } = await createFakePhone();
+  await pullPages({ jobs: [{ ...job, instructions: "Ring twice", version: 2 }] });
+  await pullPages({ jobs: [{ ...job, status: "completed", version: 3 }] });
+  expect(selectOfficeNotices(phone.state)).toEqual([]);
+});
+
+it("adds one notice for several conflicts on one job", async () => {
+  const { phone, user, job, pullPages } = await createFakePhone();
+  const conflicts = (["job_reassigned", "job_moved"] as const).map((kind) =>
+    buildConflict({ kind, entityId: job.id, userId: user.id }),
+  );
+  await pullPages({ conflicts });
+  expect(selectOfficeNotices(phone.state)).toHaveLength(1);
+});

@@ -1,3 +1,4 @@
+export * from "./conflictLog";
 export * from "./consumptionSeries";
 export * from "./reportFlags";
 export * from "./reviewMutations";

@@ -1,3 +1,4 @@
+import { omitRedundantConflicts } from "@meterway/domain";
 import type {
   Contract,
   ContractProgress,
@@ -120,7 +121,7 @@ export function listNewestFirst<Row extends { createdAt: string }>(
 
 export const selectConflicts = createSelector(
   [(state: RootState) => state.tables.conflict],
-  (conflicts) => listNewestFirst(conflicts),
+  (conflicts) => omitRedundantConflicts(listNewestFirst(conflicts)),
 );
 
 export function selectContractProgress(

@@ -10,6 +10,7 @@ import {
 import { createTestPhone } from "../support/app/testPhone";
 import type { TestPhone } from "../support/app/testPhone";
 import { fillField, pressButton, pressControl } from "../support/app/userActions";
+import { disableUser } from "../support/server/testActions";
 import { buildReportItem, buildStartItem, createTestCompany } from "../support/server/testCompany";
 import type { TestCompany } from "../support/server/testCompany";
 import { setUpTestServer } from "../support/server/testServer";
@@ -56,6 +57,16 @@ describe("board", () => {
     await openPlanning();
 
     expect((await findBoardGroup("North")).getByText("1 of 2")).toBeVisible();
+  });
+
+  it("warns that a disabled technician's jobs reach nobody", async () => {
+    const { id: assigneeId, displayName } = company.technician.user;
+    await addJob("1 Dock Street", { crewId: null, assigneeId });
+    await disableUser(company, company.technician);
+
+    await openPlanning();
+
+    expect((await findBoardGroup(displayName)).getByText("No active technician")).toBeVisible();
   });
 
   it("shows the same weekday of the next week", async () => {

@@ -13,7 +13,9 @@ export function CrewList(): ReactElement {
   const users = useAppSelector(selectUsers);
 
   function renderCrew({ item: crew }: { item: Crew }): ReactElement {
-    const members = users.filter(({ id }) => crew.memberIds.includes(id));
+    const members = users.filter(
+      ({ id, role, active }) => crew.memberIds.includes(id) && role === "technician" && active,
+    );
     return (
       <ListRow
         title={crew.name}

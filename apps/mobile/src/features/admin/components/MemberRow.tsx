@@ -12,12 +12,16 @@ interface MemberRowProps {
 }
 
 export function MemberRow({ user, isMember, onToggle }: MemberRowProps): ReactElement {
-  const { t } = useTranslation("team");
+  const { t } = useTranslation(["team", "common"]);
   const crewNames = useCrewNames(user);
   return (
     <ListRow
       title={user.displayName}
-      subtitle={joinDetails(crewNames, !user.active && t("disabled"))}
+      subtitle={joinDetails(
+        crewNames,
+        user.role !== "technician" && t(`common:role.${user.role}`),
+        !user.active && t("disabled"),
+      )}
       leading={<Avatar name={user.displayName} />}
       selected={isMember}
       selectionRole="checkbox"

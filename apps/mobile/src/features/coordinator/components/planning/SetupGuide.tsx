@@ -35,6 +35,7 @@ export function SetupGuide(): ReactElement {
     }
   }
 
+  // These keep their actions when done, because a company has several technicians and crews.
   const adminSteps: Step[] = [
     {
       name: "people",
@@ -59,23 +60,18 @@ export function SetupGuide(): ReactElement {
       ],
     },
   ];
+  const contractAction: Action = {
+    label: t("setup.contract.action"),
+    icon: "work",
+    onPress: () => navigation.navigate("ContractEditor", {}),
+  };
   const jobActions: Action[] = [
     { label: t("setup.jobs.action"), icon: "upload-file", onPress: openImport },
     { label: t("board.newJob"), icon: "add", onPress: () => navigation.navigate("JobEditor", {}) },
   ];
   const steps: Step[] = [
     ...(isAdmin ? adminSteps : []),
-    {
-      name: "contract",
-      isDone: contract !== undefined,
-      actions: [
-        {
-          label: t("setup.contract.action"),
-          icon: "work",
-          onPress: () => navigation.navigate("ContractEditor", {}),
-        },
-      ],
-    },
+    { name: "contract", isDone: contract !== undefined, actions: contract ? [] : [contractAction] },
     { name: "jobs", isDone: false, actions: contract ? jobActions : [] },
   ];
   const currentStep = steps.find((step) => !step.isDone);

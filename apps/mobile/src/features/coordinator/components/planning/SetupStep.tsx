@@ -35,14 +35,13 @@ export function SetupStep({
         )}
         <TitleBlock title={title} subtitle={subtitle} />
       </Row>
-      {!isDone &&
-        actions.map((action, index) => (
-          <Button
-            key={action.label}
-            variant={isCurrent && index === 0 ? "primary" : "tonal"}
-            {...action}
-          />
-        ))}
+      {actions.map((action, index) => (
+        <Button
+          key={action.label}
+          variant={isCurrent && index === 0 ? "primary" : "tonal"}
+          {...action}
+        />
+      ))}
     </Card>
   );
 }

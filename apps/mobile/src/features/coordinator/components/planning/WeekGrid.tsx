@@ -7,6 +7,7 @@ import { Card, Row } from "../../../../shared/ui";
 import { useBoardAssignees } from "../../hooks/planning/useBoardAssignees";
 import { DragList } from "./DragList";
 import { NoCrewsCard } from "./NoCrewsCard";
+import { UnstaffedChip } from "./UnstaffedChip";
 import { WeekStrip } from "./WeekStrip";
 import { WorkdayCell } from "./WorkdayCell";
 
@@ -28,6 +29,7 @@ export function WeekGrid({ date, onDateChange }: WeekGridProps): ReactElement {
         keyExtractor={(assignee) => assignee.id}
         renderItem={({ item }) => (
           <Card title={item.name} style={styles.row}>
+            <UnstaffedChip assigneeId={item.id} />
             <Row gap={spacing.xs} align="stretch">
               {dates.map((cellDate) => (
                 <WorkdayCell key={cellDate} assignee={item} date={cellDate} />

@@ -12,6 +12,7 @@ import { listPreviewJobs, useWorkdayJobs } from "../../hooks/planning/useWorkday
 import { useWorkdayTarget } from "../../hooks/planning/useWorkdayTarget";
 import { DropHint } from "./DropHint";
 import { JobTile } from "./JobTile";
+import { UnstaffedChip } from "./UnstaffedChip";
 import { WorkdayProgress } from "./WorkdayProgress";
 
 interface WorkdayCardProps {
@@ -40,6 +41,7 @@ export const WorkdayCard = memo(function WorkdayCard({
       style={[styles.card, { borderColor: isHovered ? colors.primary : colors.surface }]}
     >
       <WorkdayProgress title={assignee.name} jobs={jobs} />
+      <UnstaffedChip assigneeId={assignee.id} />
       <View style={styles.jobs}>
         {listPreviewJobs(jobs).map((job) => (
           <JobTile key={job.id} job={job} variant="card" />

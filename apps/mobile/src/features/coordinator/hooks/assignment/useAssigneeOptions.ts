@@ -5,7 +5,7 @@ import { useAppSelector } from "../../../../connected/runtime";
 import { joinDetails } from "../../../../shared/format";
 import type { Option } from "../../../../shared/ui";
 import { selectCrews } from "../../../../store";
-import { selectActiveTechnicians } from "../../selectors/company";
+import { selectActiveTechnicians, selectStaffedAssigneeIds } from "../../selectors/company";
 import { selectWorkdayLoad } from "../../selectors/planning";
 
 /** `value` is the id of the crew or technician. */
@@ -18,11 +18,12 @@ export function useAssigneeOptions(plannedDate?: CalendarDate): AssigneeOption[]
   const { t } = useTranslation(["planning", "common"]);
   const crews = useAppSelector(selectCrews);
   const technicians = useAppSelector(selectActiveTechnicians);
+  const staffedIds = useAppSelector(selectStaffedAssigneeIds);
   const options = [
     ...crews.map((crew): AssigneeOption => ({
       value: crew.id,
       label: crew.name,
-      description: t(crew.memberIds.length > 0 ? "assignee.crew" : "assignee.emptyCrew"),
+      description: t(staffedIds.has(crew.id) ? "assignee.crew" : "assignee.unstaffed"),
       icon: "groups",
       assignment: { crewId: crew.id, assigneeId: null },
     })),

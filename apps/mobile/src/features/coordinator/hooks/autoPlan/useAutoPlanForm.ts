@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../../connected/runtime";
 import { useSchemaForm } from "../../../../shared/ui";
 import { selectCrews, selectToday } from "../../../../store";
+import { selectStaffedAssigneeIds } from "../../selectors/company";
 import type { PlanOptions } from "../../selectors/planningAutomatic";
 import { createAutoPlanSchema } from "./autoPlanSchema";
 import type { AutoPlanValues } from "./autoPlanSchema";
@@ -13,15 +14,16 @@ const DEFAULT_JOBS_PER_DAY = "25";
 
 export type AutoPlanForm = UseFormReturn<AutoPlanValues, unknown, PlanOptions>;
 
-/** Proposes one working week from today, for every crew that has members. */
+/** Proposes one working week from today, for every crew that has an active technician. */
 export function useAutoPlanForm(contractId: string | null): AutoPlanForm {
   const { t } = useTranslation("autoPlan");
   const today = useAppSelector(selectToday);
   const crews = useAppSelector(selectCrews);
+  const staffedIds = useAppSelector(selectStaffedAssigneeIds);
 
   return useSchemaForm(createAutoPlanSchema(t), {
     contractId,
-    crewIds: crews.filter((crew) => crew.memberIds.length > 0).map((crew) => crew.id),
+    crewIds: crews.map((crew) => crew.id).filter((id) => staffedIds.has(id)),
     from: today,
     to: addCalendarDays(today, DAYS_PER_WEEK - 1),
     weekdays: MONDAY_TO_FRIDAY,

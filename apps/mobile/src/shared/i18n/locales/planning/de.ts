@@ -97,7 +97,7 @@ export const de: typeof en = {
   assignee: {
     label: "Trupp oder Techniker",
     crew: "Trupp",
-    emptyCrew: "Trupp ohne Mitglieder",
+    unstaffed: "Kein aktiver Techniker",
     unknown: "Nicht mehr verfügbar",
   },
   assign: {

@@ -91,7 +91,7 @@ export const en = {
   assignee: {
     label: "Crew or technician",
     crew: "Crew",
-    emptyCrew: "Crew with no members",
+    unstaffed: "No active technician",
     unknown: "No longer available",
   },
   assign: {

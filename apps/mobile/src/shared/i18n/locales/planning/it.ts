@@ -96,7 +96,7 @@ export const it: typeof en = {
   assignee: {
     label: "Squadra o tecnico",
     crew: "Squadra",
-    emptyCrew: "Squadra senza membri",
+    unstaffed: "Nessun tecnico attivo",
     unknown: "Non più disponibile",
   },
   assign: {

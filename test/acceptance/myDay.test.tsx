@@ -81,6 +81,7 @@ describe("the list", () => {
 
   it("lists yesterday's open jobs and tomorrow's jobs under their headings", async () => {
     await addJobOnDay(1, "31 Quay Road");
+    await addJobOnDay(0, "7 Dock Street");
     await addJobOnDay(-1, "2 Mill Lane");
 
     await launchMyDay(company);
@@ -92,6 +93,14 @@ describe("the list", () => {
       "Planned for tomorrow · 1",
       "31 Quay Road",
     ]);
+  });
+
+  it("offers yesterday's open job as the next stop when today has none", async () => {
+    await addJobOnDay(-1, "2 Mill Lane");
+
+    await launchMyDay(company);
+
+    expect(screen.getByText("Next · from yesterday")).toBeVisible();
   });
 
   it("shows the serials of jobs at one address, and of no other", async () => {

@@ -71,6 +71,15 @@ describe("selectNextStop", () => {
     expect(selectNextStop(phone.state)?.order).toBe(expectedOrder);
   });
 
+  it("prefers today's open job to one that was started yesterday", async () => {
+    const { phone, jobs } = await createPhoneWith(
+      { plannedDate: YESTERDAY, status: "in_progress" },
+      {},
+    );
+
+    expect(selectNextStop(phone.state)?.id).toBe(jobs[1].id);
+  });
+
   it("skips a job that the office took away", async () => {
     const { phone, jobs, pullPages } = await createPhoneWith({}, {});
     await phone.commands.saveDraft(buildDraft({ jobId: jobs[0].id, notes: "Seal broken" }));

@@ -1,12 +1,13 @@
-import { isJobClosed } from "@meterway/domain";
 import type { Job } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectTodayStops } from "./stops";
+import { selectDueStops } from "./daySections";
 
-/** Today's first job in progress, or else its first open job. */
-export const selectNextStop = createSelector(
-  [selectTodayStops],
-  (jobs): Job | undefined =>
-    jobs.find((job) => job.status === "in_progress") ??
-    jobs.find((job) => !isJobClosed(job.status)),
-);
+/** The first job in progress, or else the first open one. Yesterday's follow when today's are closed. */
+export const selectNextStop = createSelector([selectDueStops], (stops): Job | undefined => {
+  const jobs = stops.map(({ job }) => job);
+  const firstJob = jobs.at(0);
+  const startedJob = jobs.find(
+    (job) => job.status === "in_progress" && job.plannedDate === firstJob?.plannedDate,
+  );
+  return startedJob ?? firstJob;
+});

@@ -12,13 +12,16 @@ import { NextStopCard } from "./NextStopCard";
 /** The next stop, or the reason why there is none. */
 export function DayStatus(): ReactElement {
   const { t } = useTranslation("myDay");
-  const { today } = useAppSelector(selectDaySections);
+  const { today, yesterday } = useAppSelector(selectDaySections);
   const nextJob = useAppSelector(selectNextStop);
   const isOffline = useAppSelector(selectIsOffline);
+  const nextStop = [...today, ...yesterday].find(({ job }) => job === nextJob);
 
+  if (nextStop) {
+    return <NextStopCard stop={nextStop} />;
+  }
   if (today.length > 0) {
-    const nextStop = today.find(({ job }) => job === nextJob);
-    return nextStop ? <NextStopCard stop={nextStop} /> : <AllClosedCard />;
+    return <AllClosedCard />;
   }
   return (
     <FirstSyncGate errorTitle={t("loadFailed")}>

@@ -13,7 +13,8 @@ interface NextStopCardProps {
 export function NextStopCard({ stop }: NextStopCardProps): ReactElement {
   const { t } = useTranslation("myDay");
   const ownPosition = useOwnPosition();
-  const eyebrow = t("stop.next", { stopNumber: stop.stopNumber });
+  const { stopNumber } = stop;
+  const eyebrow = stopNumber === null ? t("stop.nextOverdue") : t("stop.next", { stopNumber });
   return (
     <StopCard
       stop={stop}

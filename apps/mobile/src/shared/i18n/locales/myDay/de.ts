@@ -37,6 +37,7 @@ export const de: typeof en = {
   stop: {
     number: "Stopp {{stopNumber}}",
     next: "Jetzt · Stopp {{stopNumber}}",
+    nextOverdue: "Jetzt · von gestern",
     distance: "{{distance}} entfernt",
     draft: "Entwurf",
   },

@@ -34,6 +34,7 @@ export const en = {
   stop: {
     number: "Stop {{stopNumber}}",
     next: "Next · stop {{stopNumber}}",
+    nextOverdue: "Next · from yesterday",
     distance: "{{distance}} away",
     draft: "Draft",
   },

@@ -36,6 +36,7 @@ export const it: typeof en = {
   stop: {
     number: "Tappa {{stopNumber}}",
     next: "Prossima · tappa {{stopNumber}}",
+    nextOverdue: "Prossima · da ieri",
     distance: "a {{distance}}",
     draft: "Bozza",
   },

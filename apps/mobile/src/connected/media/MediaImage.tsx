@@ -16,8 +16,8 @@ interface MediaImageProps {
   /** Must give the image a size. */
   style?: StyleProp<ViewStyle>;
   contentFit?: ImageContentFit;
-  /** `viewer` is for a black background, and explains a failure in words. */
-  variant?: "tile" | "viewer";
+  /** A `tile` is too small to explain a failure in words. `viewer` is for a black background. */
+  variant?: "tile" | "page" | "viewer";
 }
 
 interface LoadResult {
@@ -48,7 +48,7 @@ export function MediaImage({
       {status === "failed" && (
         <View accessible role="img" aria-label={failureText} style={styles.failure}>
           <Icon name={isOffline ? "cloud-off" : "image-not-supported"} size={24} color={color} />
-          {isViewer && (
+          {variant !== "tile" && (
             <AppText color={color} align="center">
               {failureText}
             </AppText>

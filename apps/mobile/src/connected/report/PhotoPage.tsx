@@ -34,7 +34,7 @@ export function PhotoPage({ photo, label, width, onPress }: PhotoPageProps): Rea
   }
   return (
     <Touchable aria-label={label} onPress={onPress}>
-      <MediaImage mediaId={photo.id} style={size} />
+      <MediaImage variant="page" mediaId={photo.id} style={size} />
     </Touchable>
   );
 }

@@ -27,7 +27,13 @@ export function UserList(): ReactElement {
           <SearchField placeholder={t("searchUsers")} value={query} onChangeText={setQuery} />
         )
       }
-      ListEmptyComponent={<EmptyState icon="search-off" title={t("common:states.noMatches")} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-off"
+          title={t("common:states.noMatches")}
+          action={{ label: t("showEveryone"), onPress: () => setQuery("") }}
+        />
+      }
       ListFooterComponent={
         isOnlyUser ? (
           <EmptyState

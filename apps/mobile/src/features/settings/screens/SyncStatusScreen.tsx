@@ -93,6 +93,7 @@ export function SyncStatusScreen(): ReactElement {
           title={t("discard.title")}
           message={discardRequest.message}
           confirmLabel={t("discard.confirm")}
+          cancelLabel={t("discard.keep")}
           onConfirm={() => {
             setDiscardRequest(null);
             return runCommand(discardRequest.discardEntry);

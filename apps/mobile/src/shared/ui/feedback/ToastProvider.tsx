@@ -50,7 +50,8 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
               duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
               action={
                 toast.action && {
-                  ...toast.action,
+                  label: toast.action.label,
+                  onPress: toast.action.onPress,
                   labelStyle: typography.bodyStrong,
                   contentStyle: styles.action,
                 }

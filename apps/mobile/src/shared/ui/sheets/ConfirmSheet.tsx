@@ -19,7 +19,7 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** Cancelling is the main action of `cautious` (a probable mistake) and `workLoss` (unsent work). */
+  /** Cancelling is the main action of `cautious` (a probable mistake) and `workLoss` (unsaved work). */
   variant?: keyof typeof BUTTON_VARIANTS;
   /** The caller hides the sheet. */
   onConfirm: PressHandler;

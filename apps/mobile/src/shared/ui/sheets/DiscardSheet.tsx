@@ -13,7 +13,7 @@ export function DiscardSheet(props: DiscardSheetProps): ReactElement {
   return (
     <ConfirmSheet
       {...props}
-      variant="destructive"
+      variant="workLoss"
       title={t("discard.title")}
       message={t("discard.message")}
       confirmLabel={t("discard.confirm")}

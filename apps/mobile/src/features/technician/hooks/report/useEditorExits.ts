@@ -9,6 +9,7 @@ import { useAppNavigation } from "../../../../shared/navigation";
 import { useToast } from "../../../../shared/ui";
 import { selectHasDueStopInBuilding } from "../../selectors/daySections";
 import { selectNextStop } from "../../selectors/nextStop";
+import { useMyDayAction } from "../useMyDayAction";
 
 interface ExitOptions {
   draft: ReportDraft;
@@ -37,20 +38,27 @@ export function useEditorExits({
   const { haptics } = useServices();
   const { showToast } = useToast();
   const navigation = useAppNavigation();
+  const myDayAction = useMyDayAction();
   const store = useAppStore();
   const commands = useCommands();
   const runCommand = useCommandRunner();
 
   function openNextStop(): void {
     const nextJob = selectNextStop(store.getState());
-    navigation.popTo("TechnicianHome", { screen: "MyDayTab" });
+    myDayAction.onPress();
     if (nextJob) {
       navigation.navigate("JobDetail", { jobId: nextJob.id });
     }
   }
 
+  function openMeterFinder(): void {
+    // Another editor may have opened under the toast, and a job must not have two.
+    myDayAction.onPress();
+    navigation.navigate("MeterFinder");
+  }
+
   function showClosedToast(message: string): void {
-    const scanAction = { label: t("scanNext"), onPress: () => navigation.navigate("MeterFinder") };
+    const scanAction = { label: t("scanNext"), onPress: openMeterFinder };
     showToast(message, selectHasDueStopInBuilding(store.getState(), site) ? scanAction : undefined);
   }
 

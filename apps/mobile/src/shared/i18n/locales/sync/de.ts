@@ -55,6 +55,7 @@ export const de: typeof en = {
     reportMessage:
       "„{{name}}“ hat den Server nicht erreicht. Zählerstände, Notizen und Fotos gehen verloren.",
     confirm: "Endgültig verwerfen",
+    keep: "Behalten",
   },
   notice: {
     instructions_changed: "Die Anweisungen wurden aktualisiert.",

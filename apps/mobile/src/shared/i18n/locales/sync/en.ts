@@ -53,6 +53,7 @@ export const en = {
     reportMessage:
       "“{{name}}” has not reached the server. Its readings, notes and photos will be lost.",
     confirm: "Discard for good",
+    keep: "Keep it",
   },
   notice: {
     instructions_changed: "The instructions were updated.",

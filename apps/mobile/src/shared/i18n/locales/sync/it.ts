@@ -54,6 +54,7 @@ export const it: typeof en = {
     message: "“{{name}}” non è arrivato al server e andrà perso.",
     reportMessage: "“{{name}}” non è arrivato al server. Letture, note e foto andranno perse.",
     confirm: "Scarta per sempre",
+    keep: "Conserva",
   },
   notice: {
     instructions_changed: "Le istruzioni sono state aggiornate.",

@@ -11,6 +11,7 @@ export const de: typeof en = {
     crews: "Trupps",
   },
   searchUsers: "Name oder E-Mail suchen",
+  showEveryone: "Alle anzeigen",
   noCrew: "Kein Trupp",
   disabled: "Deaktiviert",
   synced: "Abgleich {{age}}",

@@ -9,6 +9,7 @@ export const en = {
     crews: "Crews",
   },
   searchUsers: "Search by name or email",
+  showEveryone: "Show everyone",
   noCrew: "No crew",
   disabled: "Disabled",
   synced: "Synced {{age}}",

@@ -11,6 +11,7 @@ export const it: typeof en = {
     crews: "Squadre",
   },
   searchUsers: "Cerca per nome o email",
+  showEveryone: "Mostra tutti",
   noCrew: "Nessuna squadra",
   disabled: "Disattivato",
   synced: "Sincronizzato {{age}}",

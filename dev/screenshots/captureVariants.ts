@@ -46,6 +46,14 @@ function scaleText(textScale: number): void {
   document.head.append(Object.assign(style, { id: "text-scale", textContent: rules.join("") }));
 }
 
+/** Runs in the page. The margin brings the element's row or button into view with it. */
+function revealElement(element: Element): void {
+  if (element instanceof HTMLElement) {
+    element.style.scrollMarginBlock = "40px";
+  }
+  element.scrollIntoView({ block: "nearest" });
+}
+
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
@@ -75,8 +83,8 @@ export async function captureVariants(
   let left = 0;
   for (const variant of variants) {
     await applyVariant(page, variant);
-    await anchor?.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await anchor?.evaluate(revealElement);
     pictures.push({ input: await page.screenshot(), left, top: 0 });
     left += variant.viewport.width + GAP_WIDTH;
   }

@@ -1,11 +1,9 @@
 import { isJobClosed, pullResponseSchema } from "@meterway/domain";
 import type { PullResponse } from "@meterway/domain";
 import type { Page } from "@playwright/test";
+import { CORS_HEADERS, PULL_URL, suspendPulls } from "./networkSteps";
 import { captureAtText, DEMO_LOGINS, fillField, pressButton, signIn, test } from "./screenshotTest";
 import { closeNextStopOffline, openMyDay, openStop } from "./technicianSteps";
-
-const PULL_URL = "**/sync/pull*";
-const CORS_HEADERS = { "access-control-allow-origin": "*" };
 
 async function editPullReplies(
   page: Page,
@@ -53,21 +51,18 @@ test("my day warnings", async ({ page }) => {
 });
 
 test("my day without jobs", async ({ page }) => {
-  let releasePull = (): void => undefined;
-  const pullRelease = new Promise<void>((resolve) => (releasePull = resolve));
-  await page.route(PULL_URL, async (route) => {
-    await pullRelease;
-    await route.fulfill({ status: 503, headers: CORS_HEADERS });
-  });
+  const failPulls = await suspendPulls(page);
   await signIn(page, DEMO_LOGINS.technicianWithoutJobs);
   await captureAtText(page, "Syncing", "my-day-loading");
 
-  releasePull();
+  failPulls();
   await captureAtText(page, "Your jobs could not be loaded", "my-day-error");
 
   await page.unroute(PULL_URL);
   await page.reload();
   await captureAtText(page, "No jobs planned for today", "my-day-empty");
+  await page.context().setOffline(true);
+  await captureAtText(page, "You are offline", "my-day-empty-offline");
 });
 
 test("my day with every job closed", async ({ page }) => {
@@ -111,6 +106,11 @@ test("day map", async ({ page }) => {
 
   await pressButton(page, /not on the map$/);
   await captureAtText(page, "Navigate by address", "day-map-unmapped");
+
+  await page.goto("/?location=denied&network=offline");
+  await pressButton(page, "Today’s map");
+  await pressButton(page, "Show my position");
+  await captureAtText(page, "Allow location", "day-map-denied-offline");
 });
 
 test("day search", async ({ page }) => {

@@ -71,3 +71,15 @@ test("closed job", async ({ page }) => {
   await expect(page.locator("[style*='scale(2.5)']")).toBeVisible();
   await captureMoment(page, "photo-viewer-zoomed");
 });
+
+test("closed job whose photo does not load", async ({ page, context }) => {
+  await page.route("**/media/*", (route) => route.abort());
+  await openMyDay(page);
+  await openStop(page, "3 Linden Avenue");
+  await pressButton(page, "View report");
+  await captureAtText(page, /^Report$/, "closed-report-no-photo");
+  await pressButton(page, /photo 1 of/i);
+  await captureAtText(page, "not available yet", "photo-viewer-error");
+  await context.setOffline(true);
+  await captureAtText(page, "when the signal returns", "photo-viewer-offline");
+});

@@ -75,6 +75,28 @@ test("replacement and no access", async ({ page }) => {
   await captureAtText(page, "What stopped you?", "report-no-access");
 });
 
+test("several registers", async ({ page }) => {
+  await openReport(page, "31 Quay Road", "/?serial=4626O789&barcode=1EBZ0100507409");
+  await pressButton(page, "Scan");
+  await captureAtText(page, /^More$/, "scanner-many-candidates");
+
+  await pressButton(page, "1EBZ0100507409");
+  await fillField(page, "Day reading", "8300");
+  await captureAtText(page, "Differs", "report-long-serial");
+  await captureAtText(page, "Night", "report-registers");
+  await pressButton(page, "Edit register Day");
+  await captureAtText(page, "Remove register", "report-register-edit");
+});
+
+test("several meters in one building", async ({ page }) => {
+  await openMyDay(page, "/?serial=22WM509091");
+  await pressButton(page, "Scan meter");
+  await pressButton(page, /On your list/);
+  await page.getByRole("radio", { name: "Other" }).click();
+  await pressButton(page, "Close");
+  await captureAtText(page, "Scan next", "report-scan-next");
+});
+
 test("denied permissions and low storage", async ({ page }) => {
   await openReport(page, "47 Quay Road", "/?camera=denied&location=denied&storage=low");
   await captureAtText(page, "Less than 200 MB", "report-low-storage");

@@ -33,7 +33,7 @@ test("job that changes under a draft", async ({ page, server }) => {
     entityId: jobId,
     payload: { status: "reopened", visitNumber: 1, reopenNote: "Look under the hedge." },
   });
-  await captureAtText(page, "Use it for this visit", "report-job-reopened");
+  await captureAtText(page, "This draft is from an earlier visit", "report-job-reopened");
 
   await pushRemoteItem(page, server, coordinator, {
     entity: "job",

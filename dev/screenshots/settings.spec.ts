@@ -1,3 +1,4 @@
+import { CORS_HEADERS } from "./networkSteps";
 import {
   captureAtText,
   DEMO_LOGINS,
@@ -44,7 +45,7 @@ test("unsent work", async ({ page, context, server }) => {
   await captureAtText(page, "Needs your decision", "sync-refused");
   await pressButton(page, "Discard");
   await captureAtText(page, "Discard for good?", "sync-discard");
-  await pressButton(page, "Cancel");
+  await pressButton(page, "Keep it");
 
   await pressTab(page, "My Day");
   await page.getByRole("link").click();
@@ -62,13 +63,11 @@ test("failed upload, draft and office notice", async ({ page, context, server })
     entityId: await findOpenJobId(server, "31 Quay Road"),
     payload: { instructions: "Check the terminal cover only." },
   });
-  await page.route("**/media", (route) =>
-    route.fulfill({ status: 503, headers: { "access-control-allow-origin": "*" } }),
-  );
+  await page.route("**/media", (route) => route.fulfill({ status: 503, headers: CORS_HEADERS }));
 
   await context.setOffline(false);
   await pressTab(page, "Sync");
-  await captureAtText(page, "Next try", "sync-failed-upload");
+  await captureAtText(page, /not available right now.*Next try/, "sync-failed-upload");
   await captureAtText(page, "The instructions were updated.", "sync-notices");
 });
 

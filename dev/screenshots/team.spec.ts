@@ -1,4 +1,5 @@
 import { createCompany } from "../../apps/server/src/companies/createCompany";
+import { suspendPulls } from "./networkSteps";
 import {
   captureAtText,
   DEMO_LOGINS,
@@ -61,13 +62,12 @@ test("new user", async ({ page, context }) => {
 });
 
 test("team before the first sync", async ({ page }) => {
-  const pullRelease = Promise.withResolvers<void>();
-  await page.route("**/sync/pull*", (route) => pullRelease.promise.then(() => route.abort()));
+  const failPulls = await suspendPulls(page);
   await signIn(page, DEMO_LOGINS.admin);
   await pressTab(page, "Team");
   await captureAtText(page, "Users & Crews", "team-loading");
 
-  pullRelease.resolve();
+  failPulls();
   await captureAtText(page, "Try again", "team-error");
 });
 
@@ -82,4 +82,7 @@ test("new company", async ({ page, server }) => {
   await captureAtText(page, "Add the first user", "team-no-users");
   await page.getByRole("radio", { name: "Crews" }).click();
   await captureAtText(page, "No crews yet", "team-no-crews");
+  await pressButton(page, "Create the first crew");
+  await pressButton(page, "Save");
+  await captureAtText(page, "Fill in this field.", "team-new-crew");
 });

@@ -158,6 +158,12 @@ describe("spreadsheet format", () => {
     expect(await exportRows()).toMatchObject([{ Longitude: "-3.7" }]);
   });
 
+  it("rounds coordinates to six decimals", async () => {
+    await closeJob({ lng: 13.413030000000001 });
+
+    expect(await exportRows()).toMatchObject([{ Longitude: "13.41303" }]);
+  });
+
   it.each(['Marked "old"', "Left, then up", "Left; then up"])(
     "keeps the note %s in one cell",
     async (notes) => {

@@ -7,6 +7,13 @@ export interface ExportColumn {
   getCell: (row: ExportRow) => CsvCell;
 }
 
+/** About 10 cm. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+function roundCoordinate(degrees: number | null): number | null {
+  return degrees === null ? null : Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+}
+
 function repeatColumns(
   count: number,
   buildColumns: (index: number) => ExportColumn[],
@@ -73,8 +80,8 @@ export function buildExportColumns(
     ),
     { header: "Flags", getCell: (row) => row.reviewFlags?.join(" ") },
     { header: "Notes", getCell: (row) => row.notes },
-    { header: "Latitude", getCell: (row) => row.lat },
-    { header: "Longitude", getCell: (row) => row.lng },
+    { header: "Latitude", getCell: (row) => roundCoordinate(row.lat) },
+    { header: "Longitude", getCell: (row) => roundCoordinate(row.lng) },
     ...buildLinkColumns(size.photoCount, "Photo link", "photoIds"),
     ...buildLinkColumns(size.attachmentCount, "Attachment link", "attachmentIds"),
   ];

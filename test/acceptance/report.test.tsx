@@ -72,6 +72,20 @@ describe("closing", () => {
     expect(await screen.findByRole("button", { name: "Meter is here" })).toBeVisible();
     expect(screen.getByRole("heading", { name: "2 Mill Lane" })).toBeVisible();
   });
+
+  it("does not lead back to a skipped stop", async () => {
+    await setUpReport(
+      server,
+      { site: { address: "2 Mill Lane" } },
+      {},
+      { site: { address: "31 Quay Road" } },
+    );
+    await fillMeter();
+
+    await closeReport();
+
+    expect(await screen.findByRole("heading", { name: "31 Quay Road" })).toBeVisible();
+  });
 });
 
 describe("position", () => {

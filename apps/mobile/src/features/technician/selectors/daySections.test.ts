@@ -9,7 +9,7 @@ import {
 import { createFakePhone } from "../../../../../../test/support/sync/fakePhone";
 import { selectDayPins } from "./dayPins";
 import { selectDaySections } from "./daySections";
-import { selectNextStop } from "./nextStop";
+import { selectNextStop, selectStopAfter } from "./nextStop";
 
 const YESTERDAY = addCalendarDays(TEST_TODAY, -1);
 
@@ -21,7 +21,7 @@ async function createPhoneWith(...stops: (Partial<Job> & { site?: Partial<Site> 
     buildJob({ siteId: sites[order].id, assigneeId: user.id, order, ...fields }),
   );
   await pullPages({ sites, jobs });
-  return { phone, jobs, pullPages };
+  return { phone, jobs, sites, pullPages };
 }
 
 describe("selectDaySections", () => {
@@ -87,6 +87,26 @@ describe("selectNextStop", () => {
     await pullPages({ removedJobIds: [jobs[0].id] });
 
     expect(selectNextStop(phone.state)?.id).toBe(jobs[1].id);
+  });
+});
+
+describe("selectStopAfter", () => {
+  /** The second stop is closed. */
+  function createPhoneAt(...addresses: string[]) {
+    const stops = addresses.map((address) => ({ site: { address } }));
+    return createPhoneWith(stops[0], { ...stops[1], status: "completed" }, ...stops.slice(2));
+  }
+
+  it("prefers an earlier stop in the same building", async () => {
+    const { phone, jobs, sites } = await createPhoneAt("2 Mill Lane", "2 Mill Lane", "9 Quay Road");
+
+    expect(selectStopAfter(phone.state, jobs[1], sites[1])?.id).toBe(jobs[0].id);
+  });
+
+  it("returns to a skipped stop at the end of the route", async () => {
+    const { phone, jobs, sites } = await createPhoneAt("2 Mill Lane", "9 Quay Road");
+
+    expect(selectStopAfter(phone.state, jobs[1], sites[1])?.id).toBe(jobs[0].id);
   });
 });
 

@@ -83,6 +83,6 @@ export const selectDueStops = createSelector([selectDaySections], ({ today, yest
   [...today, ...yesterday].filter(({ job }) => !isJobClosed(job.status)),
 );
 
-export function selectHasDueStopInBuilding(state: RootState, site: Site): boolean {
-  return selectDueStops(state).some((stop) => getBuildingKey(stop.site) === getBuildingKey(site));
+export function selectDueStopInBuilding(state: RootState, site: Site): Stop | undefined {
+  return selectDueStops(state).find((stop) => getBuildingKey(stop.site) === getBuildingKey(site));
 }

@@ -1,6 +1,9 @@
-import type { Job } from "@meterway/domain";
+import { isJobClosed } from "@meterway/domain";
+import type { Job, Site } from "@meterway/domain";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectDueStops } from "./daySections";
+import type { RootState } from "../../../store";
+import { selectDueStopInBuilding, selectDueStops } from "./daySections";
+import { selectTodayStops } from "./stops";
 
 /** The first job in progress, or else the first open one. Yesterday's follow when today's are closed. */
 export const selectNextStop = createSelector([selectDueStops], (stops): Job | undefined => {
@@ -11,3 +14,14 @@ export const selectNextStop = createSelector([selectDueStops], (stops): Job | un
   );
   return startedJob ?? firstJob;
 });
+
+/** Finishes the building, then continues today's route. Skipped stops come last. */
+export function selectStopAfter(state: RootState, closedJob: Job, site: Site): Job | undefined {
+  const todayJobs = selectTodayStops(state);
+  const laterJobs = todayJobs.slice(todayJobs.findIndex(({ id }) => id === closedJob.id) + 1);
+  return (
+    selectDueStopInBuilding(state, site)?.job ??
+    laterJobs.find((job) => !isJobClosed(job.status)) ??
+    selectNextStop(state)
+  );
+}

@@ -7,8 +7,8 @@ import type { LocationFix } from "../../../../platform/location/LocationProvider
 import { useServices } from "../../../../platform/ServicesProvider";
 import { useAppNavigation } from "../../../../shared/navigation";
 import { useToast } from "../../../../shared/ui";
-import { selectHasDueStopInBuilding } from "../../selectors/daySections";
-import { selectNextStop } from "../../selectors/nextStop";
+import { selectDueStopInBuilding } from "../../selectors/daySections";
+import { selectStopAfter } from "../../selectors/nextStop";
 import { useMyDayAction } from "../useMyDayAction";
 
 interface ExitOptions {
@@ -44,7 +44,7 @@ export function useEditorExits({
   const runCommand = useCommandRunner();
 
   function openNextStop(): void {
-    const nextJob = selectNextStop(store.getState());
+    const nextJob = selectStopAfter(store.getState(), job, site);
     myDayAction.onPress();
     if (nextJob) {
       navigation.navigate("JobDetail", { jobId: nextJob.id });
@@ -59,7 +59,7 @@ export function useEditorExits({
 
   function showClosedToast(message: string): void {
     const scanAction = { label: t("scanNext"), onPress: openMeterFinder };
-    showToast(message, selectHasDueStopInBuilding(store.getState(), site) ? scanAction : undefined);
+    showToast(message, selectDueStopInBuilding(store.getState(), site) ? scanAction : undefined);
   }
 
   async function closeReport(): Promise<void> {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { saveEditedDraft } from "../support/app/myDayActions";
 import {
   applyRemoteItems,
   closeReport,
@@ -9,7 +10,7 @@ import {
   syncOnce,
 } from "../support/app/reportActions";
 import { pressButton, pressControl } from "../support/app/userActions";
-import { buildJobEdit } from "../support/server/testActions";
+import { buildJobEdit, buildUserEdit } from "../support/server/testActions";
 import { setUpTestServer } from "../support/server/testServer";
 
 const server = setUpTestServer();
@@ -61,6 +62,31 @@ it("tells the technician what the office changed", async () => {
   await pressControl("tab", /^Sync/);
 
   expect(await screen.findByText("The instructions were updated.")).toBeVisible();
+});
+
+it("dismisses all notices at once", async () => {
+  const { company, phone, jobs } = await setUpVisit(server, {}, {});
+  const edits = jobs.map((job) => buildJobEdit(job, { instructions: "Ring" }));
+  await applyRemoteItems(phone, company.coordinator, ...edits);
+  await pressControl("tab", /^Sync/);
+
+  await pressButton("Dismiss all");
+
+  expect(await screen.findByText("Nothing is waiting")).toBeVisible();
+});
+
+it("lets a former technician discard a draft", async () => {
+  const { company, phone, jobs } = await setUpVisit(server);
+  await saveEditedDraft(phone, jobs[0].id);
+  const promotion = buildUserEdit(company.technician, { role: "coordinator" });
+  await applyRemoteItems(phone, company.admin, promotion);
+  await pressControl("tab", /^Settings/);
+  await pressButton(/Sync Status/);
+
+  await pressButton("Discard");
+  await pressButton("Discard for good");
+
+  expect(await screen.findByText("Nothing is waiting")).toBeVisible();
 });
 
 describe("a refused report", () => {

@@ -17,6 +17,7 @@ import {
 } from "../../../shared/ui";
 import { selectConnection } from "../../../store";
 import { DraftRow } from "../components/DraftRow";
+import { NoticeHeader } from "../components/NoticeHeader";
 import { NoticeRow } from "../components/NoticeRow";
 import { OutboxItemRow } from "../components/OutboxItemRow";
 import type { DiscardRequest } from "../components/RejectionActions";
@@ -45,13 +46,17 @@ export function SyncStatusScreen(): ReactElement {
   function renderEntry({ item: entry }: { item: SyncEntry }): ReactElement {
     switch (entry.kind) {
       case "section":
-        return <SectionLabel>{t(`sections.${entry.name}`)}</SectionLabel>;
+        return entry.name === "notices" ? (
+          <NoticeHeader />
+        ) : (
+          <SectionLabel>{t(`sections.${entry.name}`)}</SectionLabel>
+        );
       case "item":
         return <OutboxItemRow item={entry.item} onDiscard={setDiscardRequest} />;
       case "upload":
         return <UploadRow upload={entry.upload} onDiscard={setDiscardRequest} />;
       case "draft":
-        return <DraftRow jobId={entry.draft.jobId} />;
+        return <DraftRow jobId={entry.draft.jobId} onDiscard={setDiscardRequest} />;
       case "notice":
         return <NoticeRow notice={entry.notice} />;
     }

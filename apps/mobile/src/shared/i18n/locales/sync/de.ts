@@ -46,6 +46,8 @@ export const de: typeof en = {
   },
   photo: "Foto {{number}}",
   draftHint: "Wird nach dem Abschließen gesendet",
+  draftRoleHint: "Nur Techniker können ihn abschließen. Ein Admin kann Ihre Rolle ändern.",
+  dismissAll: "Alle ausblenden",
   retry: "Wiederholen",
   newerDraft: "Dieser Auftrag hat einen neueren Entwurf. Schließen oder verwerfen Sie ihn zuerst.",
   discard: {

@@ -44,6 +44,8 @@ export const en = {
   },
   photo: "Photo {{number}}",
   draftHint: "Sent when you close the report",
+  draftRoleHint: "Only a technician can close it. Ask an admin to change your role back.",
+  dismissAll: "Dismiss all",
   retry: "Retry",
   newerDraft: "This job has a newer draft. Close or discard that one first.",
   discard: {

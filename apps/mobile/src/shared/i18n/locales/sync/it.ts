@@ -46,6 +46,8 @@ export const it: typeof en = {
   },
   photo: "Foto {{number}}",
   draftHint: "Parte quando chiudi il rapportino",
+  draftRoleHint: "Solo un tecnico può chiuderla. Un amministratore può cambiarti il ruolo.",
+  dismissAll: "Nascondi tutto",
   retry: "Riprova",
   newerDraft: "Questo intervento ha una bozza più recente. Prima chiudila o eliminala.",
   discard: {

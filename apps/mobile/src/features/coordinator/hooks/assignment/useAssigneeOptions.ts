@@ -23,7 +23,10 @@ export function useAssigneeOptions(plannedDate?: CalendarDate): AssigneeOption[]
     ...crews.map((crew): AssigneeOption => ({
       value: crew.id,
       label: crew.name,
-      description: t(staffedIds.has(crew.id) ? "assignee.crew" : "assignee.unstaffed"),
+      description: joinDetails(
+        t("assignee.crew"),
+        !staffedIds.has(crew.id) && t("assignee.unstaffed"),
+      ),
       icon: "groups",
       assignment: { crewId: crew.id, assigneeId: null },
     })),

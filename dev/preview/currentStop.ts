@@ -1,12 +1,7 @@
-import { hasCoordinates, isJobClosed } from "@meterway/domain";
+import { hasCoordinates } from "@meterway/domain";
 import type { Coordinates, Job, ReportDraft, Site } from "@meterway/domain";
-import {
-  selectDrafts,
-  selectJobById,
-  selectOwnJobsByDate,
-  selectSiteById,
-  selectToday,
-} from "../../apps/mobile/src/store";
+import { selectNextStop } from "../../apps/mobile/src/features/technician/selectors/nextStop";
+import { selectDrafts, selectJobById, selectSiteById } from "../../apps/mobile/src/store";
 import type { SessionState } from "../../apps/mobile/src/sync/session/SessionState";
 import { TOWN_CENTER } from "../standins/map/viewport";
 import { DEFAULT_METER } from "../standins/meterFaceplate";
@@ -23,7 +18,7 @@ interface Stop {
   draft?: ReportDraft;
 }
 
-/** The simulated technician is at the job of the newest draft, or else at today's next open job. */
+/** The simulated technician is at the job of the newest draft, or else at the next stop. */
 function findCurrentStop(session: SessionState): Stop {
   if (session.status !== "signedIn") {
     return {};
@@ -32,9 +27,7 @@ function findCurrentStop(session: SessionState): Stop {
   const [draft] = [...selectDrafts(state)].sort((first, second) =>
     second.startedAt.localeCompare(first.startedAt),
   );
-  const job =
-    selectJobById(state, draft?.jobId) ??
-    selectOwnJobsByDate(state, selectToday(state)).find(({ status }) => !isJobClosed(status));
+  const job = selectJobById(state, draft?.jobId) ?? selectNextStop(state);
   return { job, draft, site: selectSiteById(state, job?.siteId) };
 }
 

@@ -2,10 +2,12 @@ import { hasMeterFields, isDraftUntouched } from "@meterway/domain";
 import type { Job, ReportDraft, Site } from "@meterway/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../../../connected/runtime";
 import { LowStorageBanner } from "../../../../connected/status/LowStorageBanner";
 import { useServices } from "../../../../platform/ServicesProvider";
 import type { SerialScan } from "../../../../shared/navigation";
 import { Banner, Button, DiscardSheet, Screen, useDiscardGuard } from "../../../../shared/ui";
+import { selectLatestFix } from "../../../../store";
 import { useClosingFix } from "../../hooks/report/useClosingFix";
 import { useDraftState } from "../../hooks/report/useDraftState";
 import { useEditorExits } from "../../hooks/report/useEditorExits";
@@ -50,7 +52,8 @@ export function ReportForm({ initialDraft, job, site, scan }: ReportFormProps): 
   const otherMeter = useOtherMeter(draft, site);
   useImplicitStart(job, isEdited && !jobChange && !otherMeter);
 
-  const { isLocationDenied, getFreshFix } = useClosingFix(isEdited);
+  const latestFix = useAppSelector(selectLatestFix);
+  const { isLocationDenied, getFreshFix } = useClosingFix(isEdited, latestFix);
   const { discardSheetProps, allowLeaving } = useDiscardGuard(isEdited && saveStatus === "failed");
   const { closeReport, discardDraft, switchJob } = useEditorExits({
     draft,

@@ -12,12 +12,12 @@ interface ClosingFix {
   getFreshFix: () => LocationFix | null;
 }
 
-/** Watches the position while the editor is open, so that Close never waits for a fix. */
-export function useClosingFix(hasWorkBegun: boolean): ClosingFix {
+/** Watches the position while the editor is open, so that Close never waits. `initialFix` serves until the first arrives. */
+export function useClosingFix(hasWorkBegun: boolean, initialFix: LocationFix | null): ClosingFix {
   const { location, device } = useServices();
   const permission = usePermission(location, { canRequest: hasWorkBegun });
   const isInForeground = useIsInForeground();
-  const latestFixRef = useRef<LocationFix>(null);
+  const latestFixRef = useRef(initialFix);
   const hasWatchedRef = useRef(false);
   const canWatch = isInForeground && (permission === "granted" || permission === "reduced");
 

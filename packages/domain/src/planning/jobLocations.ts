@@ -45,6 +45,11 @@ export function sortByPlannedOrder(locations: readonly JobLocation[]): JobLocati
   return [...locations].sort((first, second) => comparePlannedOrder(first.job, second.job));
 }
 
+/** Meters at one address keep their order, which at first is that of the client's list. */
+function sortForVisiting(locations: readonly JobLocation[]): JobLocation[] {
+  return sortByAddress(sortByPlannedOrder(locations));
+}
+
 export function listPoints(locations: readonly JobLocation[]): Point[] {
   return locations.map(({ point }) => point).filter((point) => point !== null);
 }
@@ -80,7 +85,7 @@ export function groupIntoStops(locations: readonly JobLocation[]): {
   }
   const stops = [...stopsByPoint.values()];
   for (const stop of stops) {
-    stop.locations = sortByAddress(stop.locations);
+    stop.locations = sortForVisiting(stop.locations);
   }
-  return { stops, unlocated: sortByAddress(unlocated) };
+  return { stops, unlocated: sortForVisiting(unlocated) };
 }

@@ -42,6 +42,14 @@ function listStreets(plan: AutomaticPlan) {
 }
 
 describe("planAutomatically", () => {
+  it("keeps the listed order of the meters at one address", () => {
+    const unassignedJobs = [3, 1, 2].map((order) =>
+      buildPlanningJob("Elm 1", 0, { status: "unassigned", order }),
+    );
+    const plan = createPlan({ unassignedJobs, crewIds: ["a"] });
+    expect(plan.days[0]?.jobs.map(({ job }) => job.order)).toEqual([1, 2, 3]);
+  });
+
   it("gives nearby jobs to one crew", () => {
     const plan = createPlan({
       unassignedJobs: [...buildStreet("Elm", 0, 3), ...buildStreet("Oak", 9, 3)],

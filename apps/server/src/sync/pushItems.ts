@@ -1,6 +1,5 @@
-import { setImmediate } from "node:timers/promises";
 import { CodedError } from "@meterway/domain";
-import type { User } from "@meterway/domain";
+import type { PushResponse, User } from "@meterway/domain";
 import type { Caller } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
 import { endShift } from "../positions/shifts";
@@ -45,12 +44,13 @@ async function revokeLostAccess(context: ServerContext, user: User): Promise<voi
   }
 }
 
-/** Applies `rawItems` in one transaction, and returns the reply as JSON text. */
-export async function pushItems(
+/** Applies `rawItems` in one transaction, and returns the encoded reply after the commit. */
+export async function pushItems<Body>(
   context: ServerContext,
   caller: Caller,
   rawItems: { id: string }[],
-): Promise<string> {
+  encodeReply: (reply: PushResponse) => Promise<Body>,
+): Promise<Body> {
   const { id: userId, companyId } = caller.user;
   const items = rawItems.map(parseItem);
   const itemIds = items.map(({ id }) => id);
@@ -58,22 +58,22 @@ export async function pushItems(
     mutation instanceof CodedError ? [] : mutation,
   );
 
-  const { changes, replyJson } = await runCompanyWrite(context, companyId, async (write) => {
+  const { changes, body } = await runCompanyWrite(context, companyId, async (write) => {
     const [mutationContext, acknowledgements] = await Promise.all([
       loadMutationContext(write, caller, mutations),
       selectAcknowledgements(write, userId, itemIds),
     ]);
     const decision = decideItems(items, mutationContext, acknowledgements);
-    // The reply is serialized while PostgreSQL writes.
-    const [, replyJson] = await Promise.all([
-      saveDecision(write, userId, decision),
-      setImmediate().then(() => JSON.stringify(buildPushReply(decision, mutationContext))),
-    ]);
-    return { changes: decision.changes, replyJson };
+    const reply = buildPushReply(decision, mutationContext);
+    const saving = saveDecision(write, userId, decision);
+    // The reply is encoded while PostgreSQL writes.
+    const body = encodeReply(reply);
+    await saving;
+    return { changes: decision.changes, body };
   });
 
   for (const user of changes.listRecords("user")) {
     await revokeLostAccess(context, user);
   }
-  return replyJson;
+  return body;
 }

@@ -5,6 +5,7 @@ import { ACCESS_POLICIES, getCaller, requireAccess } from "../auth/authenticatio
 import type { Caller } from "../auth/sessionQueries";
 import type { ServerContext } from "../context";
 import { createJsonParser } from "../http/bodyParsers";
+import { encodeJsonBody, sendJsonBody } from "../http/jsonBody";
 import { recordSyncTime } from "../users/userQueries";
 import { decodeCursor } from "./cursor";
 import { pullChanges } from "./pullChanges";
@@ -31,7 +32,10 @@ export function createSyncRouter(context: ServerContext): Router {
       const caller = getCaller(response);
       assertEpochCurrent(caller, parseInput(pushQuerySchema, request.query).syncEpoch);
       const { items } = parseInput(pushRequestSchema, request.body);
-      response.type("json").send(await pushItems(context, caller, items));
+      const body = await pushItems(context, caller, items, (reply) =>
+        encodeJsonBody(request, reply),
+      );
+      sendJsonBody(response, body);
     },
   );
 

@@ -21,7 +21,7 @@ import type {
 
 // Every record gets a new id and belongs to TEST_COMPANY_ID. A reference to another record is a
 // new id too, so a test passes the references that it needs.
-export const TEST_COMPANY_ID = "00000000-0000-4000-8000-000000000001";
+const TEST_COMPANY_ID = "00000000-0000-4000-8000-000000000001";
 export const TEST_TIME_ZONE = "Europe/Rome";
 /** A Wednesday. */
 export const TEST_TODAY = "2026-03-11";

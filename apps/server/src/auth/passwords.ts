@@ -20,7 +20,7 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Without a `passwordHash` it takes as long as with one, so timing reveals no account. */
-export async function verifyPassword(
+async function verifyPassword(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {

@@ -9,7 +9,7 @@ import {
   importMappingSchema,
 } from "./importOptions";
 
-export const IMPORT_ROW_ERROR_CODES = [
+const IMPORT_ROW_ERROR_CODES = [
   "missing_address",
   "invalid_text",
   "text_too_long",
@@ -25,7 +25,7 @@ export const IMPORT_ROW_ERROR_CODES = [
 ] as const;
 
 /** The first fault of a row that is left out. */
-export const importRowErrorSchema = z.object({
+const importRowErrorSchema = z.object({
   /** As a spreadsheet application shows it: 1-based, counting title, header and empty rows. */
   rowNumber: z.int(),
   code: z.enum(IMPORT_ROW_ERROR_CODES),
@@ -39,7 +39,7 @@ export const importRowErrorSchema = z.object({
 });
 
 /** An ambiguity. The answer is `importOptions[option] = choice.value`. */
-export const importQuestionSchema = z.object({
+const importQuestionSchema = z.object({
   option: z.enum(["encoding", "dateOrder", "decimalSeparator"]),
   rowNumber: z.int(),
   value: z.string(),
@@ -64,7 +64,7 @@ export const importRowSchema = z.object({
   }).shape,
 });
 
-export const importColumnSchema = z.object({
+const importColumnSchema = z.object({
   index: z.int(),
   /** Empty when the column has no header. */
   header: z.string(),

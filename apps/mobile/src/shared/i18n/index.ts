@@ -1,7 +1,6 @@
 export { createI18n } from "./createI18n";
 export {
   DEFAULT_LANGUAGE,
-  isLanguage,
   LANGUAGE_NAMES,
   LANGUAGES,
   resolveLanguage,

@@ -30,6 +30,16 @@ describe("a technician's day", () => {
     expect(await company.technician.pullChanges()).toMatchObject({ jobs, sites, reports });
   });
 
+  it("replies uncompressed to a client that does not accept gzip", async () => {
+    const response = await company.technician
+      .sendRequest("post", "/sync/push")
+      .set("Accept-Encoding", "identity")
+      .send({ items: [buildStartItem(await company.addJob())] });
+
+    expect(response.headers["content-encoding"]).toBeUndefined();
+    expect(response.body.results).toMatchObject([{ status: "applied" }]);
+  });
+
   it("updates the site's last reading", async () => {
     const job = await company.addJob();
 

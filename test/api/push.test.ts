@@ -34,7 +34,7 @@ describe("a technician's day", () => {
     const response = await company.technician
       .sendRequest("post", "/sync/push")
       .set("Accept-Encoding", "identity")
-      .send({ items: [buildStartItem(await company.addJob())] });
+      .send({ items: [{ op: "upsert", ...buildStartItem(await company.addJob()) }] });
 
     expect(response.headers["content-encoding"]).toBeUndefined();
     expect(response.body.results).toMatchObject([{ status: "applied" }]);

@@ -68,8 +68,7 @@ function selectUsers(
     : usersTable.selectByIds(client, companyId, ids);
 }
 
-function selectJobs({ client, companyId }: CompanyWrite, mutations: Mutation[]): Promise<Job[]> {
-  const ids = listReferencedIds(mutations);
+function selectJobs({ client, companyId }: CompanyWrite, ids: ReferencedIds): Promise<Job[]> {
   const values = [[...new Set(ids.job)], ids.site];
   return jobsTable.selectWhere(client, companyId, "id = ANY($2) OR site_id = ANY($3)", values);
 }
@@ -77,10 +76,10 @@ function selectJobs({ client, companyId }: CompanyWrite, mutations: Mutation[]):
 async function loadRecords(
   write: CompanyWrite,
   mutations: Mutation[],
+  ids: ReferencedIds,
   jobs: Job[],
 ): Promise<RecordSet> {
   const { client, companyId } = write;
-  const ids = listReferencedIds(mutations);
   const contractIds = [...ids.contract, ...jobs.map(({ contractId }) => contractId)];
   const siteIds = [...ids.site, ...jobs.map(({ siteId }) => siteId)];
   const reportIds = [...ids.report, ...removeMissing(jobs.map(({ reportId }) => reportId))];
@@ -95,18 +94,21 @@ async function loadRecords(
   return new RecordSet({ job: [...jobs, ...referenceHolders], contract, site, report, crew, user });
 }
 
-/** Keeps the `jobs` that are or were assigned to the user, or to a crew that they are or were in. */
+/** Keeps the `jobs` that are or were assigned to the technician, or to a crew that they are or were in. */
 async function filterOnceAssignedJobs(
   write: CompanyWrite,
-  userId: string,
+  user: User,
   jobs: Job[],
 ): Promise<Job[]> {
+  if (user.role !== "technician") {
+    return [];
+  }
   const { rows } = await write.client.query<{ jobId: string }>(
     `SELECT job_id AS "jobId" FROM job_assignment_history
      WHERE company_id = $1 AND job_id = ANY($3) AND (crew_or_user_id = $2 OR crew_or_user_id IN (
        SELECT crew_id FROM crew_membership_history WHERE company_id = $1 AND user_id = $2
      ))`,
-    [write.companyId, userId, jobs.map(({ id }) => id)],
+    [write.companyId, user.id, jobs.map(({ id }) => id)],
   );
   const jobIds = new Set(rows.map(({ jobId }) => jobId));
   return jobs.filter(({ id }) => jobIds.has(id));
@@ -133,12 +135,15 @@ export async function loadMutationContext(
   { user, timeZone }: Caller,
   mutations: Mutation[],
 ): Promise<MutationContext & { records: RecordSet }> {
-  const jobs = await selectJobs(write, mutations);
-  const [records, assignedJobs, actor, foreignEmails] = await Promise.all([
-    loadRecords(write, mutations, jobs),
-    filterOnceAssignedJobs(write, user.id, jobs),
+  const ids = listReferencedIds(mutations);
+  const [jobs, actor] = await Promise.all([
+    selectJobs(write, ids),
     // The user can have been disabled or demoted while the body arrived or the lock was held.
     getUser(write.client, write.companyId, user.id),
+  ]);
+  const [records, assignedJobs, foreignEmails] = await Promise.all([
+    loadRecords(write, mutations, ids, jobs),
+    filterOnceAssignedJobs(write, actor, jobs),
     selectForeignEmails(write, mutations),
   ]);
   const assignedIds = {

@@ -25,7 +25,7 @@ interface FakeRequest {
 type FakeReply = { status: number; data: unknown } | "offline";
 type FakeResponder = FakeReply | ((request: FakeRequest) => FakeReply | Promise<FakeReply>);
 
-const NO_CHANGES: RecordChanges = {
+export const NO_CHANGES: RecordChanges = {
   jobs: [],
   sites: [],
   reports: [],
@@ -44,8 +44,8 @@ export const UNAUTHORIZED_REPLY = buildErrorReply(401, "invalid_token");
 export const SERVER_ERROR_REPLY = buildErrorReply(500, "internal_error");
 export const CAPTIVE_PORTAL_REPLY: FakeReply = { status: 200, data: "<html>Wi-Fi sign-in</html>" };
 
-export function buildPullReply(fields: Partial<PullResponse> = {}): FakeReply {
-  const data: PullResponse = {
+export function buildPullPage(fields: Partial<PullResponse>): PullResponse {
+  return {
     ...NO_CHANGES,
     media: [],
     conflicts: [],
@@ -58,7 +58,10 @@ export function buildPullReply(fields: Partial<PullResponse> = {}): FakeReply {
     syncEpoch: "epoch-1",
     ...fields,
   };
-  return { status: 200, data };
+}
+
+export function buildPullReply(fields: Partial<PullResponse> = {}): FakeReply {
+  return { status: 200, data: buildPullPage(fields) };
 }
 
 /** Acknowledges every item of `request`, unless `fields` has other results. */

@@ -1,10 +1,5 @@
-import {
-  fillSearch,
-  goOffline,
-  openOfficeTab,
-  signInToNewCompany,
-  stallRequest,
-} from "./officeSteps";
+import { stallRequest } from "./networkSteps";
+import { fillSearch, goOffline, openOfficeTab, signInToNewCompany } from "./officeSteps";
 import {
   captureAtText,
   captureMoment,

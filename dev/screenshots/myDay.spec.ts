@@ -1,7 +1,7 @@
 import { isJobClosed, pullResponseSchema } from "@meterway/domain";
 import type { PullResponse } from "@meterway/domain";
 import type { Page } from "@playwright/test";
-import { CORS_HEADERS, PULL_URL, suspendPulls } from "./networkSteps";
+import { CORS_HEADERS, PULL_URL, stallRequest } from "./networkSteps";
 import { captureAtText, DEMO_LOGINS, fillField, pressButton, signIn, test } from "./screenshotTest";
 import { closeNextStopOffline, openMyDay, openStop } from "./technicianSteps";
 
@@ -51,11 +51,11 @@ test("my day warnings", async ({ page }) => {
 });
 
 test("my day without jobs", async ({ page }) => {
-  const failPulls = await suspendPulls(page);
+  const failPulls = stallRequest(page, PULL_URL);
   await signIn(page, DEMO_LOGINS.technicianWithoutJobs);
   await captureAtText(page, "Syncing", "my-day-loading");
 
-  failPulls();
+  await failPulls();
   await captureAtText(page, "Your jobs could not be loaded", "my-day-error");
 
   await page.unroute(PULL_URL);

@@ -1,4 +1,5 @@
-import { fillSearch, goOffline, signInToNewCompany, stallRequest } from "./officeSteps";
+import { PULL_URL, stallRequest } from "./networkSteps";
+import { fillSearch, goOffline, signInToNewCompany } from "./officeSteps";
 import {
   captureAtText,
   captureMoment,
@@ -14,7 +15,7 @@ import {
 const TAB_NAMES = ["Planning", "Map", "Review", "Contracts"];
 
 test("first sync", async ({ page }) => {
-  const failPull = stallRequest(page, "**/sync/pull*");
+  const failPull = stallRequest(page, PULL_URL);
   await signIn(page, DEMO_LOGINS.coordinator);
   for (const tabName of TAB_NAMES) {
     await pressTab(page, tabName);

@@ -1,4 +1,4 @@
-import type { Page, Route } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { createCompany } from "../../apps/server/src/companies/createCompany";
 import type { TemporaryServer } from "../server/startTemporaryServer";
 import { DEMO_LOGINS, pressButton, pressTab, signIn } from "./screenshotTest";
@@ -28,20 +28,6 @@ export function fillSearch(page: Page, query: string): Promise<void> {
 export async function openSearchResult(page: Page, address: string): Promise<void> {
   await fillSearch(page, address);
   await pressButton(page, new RegExp(String.raw`\b${address}`));
-}
-
-function sendServerError(route: Route): Promise<void> {
-  const error = { code: "internal_error", message: "Simulated server failure" };
-  return route.fulfill({ status: 500, json: { error } });
-}
-
-/** Leaves the next request to `urlPattern` unanswered. The result fails it and all later ones. */
-export function stallRequest(page: Page, urlPattern: string): () => Promise<void> {
-  const stalledRoute = new Promise<Route>((resolve) => void page.route(urlPattern, resolve));
-  return async () => {
-    await page.route(urlPattern, sendServerError);
-    await sendServerError(await stalledRoute);
-  };
 }
 
 /** Also removes the simulated replies, which would arrive without a connection. */

@@ -1,10 +1,5 @@
-import {
-  fillSearch,
-  goOffline,
-  openOfficeTab,
-  openSearchResult,
-  stallRequest,
-} from "./officeSteps";
+import { stallRequest } from "./networkSteps";
+import { fillSearch, goOffline, openOfficeTab, openSearchResult } from "./officeSteps";
 import { captureAtText, captureVariants, pressButton, test } from "./screenshotTest";
 
 test.beforeEach(({ page }) => openOfficeTab(page, "Review"));

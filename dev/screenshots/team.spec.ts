@@ -1,5 +1,5 @@
 import { createCompany } from "../../apps/server/src/companies/createCompany";
-import { suspendPulls } from "./networkSteps";
+import { PULL_URL, stallRequest } from "./networkSteps";
 import {
   captureAtText,
   DEMO_LOGINS,
@@ -62,12 +62,12 @@ test("new user", async ({ page, context }) => {
 });
 
 test("team before the first sync", async ({ page }) => {
-  const failPulls = await suspendPulls(page);
+  const failPulls = stallRequest(page, PULL_URL);
   await signIn(page, DEMO_LOGINS.admin);
   await pressTab(page, "Team");
   await captureAtText(page, "Users & Crews", "team-loading");
 
-  failPulls();
+  await failPulls();
   await captureAtText(page, "Try again", "team-error");
 });
 
